@@ -1,0 +1,37 @@
+import { LIMITS } from "../limits.ts";
+import { toHundredths, type Unit } from "../money/distance.ts";
+import { countPolylinePoints } from "../places/geometry.ts";
+import { Problem } from "../problem.ts";
+import { isTimeZone } from "../time/zones.ts";
+import type { DriveFields } from "./drive.ts";
+
+export const DISTANCE_RULE = (unit: Unit) =>
+  `Distance must be more than 0 and at most ${LIMITS.typedDistance.toLocaleString("en-US")} ${unit}.`;
+
+/**
+ * The rules on a drive that its schema cannot state, for the fields given.
+ * A recorded drive is never refused for its length or its clock: it did happen, and would be lost.
+ */
+export function checkDrive(changed: Partial<DriveFields>, drive: DriveFields, unit: Unit, now: number): void {
+  const { times, distance, route } = changed;
+  if (times) {
+    if (!isTimeZone(times.timeZone)) {
+      throw new Problem("invalid", "The time zone must be a name such as America/Denver.", "timeZone");
+    }
+    if (times.endAt < times.startAt)
+      throw new Problem("invalid", "The end can't be before the start.", "endAt");
+    const justRecorded = changed === drive && drive.origin.source === "auto";
+    if (!justRecorded && times.startAt > now + LIMITS.futureMs) {
+      throw new Problem("invalid", "The start time can't be in the future.", "startAt");
+    }
+  }
+  if (distance && distance.basis !== "recorded") {
+    if (toHundredths(distance.metres, unit) > LIMITS.typedDistance * 100) {
+      throw new Problem("invalid", DISTANCE_RULE(unit), "distance");
+    }
+  }
+  if (route && countPolylinePoints(route.polyline) > LIMITS.routePoints) {
+    const limit = LIMITS.routePoints.toLocaleString("en-US");
+    throw new Problem("too-large", `A route can have at most ${limit} points.`, "route");
+  }
+}

@@ -1,0 +1,123 @@
+import type { Cents } from "../money/money.ts";
+import type { Point } from "../places/geometry.ts";
+import type { Place } from "../places/place.ts";
+import { isOutsideWorkHours, type WorkDay } from "../time/work-hours.ts";
+import { localDate } from "../time/zones.ts";
+
+export const STATUSES = ["unclassified", "business", "personal"] as const;
+export type Status = (typeof STATUSES)[number];
+
+/** Private, like all of a personal drive. "notDriving" does not count towards the vehicle's miles. */
+export const PERSONAL_KINDS = ["commute", "medical", "charity", "notDriving"] as const;
+export type PersonalKind = (typeof PERSONAL_KINDS)[number];
+
+export type Classification =
+  | { status: "unclassified" }
+  | { status: "business"; purposeId: string }
+  /** `auto`: set by work hours, and not yet confirmed by the driver. */
+  | { status: "personal"; kind?: PersonalKind; auto?: boolean };
+
+export const BASES = ["recorded", "routed", "estimated", "typed", "edited", "imported"] as const;
+export type Basis = (typeof BASES)[number];
+
+export interface Distance {
+  metres: number;
+  basis: Basis;
+  /** The part of a recorded drive that had no fixes and was estimated. */
+  bridgedM?: number;
+  /** Beside an edited distance: the first one. */
+  firstM?: number;
+}
+
+export interface Times {
+  startAt: number;
+  /** Equal to `startAt` when no end time is known. */
+  endAt: number;
+  /** Where the drive began. It decides the drive's date. */
+  timeZone: string;
+}
+
+/** A pause too short to end the drive, at which the driver may split it. */
+export interface Stop extends Point {
+  arrivedAt: number;
+  leftAt: number;
+  /** Distance from the start of the drive. */
+  metres: number;
+}
+
+export interface Route {
+  polyline: string;
+  stops: Stop[];
+}
+
+export const SOURCES = ["auto", "manual", "import"] as const;
+/** Why a recorded drive may not have been a car. */
+export const DOUBTS = ["transit", "cycling"] as const;
+export type Doubt = (typeof DOUBTS)[number];
+
+/** How a drive came to be. Set once. */
+export interface Origin {
+  source: (typeof SOURCES)[number];
+  importId?: string;
+  doubt?: Doubt;
+  /** The phone reported a simulated position. */
+  mocked?: boolean;
+  /** Recording stopped before the car did, as when a battery dies. */
+  interrupted?: boolean;
+}
+
+export interface DriveFields {
+  classification: Classification;
+  distance: Distance;
+  times: Times;
+  start: Place;
+  end: Place;
+  route: Route | null;
+  vehicleId: string;
+  notes: string;
+  parkingCents: Cents;
+  tollCents: Cents;
+  /** Paid before it came here, as imported drives often were. It shows in reports but is not paid again. */
+  reimbursed: boolean;
+  origin: Origin;
+  deletedAt: number | null;
+}
+
+type Essentials = "distance" | "times" | "start" | "end" | "vehicleId";
+
+/** A whole drive from its essentials: manual and unclassified unless told otherwise. */
+export function driveFields(given: Pick<DriveFields, Essentials> & Partial<DriveFields>): DriveFields {
+  return {
+    classification: { status: "unclassified" },
+    route: null,
+    notes: "",
+    parkingCents: 0 as Cents,
+    tollCents: 0 as Cents,
+    reimbursed: false,
+    origin: { source: "manual" },
+    deletedAt: null,
+    ...given,
+  };
+}
+
+/** The local date on which a drive began. It decides period and rate; midnight never splits a drive. */
+export const driveDate = ({ times }: Pick<DriveFields, "times">) => localDate(times.startAt, times.timeZone);
+
+/** Whether the drive's team may see it. */
+export const isShared = (drive: DriveFields) =>
+  drive.classification.status === "business" && drive.deletedAt === null;
+
+/** For a new drive only: one that began outside work hours, in its own zone, becomes personal. */
+export function applyWorkHours(drive: DriveFields, workHours: WorkDay[]): DriveFields {
+  const { startAt, timeZone } = drive.times;
+  const applies = drive.classification.status === "unclassified" && drive.origin.source !== "import";
+  return applies && isOutsideWorkHours(workHours, startAt, timeZone)
+    ? { ...drive, classification: { status: "personal", auto: true } }
+    : drive;
+}
+
+/** A distance that the driver typed over, with the first one kept beside it. */
+export function editDistance(distance: Distance, metres: number): Distance {
+  if (metres === distance.metres) return distance;
+  return { ...distance, metres, basis: "edited", firstM: distance.firstM ?? distance.metres };
+}

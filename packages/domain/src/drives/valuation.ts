@@ -1,0 +1,69 @@
+import { type Cents, cents, mileageCents } from "../money/money.ts";
+import { type RateInForce, rateOn } from "../money/rates.ts";
+import { Problem } from "../problem.ts";
+import type { PurposeEntry } from "../teams/rate-book.ts";
+import type { LocalDate } from "../time/calendar.ts";
+import { type DriveFields, driveDate } from "./drive.ts";
+
+/** A rate as it was when a drive was classified, with the purpose and date that it was looked up for. */
+export interface FrozenRate extends RateInForce {
+  currency: string;
+  purposeId: string;
+  date: LocalDate;
+}
+
+/** What the server decides about a drive. A phone works it out too, but only as a preview. */
+export interface Valuation {
+  /** Fixed when the drive first becomes business. */
+  teamId: string | null;
+  /** Null unless the drive is business and its purpose has a rate. */
+  rate: FrozenRate | null;
+  /** The rate before the last reclassification or change of date, for undo. */
+  previousRate: FrozenRate | null;
+}
+
+export const NOT_VALUED: Valuation = { teamId: null, rate: null, previousRate: null };
+
+/** Distance × rate + parking + tolls. Null while the drive has no rate. */
+export function driveValue(drive: DriveFields, rate: FrozenRate | null): Cents | null {
+  if (!rate) return null;
+  return cents(
+    mileageCents(drive.distance.metres, rate, rate.currency) + drive.parkingCents + drive.tollCents,
+  );
+}
+
+/** The rate in force for a purpose on a local date, ready to be kept with a drive. */
+export function freezeRate({ purpose, program, book }: PurposeEntry, date: LocalDate): FrozenRate | null {
+  const rate = rateOn(purpose, program, date);
+  return rate && { ...rate, currency: book.currency, purposeId: purpose.id, date };
+}
+
+/**
+ * A drive's valuation after a change. The frozen rate stays while purpose and date do; otherwise
+ * it is `inherited` (by an undo or a split) if that fits them, or is looked up again.
+ */
+export function valueDrive(
+  drive: DriveFields,
+  before: Valuation,
+  purposes: ReadonlyMap<string, PurposeEntry>,
+  inherited: FrozenRate | null = null,
+): Valuation {
+  const previousRate = before.rate ?? before.previousRate;
+  if (drive.classification.status !== "business") return { teamId: before.teamId, rate: null, previousRate };
+
+  const { purposeId } = drive.classification;
+  const date = driveDate(drive);
+  const fits = (rate: FrozenRate | null) => rate?.purposeId === purposeId && rate.date === date;
+  if (fits(before.rate)) return before;
+
+  const entry = purposes.get(purposeId);
+  if (!entry)
+    throw new Problem("invalid", "That purpose is not one of your team's. Pick another.", "purposeId");
+  const { teamId } = entry.book;
+  if (before.teamId !== null && before.teamId !== teamId) {
+    const message =
+      "This drive belongs to the team it was first claimed from. Pick one of that team's purposes.";
+    throw new Problem("invalid", message, "purposeId");
+  }
+  return { teamId, rate: fits(inherited) ? inherited : freezeRate(entry, date), previousRate };
+}

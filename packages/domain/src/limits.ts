@@ -1,0 +1,28 @@
+/** Every size the product refuses to go past. Errors and docs quote these. */
+export const LIMITS = {
+  syncChanges: 500,
+  syncBytes: 5_000_000,
+  bodyBytes: 256_000,
+  routePoints: 10_000,
+  recordingMs: 24 * 3_600_000,
+  importDrives: 100_000,
+  importTableBytes: 25_000_000,
+  importHistoryBytes: 200_000_000,
+  pdfRows: 25_000,
+  members: 5_000,
+  purposes: 500,
+  recipients: 50,
+  favorites: 10_000,
+  vehicles: 200,
+  radiusM: { min: 25, max: 2_000 },
+  nameLength: 200,
+  addressLength: 500,
+  notesLength: 500,
+  passwordLength: { min: 8, max: 256 },
+  /** In the team's unit, for a distance that a person gave. */
+  typedDistance: 2_000,
+  fee: 10_000,
+  rate: 10,
+  /** How far ahead of the clock a drive may start. */
+  futureMs: 5 * 60_000,
+} as const;

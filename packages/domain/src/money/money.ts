@@ -1,0 +1,56 @@
+import { divideRounding, formatDecimal, parseDecimal } from "./decimal.ts";
+import { toHundredths, type Unit } from "./distance.ts";
+
+/** Hundredths of the currency's main unit, whatever its minor unit is. */
+export type Cents = number & { readonly brand: "Cents" };
+/** Ten-thousandths of the currency's main unit per mile or kilometre. */
+export type RateE4 = number & { readonly brand: "RateE4" };
+
+export const cents = (amount: number) => amount as Cents;
+export const rateE4 = (amount: number) => amount as RateE4;
+
+export interface Rate {
+  e4: RateE4;
+  unit: Unit;
+}
+
+// ISO 4217 currencies whose minor unit is not a hundredth.
+const WHOLE_CURRENCIES = new Set(
+  "BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF".split(" "),
+);
+const THOUSANDTH_CURRENCIES = new Set("BHD IQD JOD KWD LYD OMR TND".split(" "));
+
+/** Cents cannot hold a thousandth, so those currencies are refused, not rounded. */
+export function isSupportedCurrency(code: string): boolean {
+  return /^[A-Z]{3}$/.test(code) && !THOUSANDTH_CURRENCIES.has(code);
+}
+
+/** Distance × rate: the distance rounded to 0.01 of the rate's unit, the product half up to the minor unit. */
+export function mileageCents(metres: number, rate: Rate, currency: string): Cents {
+  const minorUnit = WHOLE_CURRENCIES.has(currency) ? 100 : 1;
+  return cents(divideRounding(toHundredths(metres, rate.unit) * rate.e4, 10_000 * minorUnit) * minorUnit);
+}
+
+export function sumCents(amounts: Iterable<Cents>): Cents {
+  let total = 0;
+  for (const amount of amounts) total += amount;
+  return cents(total);
+}
+
+export function parseMoney(input: string | number): Cents | null {
+  return parseDecimal(input, 2) as Cents | null;
+}
+
+export function parseRate(input: string | number): RateE4 | null {
+  return parseDecimal(input, 4) as RateE4 | null;
+}
+
+/** "12.00", or "12" in a currency with no minor unit. */
+export function formatMoney(amount: Cents, currency: string): string {
+  return formatDecimal(amount, 2, WHOLE_CURRENCIES.has(currency) && amount % 100 === 0 ? 0 : 2);
+}
+
+/** All of a rate's digits: "0.70", "0.725", "0.4505". */
+export function formatRate(rate: RateE4): string {
+  return formatDecimal(rate, 4, 2);
+}

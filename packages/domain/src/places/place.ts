@@ -1,0 +1,77 @@
+import type { FavoriteFields } from "../records/favorite.ts";
+import { foldText } from "../text.ts";
+import { METRES_PER_DEGREE, metresBetween, type Point } from "./geometry.ts";
+
+/** One end of a drive. Only its owner ever sees this; others get `sharedLabel`. */
+export interface Place {
+  /** Empty when only the position is known. */
+  address: string;
+  point: Point | null;
+  town: string | null;
+  /** The phone rested here overnight, or the driver asked: the team sees only the town. */
+  private: boolean;
+}
+
+export const UNNAMED_PLACE = "Unnamed place";
+const PRIVATE_PLACE = "Private place";
+const COORDINATES = /-?\d{1,3}\.\d{3,}\s*°?\s*[NS]?[\s,;]+-?\d{1,3}\.\d{3,}/i;
+
+export function placeAt(address: string, point: Point | null = null, town: string | null = null): Place {
+  return { address, point, town, private: false };
+}
+
+/** Metres from a favorite's centre if the place is inside it. A typed place can match by its text. */
+function metresInside(place: Place, favorite: FavoriteFields, folded: () => string): number | null {
+  if (place.point && favorite.point) {
+    if (Math.abs(place.point.lat - favorite.point.lat) * METRES_PER_DEGREE > favorite.radiusM) return null;
+    const metres = metresBetween(place.point, favorite.point);
+    return metres <= favorite.radiusM ? metres : null;
+  }
+  if (place.address === "") return null;
+  return folded() === foldText(favorite.address) || folded() === foldText(favorite.name) ? 0 : null;
+}
+
+/** The nearest of the favorites that `accept` lets through and that hold the place. */
+function nearestHolding<Favorite extends FavoriteFields>(
+  place: Place,
+  favorites: readonly Favorite[],
+  accept: (favorite: Favorite) => boolean,
+): Favorite | null {
+  let address: string | undefined;
+  const folded = () => (address ??= foldText(place.address));
+  let nearest: Favorite | null = null;
+  let least = Number.POSITIVE_INFINITY;
+  for (const favorite of favorites) {
+    const metres = accept(favorite) ? metresInside(place, favorite, folded) : null;
+    if (metres !== null && metres < least) [nearest, least] = [favorite, metres];
+  }
+  return nearest;
+}
+
+export function favoriteAt<Favorite extends FavoriteFields>(place: Place, favorites: readonly Favorite[]) {
+  return nearestHolding(place, favorites, (favorite) => favorite.deletedAt === null);
+}
+
+/** What the driver sees: the favorite's name, else the address, else "lat, lng". */
+export function ownLabel(place: Place, favorites: readonly FavoriteFields[]): string {
+  const position = place.point
+    ? `${place.point.lat.toFixed(5)}, ${place.point.lng.toFixed(5)}`
+    : UNNAMED_PLACE;
+  return favoriteAt(place, favorites)?.name ?? (place.address || position);
+}
+
+/**
+ * All that anyone else sees of a place. Pass deleted favorites too:
+ * deleting a private one does not uncover the drives that began before (`startAt`).
+ */
+export function sharedLabel(place: Place, startAt: number, favorites: readonly FavoriteFields[]): string {
+  const hiding = nearestHolding(
+    place,
+    favorites,
+    (favorite) => favorite.private && (favorite.deletedAt === null || startAt < favorite.deletedAt),
+  );
+  if (hiding) return hiding.town ?? place.town ?? PRIVATE_PLACE;
+  const label = favoriteAt(place, favorites)?.name ?? (place.private ? null : place.address);
+  if (label === null) return place.town ?? PRIVATE_PLACE;
+  return label === "" || COORDINATES.test(label) ? UNNAMED_PLACE : label;
+}

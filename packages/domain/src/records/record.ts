@@ -1,0 +1,39 @@
+import type { DriveFields } from "../drives/drive.ts";
+import type { Valuation } from "../drives/valuation.ts";
+import type { FavoriteFields } from "./favorite.ts";
+import type { PreferencesFields } from "./preferences.ts";
+import type { VehicleFields } from "./vehicle.ts";
+
+/** What a user owns and syncs. Each top-level key of a kind is merged on its own. */
+export interface FieldsByKind {
+  drive: DriveFields;
+  vehicle: VehicleFields;
+  favorite: FavoriteFields;
+  preferences: PreferencesFields;
+}
+export type Kind = keyof FieldsByKind;
+export const KINDS = ["preferences", "vehicle", "favorite", "drive"] as const satisfies Kind[];
+
+/** When a field was last edited, on the server's clock, and on which device. */
+export interface Stamp {
+  at: number;
+  by: string;
+}
+/** A field with no stamp has not been edited since its record was made. */
+export type Stamps = Record<string, Stamp>;
+
+interface RecordBase<K extends Kind> {
+  kind: K;
+  id: string;
+  fields: FieldsByKind[K];
+  stamps: Stamps;
+}
+
+export interface DriveRecord extends RecordBase<"drive"> {
+  valuation: Valuation;
+  /** The server's signature on the valuation, so that it can trust a copy after a backup is restored. */
+  seal?: string;
+}
+
+export type RecordOf<K extends Kind> = K extends "drive" ? DriveRecord : RecordBase<K>;
+export type OwnedRecord = RecordOf<Kind>;

@@ -1,0 +1,28 @@
+import type { LocalDate } from "../time/calendar.ts";
+
+export interface OdometerReading {
+  date: LocalDate;
+  metres: number;
+}
+
+export interface VehicleFields {
+  name: string;
+  plate: string | null;
+  archived: boolean;
+  inServiceOn: LocalDate | null;
+  odometer: OdometerReading[];
+  deletedAt: number | null;
+}
+
+export function vehicleFields(given: Pick<VehicleFields, "name"> & Partial<VehicleFields>): VehicleFields {
+  return { plate: null, archived: false, inServiceOn: null, odometer: [], deletedAt: null, ...given };
+}
+
+/** The chosen default while it is in use, else the first vehicle that is, else any: a drive must have one. */
+export function defaultVehicle<Vehicle extends VehicleFields & { id: string }>(
+  vehicles: readonly Vehicle[],
+  defaultVehicleId: string | null,
+): Vehicle | undefined {
+  const inUse = vehicles.filter((vehicle) => !vehicle.archived && vehicle.deletedAt === null);
+  return inUse.find(({ id }) => id === defaultVehicleId) ?? inUse[0] ?? vehicles[0];
+}

@@ -1,0 +1,82 @@
+import { string } from "yup";
+import { type Basis, STATUSES, type Status } from "../drives/drive.ts";
+import { dateInput, exactObject, idInput } from "../inputs.ts";
+import type { Unit } from "../money/distance.ts";
+import type { LocalDate } from "../time/calendar.ts";
+
+export const reportFilterSchema = exactObject({
+  member: idInput("Member"),
+  from: dateInput("From"),
+  to: dateInput("To"),
+  status: string().oneOf(STATUSES),
+  vehicle: idInput("Vehicle"),
+  purpose: idInput("Purpose"),
+}).test("range", ({ from, to }, { createError }) => {
+  return !from || !to || from <= to || createError({ path: "to", message: "To can't be before From." });
+});
+
+/** Without a status, a report holds business drives. */
+export interface ReportFilter {
+  member?: string;
+  from?: LocalDate;
+  to?: LocalDate;
+  status?: Status;
+  vehicle?: string;
+  purpose?: string;
+}
+
+/** A drive as its team's admins may see it, and no more. Decimals are strings. */
+export interface SharedDrive {
+  id: string;
+  userId: string;
+  member: string;
+  status: Status;
+  date: LocalDate;
+  startAt: string;
+  endAt: string;
+  /** Shared labels, never more. */
+  from: string;
+  to: string;
+  distance: string;
+  firstDistance: string | null;
+  basis: Basis;
+  vehicleId: string;
+  vehicle: string;
+  purposeId: string | null;
+  purpose: string | null;
+  notes: string;
+  rateApplied: string | null;
+  rateUnit: Unit | null;
+  provisional: boolean;
+  parkingFee: string;
+  tollFee: string;
+  /** Includes the fees. Null where there is no rate. */
+  value: string | null;
+}
+
+/** Each figure is the sum of the rows' own rounded figures. */
+export interface ReportTotals {
+  drives: number;
+  distance: string;
+  fees: string;
+  value: string;
+}
+
+export interface ReportGroup extends ReportTotals {
+  id: string;
+  name: string;
+}
+
+export interface Page<Item> {
+  items: Item[];
+  /** Pass as `cursor` for the next page. */
+  next: string | null;
+}
+
+export interface Report extends Page<SharedDrive> {
+  unit: Unit;
+  currency: string;
+  totals: ReportTotals;
+  byMember: ReportGroup[];
+  byVehicle: (ReportGroup & { userId: string })[];
+}

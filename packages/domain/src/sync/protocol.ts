@@ -1,0 +1,89 @@
+import type { ProblemDetail } from "../problem.ts";
+import type { FieldsByKind, Kind, OwnedRecord } from "../records/record.ts";
+import type { RateBook } from "../teams/rate-book.ts";
+import type { Team, User } from "../teams/team.ts";
+
+export const SYNC_PROTOCOL = 1;
+
+/** Makes a record. Where the id exists already it does nothing, so a replay is harmless. */
+export interface CreateOp<K extends Kind = Kind> {
+  type: "create";
+  kind: K;
+  id: string;
+  fields: FieldsByKind[K];
+  /** A drive split off another keeps that one's frozen rate. */
+  rateFrom?: string;
+}
+
+export interface EditOp<K extends Kind = Kind> {
+  type: "edit";
+  kind: K;
+  id: string;
+  fields: Partial<FieldsByKind[K]>;
+  /** The time of each of the record's stamps, as the device knew them when it made the edit. */
+  seen: Record<string, number>;
+}
+
+/** After a backup is restored: a record as the server once acknowledged it. */
+export interface ResendOp {
+  type: "resend";
+  record: OwnedRecord;
+}
+
+export type WriteOp = { [K in Kind]: CreateOp<K> | EditOp<K> }[Kind];
+export type Op = WriteOp | ResendOp;
+
+export const INTENTS = ["undo", "merge", "split"] as const;
+export type Intent = (typeof INTENTS)[number];
+
+/** One action of the driver's. It applies whole or not at all, and gets its own answer. */
+export interface Change {
+  id: string;
+  /** The device's clock when the change was made. */
+  at: number;
+  /** The server's clock in the last reply that the device had by then. The change cannot be older. */
+  after: number;
+  intent?: Intent;
+  ops: Op[];
+}
+
+export interface SyncRequest {
+  protocol: typeof SYNC_PROTOCOL;
+  deviceId: string;
+  /** The device's clock as it sends. */
+  clock: number;
+  /** From the last reply; null on a new device. */
+  cursor: string | null;
+  /** Oldest first, starting at the oldest that has no answer yet. */
+  changes: Change[];
+}
+
+export interface ChangeAnswer {
+  id: string;
+  /** Absent when the change was taken, even if a later edit overrides it. */
+  refused?: ProblemDetail;
+}
+
+/** What a device needs, besides its own records, to work offline. */
+export interface Account {
+  user: User;
+  team: Team;
+  /** The current team's first. Those of former teams name their purposes but hold no rates. */
+  rateBooks: RateBook[];
+}
+
+export interface SyncReply {
+  clock: number;
+  answers: ChangeAnswer[];
+  /**
+   * Records changed since the cursor, and every record that the request's changes touched, as they are now.
+   * A new device also gets its vehicles, favorites and newest drives in its first reply.
+   */
+  records: OwnedRecord[];
+  cursor: string;
+  /** More records wait behind the cursor. */
+  more: boolean;
+  /** The cursor is from before a backup was restored. Pulling starts over, and the device resends what is lacking. */
+  restored: boolean;
+  account: Account;
+}

@@ -1,0 +1,36 @@
+import type { Program, Purpose } from "../money/rates.ts";
+
+/** All that is needed to value a team's drives. */
+export interface RateBook {
+  teamId: string;
+  teamName: string;
+  currency: string;
+  activeProgramId: string;
+  programs: Program[];
+  purposes: Purpose[];
+}
+
+export interface PurposeEntry {
+  purpose: Purpose;
+  program: Program;
+  book: RateBook;
+}
+
+/** Every purpose by id, archived and replaced ones included, since a queued change may still name one. */
+export function indexPurposes(books: readonly RateBook[]): Map<string, PurposeEntry> {
+  const index = new Map<string, PurposeEntry>();
+  for (const book of books) {
+    for (const purpose of book.purposes) {
+      const program = book.programs.find(({ id }) => id === purpose.programId);
+      if (program) index.set(purpose.id, { purpose, program, book });
+    }
+  }
+  return index;
+}
+
+/** What the picker offers: the active program's purposes, the default first. */
+export function offeredPurposes(book: RateBook): Purpose[] {
+  return book.purposes
+    .filter((purpose) => purpose.programId === book.activeProgramId && !purpose.archived)
+    .sort((a, b) => Number(b.isDefault) - Number(a.isDefault));
+}

@@ -1,0 +1,48 @@
+/** A day on the calendar, "YYYY-MM-DD", in no zone. Such dates sort as text. */
+export type LocalDate = string;
+
+/** Both ends are included. */
+export interface DateRange {
+  from: LocalDate;
+  to: LocalDate;
+}
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+export const EARLIEST_DATE: LocalDate = "1970-01-01";
+
+export const utcDate = (ms: number): LocalDate => new Date(ms).toISOString().slice(0, 10);
+export const yearOf = (date: LocalDate) => Number(date.slice(0, 4));
+export const addDays = (date: LocalDate, days: number) => utcDate(Date.parse(date) + days * DAY_MS);
+export const daysBetween = (from: LocalDate, to: LocalDate) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+/** 0 is Sunday. */
+export const weekdayOf = (date: LocalDate) => new Date(date).getUTCDay();
+
+export function isLocalDate(text: string): boolean {
+  const ms = /^\d{4}-\d\d-\d\d$/.test(text) ? Date.parse(text) : Number.NaN;
+  // Date.parse rolls 30 February over into March.
+  return !Number.isNaN(ms) && utcDate(ms) === text;
+}
+
+/** Epoch ms of an ISO 8601 instant. Null if it names no offset or no real moment. */
+export function parseInstant(text: string): number | null {
+  const date = /^(.{10})T\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/.exec(text)?.[1];
+  const ms = date && isLocalDate(date) ? Date.parse(text) : Number.NaN;
+  return Number.isNaN(ms) ? null : ms;
+}
+
+/** The Monday to Sunday that holds a date. */
+export function weekOf(date: LocalDate): DateRange {
+  const from = addDays(date, -((weekdayOf(date) + 6) % 7));
+  return { from, to: addDays(from, 6) };
+}
+
+/** The month that holds a date, or the one `offset` months after it. */
+export function monthOf(date: LocalDate, offset = 0): DateRange {
+  const month = Number(date.slice(5, 7)) - 1 + offset;
+  return {
+    from: utcDate(Date.UTC(yearOf(date), month, 1)),
+    to: utcDate(Date.UTC(yearOf(date), month + 1, 0)),
+  };
+}

@@ -1,0 +1,59 @@
+// Builds what is missing or stale: `node scripts/build.ts [STEP...]`.
+import { execFileSync } from "node:child_process";
+import { createHash } from "node:crypto";
+import { existsSync, globSync, mkdirSync, readFileSync, writeFileSync } from "node:fs";
+import { dirname } from "node:path";
+
+interface Step {
+  name: string;
+  title: string;
+  inputs: string[];
+  output: string;
+  command: [string, ...string[]];
+  cwd: string;
+}
+
+const STEPS: Step[] = [
+  {
+    name: "gazetteer",
+    title: "the gazetteer",
+    inputs: ["packages/places/scripts/*.ts", "packages/places/package.json"],
+    output: "packages/places/generated",
+    command: ["node", "scripts/build-gazetteer.ts"],
+    cwd: "packages/places",
+  },
+  {
+    name: "web",
+    title: "the web app (about a minute the first time)",
+    inputs: [
+      "package-lock.json",
+      "packages/*/{src,scripts}/**/*.ts",
+      "apps/mobile/{.,src/**,assets,public}/*.*",
+    ],
+    output: "apps/mobile/dist",
+    command: ["expo", "export", "--platform", "web"],
+    cwd: "apps/mobile",
+  },
+];
+
+function fingerprint(patterns: string[]): string {
+  const hash = createHash("sha1");
+  for (const file of globSync(patterns, { exclude: ["**/*.test.*"] }).sort()) {
+    hash.update(file).update(readFileSync(file));
+  }
+  return hash.digest("hex");
+}
+
+const wanted = process.argv.slice(2);
+for (const { name, title, inputs, output, command, cwd } of STEPS) {
+  if (wanted.length > 0 && !wanted.includes(name)) continue;
+  const record = `node_modules/.cache/built/${name}`;
+  const current = fingerprint(inputs);
+  if (existsSync(output) && existsSync(record) && readFileSync(record, "utf8") === current) continue;
+
+  console.error(`Building ${title}...`);
+  const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", CI: "1" };
+  execFileSync(command[0], command.slice(1), { cwd, env, stdio: ["ignore", "ignore", "inherit"] });
+  mkdirSync(dirname(record), { recursive: true });
+  writeFileSync(record, current);
+}
