@@ -1,1 +1,1 @@
-export {};
+export type { Fix } from "./fix.ts";
