@@ -1,1 +1,9 @@
-export {};
+import { registerRootComponent } from "expo";
+import { createElement } from "react";
+
+// The phone also starts this file, with no screen, to run background tasks. Define those above this
+// line. The UI's modules are evaluated only once a screen is wanted.
+registerRootComponent(function Root() {
+  const { App } = require("./src/app.tsx") as typeof import("./src/app.tsx");
+  return createElement(App);
+});

@@ -1,0 +1,23 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="light dark" />
+    <title>Team Mileage</title>
+    <style>
+      html { --focus: #b3125f; background: #f3f6f1; }
+      @media (prefers-color-scheme: dark) {
+        html { --focus: #ff7db6; background: #10181d; }
+      }
+      html, body, #root { height: 100%; }
+      body { overflow: hidden; }
+      #root { display: flex; }
+      #root :focus-visible, [role="dialog"] :focus-visible { outline: 2px solid var(--focus); outline-offset: -2px; }
+    </style>
+  </head>
+  <body>
+    <noscript>Team Mileage needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
