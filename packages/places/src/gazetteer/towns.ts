@@ -1,0 +1,98 @@
+import { METRES_PER_DEGREE, metresBetween, type Point } from "@team-mileage/domain";
+import { type GazetteerData, type Region, SEPARATOR } from "./data.ts";
+
+export interface Town {
+  /** "Springfield" */
+  name: string;
+  /** "Springfield, IL" */
+  label: string;
+  /** Its centre, to about 100 m. */
+  point: Point;
+}
+
+/** `west` is greater than `east` when the box crosses the 180th meridian. */
+export interface Bounds {
+  south: number;
+  west: number;
+  north: number;
+  east: number;
+}
+
+/** Further than this from every town, a position is not near any. */
+const REACH_M = 40_000;
+/** A town with 100 times the people is named from 2.5 times as far, so a city keeps its outskirts. */
+const pull = (size: number) => 10 ** (size / 50);
+
+/** The first index of an ascending list whose value is at least `value`. */
+export function firstAtLeast(ascending: ArrayLike<number>, value: number): number {
+  let [low, high] = [0, ascending.length];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if ((ascending[middle] as number) < value) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** The gazetteer's rows, and the questions that go by position. */
+export class Towns {
+  readonly data: GazetteerData;
+  private readonly names: string[];
+  private readonly districts: Set<number>;
+
+  constructor(data: GazetteerData) {
+    this.data = data;
+    this.names = data.names.split(SEPARATOR);
+    this.districts = new Set(data.districts);
+  }
+
+  point(row: number): Point {
+    return { lat: (this.data.latE3[row] as number) / 1000, lng: (this.data.lngE3[row] as number) / 1000 };
+  }
+
+  size(row: number): number {
+    return this.data.size[row] as number;
+  }
+
+  region(row: number): Region {
+    return this.data.regions[this.data.region[row] as number] as Region;
+  }
+
+  town(row: number): Town {
+    const name = this.names[row] as string;
+    return { name, label: `${name}, ${this.region(row).label}`, point: this.point(row) };
+  }
+
+  /** The town that a position most likely belongs to. Never a district, which would tell too much of a private place. */
+  around(point: Point): Town | null {
+    const lat = REACH_M / METRES_PER_DEGREE;
+    const lng = Math.min(179, lat / Math.cos((point.lat * Math.PI) / 180));
+    const wrap = (degrees: number) => ((degrees + 540) % 360) - 180;
+    const [west, east] = [wrap(point.lng - lng), wrap(point.lng + lng)];
+    let [best, least] = [-1, Number.POSITIVE_INFINITY];
+    for (const row of this.rowsWithin({ south: point.lat - lat, north: point.lat + lat, west, east })) {
+      const metres = metresBetween(point, this.point(row));
+      const cost = metres / pull(this.size(row));
+      if (metres <= REACH_M && cost < least && !this.districts.has(row)) [best, least] = [row, cost];
+    }
+    return best < 0 ? null : this.town(best);
+  }
+
+  largestWithin(bounds: Bounds, count: number): Town[] {
+    return this.rowsWithin(bounds)
+      .sort((a, b) => this.size(b) - this.size(a))
+      .slice(0, count)
+      .map((row) => this.town(row));
+  }
+
+  private rowsWithin({ south, west, north, east }: Bounds): number[] {
+    const { latE3, lngE3 } = this.data;
+    const rows: number[] = [];
+    const end = firstAtLeast(latE3, Math.floor(north * 1000) + 1);
+    for (let row = firstAtLeast(latE3, south * 1000); row < end; row += 1) {
+      const lng = (lngE3[row] as number) / 1000;
+      if (west <= east ? lng >= west && lng <= east : lng >= west || lng <= east) rows.push(row);
+    }
+    return rows;
+  }
+}

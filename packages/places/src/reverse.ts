@@ -1,0 +1,46 @@
+import {
+  DEFAULT_RADIUS_M,
+  favoriteAt,
+  metresBetween,
+  type Place,
+  type Point,
+  placeAt,
+} from "@team-mileage/domain";
+import { townAround } from "./gazetteer/gazetteer.ts";
+import { answerWithin, GEOCODER_LIMIT_MS, type PlaceSources, readRecentPlaces } from "./sources.ts";
+
+/** The gazetteer has centres, not boundaries, so it can say that a drive ended near a town but not in it. */
+const NEAR = "Near ";
+/** Further than this, an earlier address may be the neighbour's. */
+const SAME_ADDRESS_M = 40;
+
+const isWithin = (place: Place, point: Point, metres: number) =>
+  place.point !== null && metresBetween(place.point, point) <= metres;
+
+/** Whether a place is named by more than the town that it is near. */
+export const hasOwnAddress = ({ address, town }: Place) => address !== "" && address !== NEAR + town;
+
+export async function withTown(place: Place): Promise<Place> {
+  if (place.town || !place.point) return place;
+  return { ...place, town: (await townAround(place.point))?.label ?? null };
+}
+
+export async function reverse(sources: PlaceSources, point: Point, online: boolean): Promise<Place> {
+  const { geocoder } = sources;
+  const favorite = favoriteAt(placeAt("", point), await sources.favorites());
+  const visits = (await readRecentPlaces(sources)).filter((place) =>
+    isWithin(place, point, DEFAULT_RADIUS_M),
+  );
+  const known =
+    favorite ??
+    visits.find((place) => hasOwnAddress(place) && isWithin(place, point, SAME_ADDRESS_M)) ??
+    (online && geocoder ? await answerWithin(GEOCODER_LIMIT_MS, () => geocoder.describe(point)) : null);
+
+  const place = await withTown(placeAt(known?.address ?? "", point, known?.town));
+  return {
+    ...place,
+    address: hasOwnAddress(place) || !place.town ? place.address : NEAR + place.town,
+    // A place that was private at the last visit stays so.
+    private: (favorite ?? visits[0])?.private ?? false,
+  };
+}

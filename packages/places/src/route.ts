@@ -1,0 +1,77 @@
+import {
+  DEFAULT_RADIUS_M,
+  type Distance,
+  type DriveFields,
+  estimateRoadMetres,
+  type FavoriteFields,
+  favoriteAt,
+  foldText,
+  metresBetween,
+  type Place,
+  type Route,
+} from "@team-mileage/domain";
+import { answerWithin, type PlaceSources, ROUTER_LIMIT_MS, readDrives } from "./sources.ts";
+
+export interface FoundRoute {
+  /** Its basis is "routed", or "estimated" for a straight line: a manual drive is never "recorded". */
+  distance: Distance;
+  route: Route | null;
+  source: "earlier-drive" | "router" | "straight-line";
+}
+
+/** A recording with more of it guessed than this is no better than a router. */
+const MOST_BRIDGED = 0.25;
+
+/** A test for "is this the same place?": in the same favorite, a short walk away, or the same typed text. */
+function samePlaceAs(place: Place, favorites: readonly FavoriteFields[]) {
+  const favorite = favoriteAt(place, favorites);
+  return (other: Place): boolean => {
+    if (favorite && favoriteAt(other, [favorite])) return true;
+    if (place.point && other.point) return metresBetween(place.point, other.point) <= DEFAULT_RADIUS_M;
+    return place.address !== "" && foldText(place.address) === foldText(other.address);
+  };
+}
+
+function isSoundRecording({ distance, origin, classification }: DriveFields): boolean {
+  return (
+    distance.basis === "recorded" &&
+    (distance.bridgedM ?? 0) <= distance.metres * MOST_BRIDGED &&
+    !(origin.doubt || origin.mocked || origin.interrupted) &&
+    !(classification.status === "personal" && classification.kind === "notDriving")
+  );
+}
+
+/** The middle one by distance, or the shorter of the middle two, so that one detour is not paid for ever. */
+function usualDrive(drives: DriveFields[]): DriveFields | undefined {
+  return drives.sort((a, b) => a.distance.metres - b.distance.metres)[(drives.length - 1) >> 1];
+}
+
+export async function route(sources: PlaceSources, from: Place, to: Place): Promise<FoundRoute | null> {
+  const favorites = await sources.favorites();
+  const [isStart, isEnd] = [samePlaceAs(from, favorites), samePlaceAs(to, favorites)];
+  if (isStart(to)) return null;
+
+  const recorded = (await readDrives(sources)).filter(isSoundRecording);
+  const earlier =
+    usualDrive(recorded.filter(({ start, end }) => isStart(start) && isEnd(end))) ??
+    usualDrive(recorded.filter(({ start, end }) => isStart(end) && isEnd(start)));
+  // Its track stays with it: on another drive's map it would pass for a recording.
+  if (earlier) {
+    return {
+      distance: { metres: earlier.distance.metres, basis: "routed" },
+      route: null,
+      source: "earlier-drive",
+    };
+  }
+
+  const { router } = sources;
+  const [start, end] = [from.point, to.point];
+  if (!start || !end) return null;
+  const road = router && (await answerWithin(ROUTER_LIMIT_MS, () => router(start, end)));
+  if (road && road.metres > 0) {
+    const { metres, polyline } = road;
+    return { distance: { metres, basis: "routed" }, route: { polyline, stops: [] }, source: "router" };
+  }
+  const metres = estimateRoadMetres(start, end);
+  return { distance: { metres, basis: "estimated" }, route: null, source: "straight-line" };
+}

@@ -1,0 +1,146 @@
+import {
+  type FavoriteFields,
+  favoriteAt,
+  fitsLength,
+  LIMITS,
+  ownLabel,
+  type Place,
+  type Point,
+  placeAt,
+} from "@team-mileage/domain";
+import { parseCoordinates } from "./coordinates.ts";
+import { findTowns } from "./gazetteer/gazetteer.ts";
+import { hasOwnAddress, reverse, withTown } from "./reverse.ts";
+import {
+  answerWithin,
+  GEOCODER_LIMIT_MS,
+  type Geocoder,
+  type PlaceSources,
+  readRecentPlaces,
+} from "./sources.ts";
+import { beginWordsOf, plainWords } from "./words.ts";
+
+export interface PlaceMatch {
+  /** What the list shows: a favorite's name, else the address, else "lat, lng". */
+  label: string;
+  place: Place;
+  /** A "town" match has the town's centre as its point, even when a street was typed before the town. */
+  source: "favorite" | "recent" | "geocoder" | "town" | "coordinates";
+}
+
+export interface SearchOptions {
+  /** Towns near here come first. By default, where the last drive ended. */
+  near?: Point;
+  limit?: number;
+  /** False leaves out the geocoder, for an answer at each keystroke. */
+  online?: boolean;
+}
+
+const DEFAULT_LIMIT = 8;
+const LEAST_GEOCODED_LETTERS = 3;
+/** Each costs a second request, and phones ration them. */
+const MOST_GEOCODED = 3;
+
+const matchOf = (source: PlaceMatch["source"], place: Place) => ({ label: place.address, place, source });
+
+function favoriteMatch({ name, address, point, town, private: hidden }: FavoriteFields): PlaceMatch {
+  return {
+    label: name,
+    place: { address: address || name, point, town, private: hidden },
+    source: "favorite",
+  };
+}
+
+async function geocode(geocoder: Geocoder, text: string): Promise<PlaceMatch[]> {
+  const points = (await geocoder.locate(text)).slice(0, MOST_GEOCODED);
+  return Promise.all(
+    points.map(async (point) => {
+      const described = await geocoder.describe(point).catch(() => null);
+      return matchOf("geocoder", placeAt(described?.address || text, point, described?.town));
+    }),
+  );
+}
+
+/** Towns for the text. Failing that, for what follows its first comma or two, with the street kept as typed. */
+async function townMatches(text: string, near: Point | null, count: number): Promise<PlaceMatch[]> {
+  const parts = text.split(",").map((part) => part.trim());
+  for (let streetParts = 0; streetParts < Math.min(parts.length, 3); streetParts += 1) {
+    const rest = parts.slice(streetParts).join(" ");
+    // In "Nowhere, IL" the last part is a state, not the start of a town.
+    if (streetParts > 0 && rest.length <= 3) break;
+    const matches = (await findTowns(rest, near, count))
+      .map(({ label, point }) => placeAt([...parts.slice(0, streetParts), label].join(", "), point, label))
+      .filter(({ address }) => fitsLength(address, LIMITS.addressLength));
+    if (matches.length > 0) return matches.map((place) => matchOf("town", place));
+  }
+  return [];
+}
+
+export function createSearch(sources: PlaceSources) {
+  // Folding every favorite at every keystroke would be most of a search's work.
+  const folded = new Map<string, string>();
+  function wordsOf(text: string): string {
+    const words = folded.get(text) ?? plainWords(text);
+    folded.set(text, words);
+    return words;
+  }
+
+  function ownMatches(
+    typed: string[],
+    favorites: readonly FavoriteFields[],
+    recents: Place[],
+    limit: number,
+  ) {
+    const byName: FavoriteFields[] = [];
+    const byAddress: FavoriteFields[] = [];
+    for (const favorite of favorites) {
+      if (favorite.deletedAt !== null) continue;
+      const name = wordsOf(favorite.name);
+      if (beginWordsOf(typed, name)) byName.push(favorite);
+      else if (beginWordsOf(typed, `${name} ${wordsOf(favorite.address)}`)) byAddress.push(favorite);
+    }
+    const listed = [...byName, ...byAddress].slice(0, limit);
+    const matches = listed.map(favoriteMatch);
+    const seen = new Set<string>();
+    for (const place of recents) {
+      if (matches.length === limit) break;
+      const words = wordsOf(place.address);
+      if (!hasOwnAddress(place) || seen.has(words) || !beginWordsOf(typed, words)) continue;
+      seen.add(words);
+      if (!favoriteAt(place, listed)) matches.push(matchOf("recent", place));
+    }
+    return matches;
+  }
+
+  return async function search(given: string, options: SearchOptions = {}): Promise<PlaceMatch[]> {
+    const { limit = DEFAULT_LIMIT, online = true } = options;
+    const text = given.trim();
+    if (!fitsLength(text, LIMITS.addressLength)) return [];
+    const favorites = await sources.favorites();
+
+    const position = parseCoordinates(text);
+    if (position) {
+      const place = await reverse(sources, position, online);
+      return [{ label: ownLabel(place, favorites), place, source: "coordinates" }];
+    }
+
+    const recents = await readRecentPlaces(sources);
+    const matches = ownMatches(plainWords(text).split(" "), favorites, recents, limit);
+    if (text !== "" && matches.length < limit) {
+      const { geocoder } = sources;
+      const near = options.near ?? [...recents, ...favorites].find((place) => place.point)?.point ?? null;
+      const [geocoded, towns] = await Promise.all([
+        online && geocoder && text.length >= LEAST_GEOCODED_LETTERS
+          ? answerWithin(GEOCODER_LIMIT_MS, () => geocode(geocoder, text))
+          : null,
+        townMatches(text, near, limit),
+      ]);
+      for (const match of [...(geocoded ?? []), ...towns]) {
+        if (!matches.some(({ place }) => place.address === match.place.address)) matches.push(match);
+      }
+    }
+    return Promise.all(
+      matches.slice(0, limit).map(async (match) => ({ ...match, place: await withTown(match.place) })),
+    );
+  };
+}
