@@ -1,1 +1,1 @@
-export {};
+export { readTrace } from "./traces/read-trace.ts";

@@ -1,0 +1,19 @@
+import { foldText } from "@team-mileage/domain";
+import type { Position } from "../line-note.ts";
+
+/** A row that holds something. Empty rows are never made. */
+export interface Row extends Position {
+  cells: string[];
+  /** A quotation mark opens and never closes, so the cells cannot be told apart. */
+  broken?: true;
+}
+
+export const BROKEN_ROW = "A quotation mark is out of place, so the columns can't be told apart.";
+
+/** Exports put banners and summaries above their table, but not more rows than this. */
+export const HEADER_SEARCH_ROWS = 300;
+
+export const isBlank = (cell: string) => cell.trim() === "";
+
+/** A column's name or a keyword as it is compared: "START_DATE*" and "Start date" are one name. */
+export const keyword = (text: string) => foldText(text.slice(0, 80)).replace(/[^a-z0-9]/g, "");
