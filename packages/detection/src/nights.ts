@@ -1,0 +1,18 @@
+import { metresBetween, type Point } from "@team-mileage/domain";
+import type { Stay } from "./state.ts";
+import { THRESHOLDS } from "./thresholds.ts";
+
+const HOUR = 3_600_000;
+const DAY = 24 * HOUR;
+const REMEMBERED = 8;
+
+const isNear = (a: Point, b: Point) => metresBetween(a, b) <= 2 * THRESHOLDS.fenceM;
+
+export const isOvernightPlace = (nights: Point[], point: Point) => nights.some((night) => isNear(night, point));
+
+/** Adds a stay that ends now, if it was overnight. The sun's time at its longitude stands in for a time zone. */
+export function rememberNight(nights: Point[], { centre, since }: Stay, now: number): Point[] {
+  const nightOf = (time: number) => Math.floor((time + (centre.lng / 15 - 3) * HOUR) / DAY);
+  if (now - since < THRESHOLDS.nightMs || nightOf(since) === nightOf(now)) return nights;
+  return [centre, ...nights.filter((night) => !isNear(night, centre))].slice(0, REMEMBERED);
+}

@@ -1,0 +1,59 @@
+import type { Point } from "@team-mileage/domain";
+import type { DetectorState, Outing } from "./state.ts";
+import { THRESHOLDS } from "./thresholds.ts";
+
+export type GpsMode = "parked" | "checking" | "recording";
+
+/** What the detector wants of the phone. Times are on the phone's clock. */
+export interface DetectorStatus {
+  gps: GpsMode;
+  /** Where the geofence belongs. Null until the first exact fix. */
+  fence: (Point & { radiusM: number }) | null;
+  /** When a `time` event would next change something, if no fix comes first. */
+  settleAt: number | null;
+  /** The drive in progress. Its start and distance are rough until it ends. */
+  recording: { startAt: number; metres: number; manual: boolean } | null;
+}
+
+/** When an outing's stillness has lasted long enough for GPS to go off. */
+export function restsAt({ checkUntil, last }: DetectorState, outing: Outing): number {
+  if (outing.manual) return outing.movedAt + THRESHOLDS.forgottenMs;
+  if (!outing.driving) return Math.max(checkUntil, outing.drivenAt + THRESHOLDS.checkMs);
+  const walking = last?.activity === "walking";
+  return Math.min(
+    outing.movedAt + THRESHOLDS.stopAfterMs,
+    outing.drivenAt + (walking ? THRESHOLDS.stopAfterMs : THRESHOLDS.crawlMs),
+  );
+}
+
+/** Whether the fixes stopped while the car was at speed. */
+export const wentSilent = ({ last, speed, now }: DetectorState) =>
+  last !== null && speed > THRESHOLDS.cruisingSpeed && now - last.ts > THRESHOLDS.holeMs;
+
+/** When an outing is over. One that went silent stays open, with GPS off, in case it was a tunnel. */
+export function endsAt(state: DetectorState, outing: Outing): number {
+  const rests = restsAt(state, outing);
+  return outing.driving && wentSilent(state) ? Math.max(rests, outing.movedAt + THRESHOLDS.longestHoleMs) : rests;
+}
+
+export function statusOf(state: DetectorState): DetectorStatus {
+  const { outing, now, checkUntil, clockShiftMs, stay, last } = state;
+  const underWay = outing !== null && now < restsAt(state, outing);
+  const checking = underWay || now < checkUntil;
+  const centre = outing && !underWay ? last : stay?.centre;
+  const due = [checkUntil, ...(outing ? [restsAt(state, outing), endsAt(state, outing)] : [])].filter(
+    (time) => time > now,
+  );
+  return {
+    gps: underWay && outing.driving ? "recording" : checking ? "checking" : "parked",
+    fence: centre ? { lat: centre.lat, lng: centre.lng, radiusM: THRESHOLDS.fenceM } : null,
+    settleAt: due.length > 0 ? Math.min(...due) - clockShiftMs : null,
+    recording: outing?.driving
+      ? {
+          startAt: outing.openedAt - clockShiftMs,
+          metres: Math.round(outing.metres),
+          manual: outing.manual,
+        }
+      : null,
+  };
+}

@@ -1,0 +1,60 @@
+const MINUTE = 60_000;
+
+/** Every number by which the detector decides. docs/detection.md gives the reasoning. Speeds are in m/s. */
+export const THRESHOLDS = {
+  /** A drive starts after a minute above 15 km/h, and ends after five minutes at rest. */
+  drivingSpeed: 15 / 3.6,
+  startAfterMs: MINUTE,
+  stopAfterMs: 5 * MINUTE,
+  /** A detected drive under 0.3 mi or one minute is dropped. */
+  shortestM: 482.8,
+  shortestMs: MINUTE,
+  /** A pause that outlasts most red lights is remembered as a place to split the drive. */
+  shortStopMs: 100_000,
+  /** Brisk walking. Anything slower at either end of a drive is not part of it. */
+  walkingSpeed: 2.2,
+  /** How long movement at a walker's pace may still turn out to be a traffic jam. */
+  crawlMs: 15 * MINUTE,
+
+  fenceM: 150,
+  /** How long GPS looks for a drive after a wake. */
+  checkMs: 3 * MINUTE,
+  /** How long a motion reading describes the fixes that follow it. */
+  motionMs: 2 * MINUTE,
+  /** A recording that was started by hand and never stopped ends after this long at rest. */
+  forgottenMs: 60 * MINUTE,
+
+  /** A vaguer fix comes from cell towers: it can wake the detector, but measures nothing. */
+  coarseM: 250,
+  /** The least movement that counts, however exact two fixes claim to be. */
+  stepM: 30,
+  /** 300 km/h. */
+  impossibleSpeed: 83,
+  /** A fix this far from the one before is believed only when the next one agrees. */
+  leapM: 500,
+  /** Timestamps may disagree with the clock by this much before either is called wrong. */
+  clockSlackMs: 2 * MINUTE,
+
+  /** Silence longer than this is a hole, whose distance is an estimate. */
+  holeMs: MINUTE,
+  longestHoleMs: 30 * MINUTE,
+  /** Nobody parks at 30 km/h: silence that begins above it is a tunnel or a dead battery. */
+  cruisingSpeed: 30 / 3.6,
+  /** 40 km/h, to date a departure that no fix saw. */
+  townSpeed: 40 / 3.6,
+  /** The longest unseen start that is added to a drive. A longer one is offered as a missed drive. */
+  longestUnseenM: 5_000,
+  /** How far people walk from where they park. A longer move with no track may be a missed drive. */
+  walkToCarM: 500,
+
+  /** A cyclist holds neither 36 km/h for half of a ride nor 65 km/h for a twentieth of it. */
+  rideMedianSpeed: 10,
+  rideTopSpeed: 18,
+  /** Under 27 km/h throughout, with no sign of an engine, is a run or an easy ride. */
+  easyRideSpeed: 7.5,
+  /** In m/s² over ten seconds. Cars in town pass it often, and legs seldom do. */
+  engineAcceleration: 0.4,
+
+  /** A stay this long that includes 03:00 is overnight. */
+  nightMs: 5 * 60 * MINUTE,
+} as const;
