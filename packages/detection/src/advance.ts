@@ -1,6 +1,15 @@
 import { LIMITS, metresBetween } from "@team-mileage/domain";
 import type { Fix } from "./fix.ts";
-import { accuracyOf, hasMoved, isCoarse, isDriven, isFast, isHole, isSharper, speedBetween } from "./movement.ts";
+import {
+  accuracyOf,
+  hasMoved,
+  isCoarse,
+  isDriven,
+  isFast,
+  isHole,
+  isSharper,
+  speedBetween,
+} from "./movement.ts";
 import { rememberNight } from "./nights.ts";
 import { isReachable, isWellFormed, screenFix } from "./screening.ts";
 import type { DetectorState, Outing } from "./state.ts";

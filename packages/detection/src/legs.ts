@@ -18,7 +18,8 @@ function isJam(track: Fix[], slow: Step[], before: Step, after: Step): boolean {
 /** Whether two steps in a row went onward at speed. A position that flips between two spots never does. */
 const goesOnward = ([a, b]: [Step, Step]) =>
   b.from.ts - a.to.ts < THRESHOLDS.holeMs &&
-  metresBetween(a.from, b.to) > Math.max(metresBetween(a.from, a.to), metresBetween(b.from, b.to)) + THRESHOLDS.stepM / 2;
+  metresBetween(a.from, b.to) >
+    Math.max(metresBetween(a.from, a.to), metresBetween(b.from, b.to)) + THRESHOLDS.stepM / 2;
 
 function isRolling(a: Fix, b: Fix): boolean {
   if (b.ts - a.ts > THRESHOLDS.holeMs || isOnFoot(b)) return false;
@@ -33,7 +34,8 @@ export interface Leg {
 
 /** From first movement to arrival: the driven steps, and the slow metres of leaving and parking. */
 function legOf(track: Fix[], driven: Step[]): Leg {
-  const rolling = (i: number) => i >= 0 && i + 1 < track.length && isRolling(track[i] as Fix, track[i + 1] as Fix);
+  const rolling = (i: number) =>
+    i >= 0 && i + 1 < track.length && isRolling(track[i] as Fix, track[i + 1] as Fix);
   const opening = driven[0] as Step;
   let first = opening.fromIndex;
   let last = (driven.at(-1) as Step).toIndex;

@@ -21,7 +21,11 @@ export function measureLength(fixes: Fix[]): Length {
   let bridgedM = 0;
   fixes.forEach((fix, i) => {
     const straight = metresBetween(from, fix);
-    if (i === 0 || (i < fixes.length - 1 && straight < Math.max(15, (accuracyOf(from) + accuracyOf(fix)) / 2))) return;
+    if (
+      i === 0 ||
+      (i < fixes.length - 1 && straight < Math.max(15, (accuracyOf(from) + accuracyOf(fix)) / 2))
+    )
+      return;
     const hole = isHole(fixes[i - 1] as Fix, fix);
     metres += hole ? straight * ROAD_FACTOR : straight;
     if (hole) bridgedM += straight * ROAD_FACTOR;

@@ -5,7 +5,8 @@ import { THRESHOLDS } from "./thresholds.ts";
 /** What GPS under an open sky manages, for sources that state no accuracy. */
 const USUAL_ACCURACY_M = 10;
 
-export const accuracyOf = ({ accuracy }: Fix) => (accuracy !== null && accuracy > 0 ? accuracy : USUAL_ACCURACY_M);
+export const accuracyOf = ({ accuracy }: Fix) =>
+  accuracy !== null && accuracy > 0 ? accuracy : USUAL_ACCURACY_M;
 export const isCoarse = (fix: Fix) => accuracyOf(fix) > THRESHOLDS.coarseM;
 export const isOnFoot = ({ activity }: Fix) => activity === "walking" || activity === "running";
 
@@ -23,7 +24,8 @@ export const hasMoved = (a: Fix, b: Fix) =>
 export const isSharper = (fix: Fix, than: Fix) => accuracyOf(fix) * 2 < accuracyOf(than);
 
 /** Whether two fixes in a row have a stretch of road between them that nothing saw. */
-export const isHole = (a: Fix, b: Fix) => b.ts - a.ts > THRESHOLDS.holeMs && certainMetres(a, b) > THRESHOLDS.fenceM;
+export const isHole = (a: Fix, b: Fix) =>
+  b.ts - a.ts > THRESHOLDS.holeMs && certainMetres(a, b) > THRESHOLDS.fenceM;
 
 /** Whether a step was made at a vehicle's pace. A vague position can make a walker look fast. */
 export function isFast(a: Fix, b: Fix): boolean {

@@ -8,7 +8,8 @@ const REMEMBERED = 8;
 
 const isNear = (a: Point, b: Point) => metresBetween(a, b) <= 2 * THRESHOLDS.fenceM;
 
-export const isOvernightPlace = (nights: Point[], point: Point) => nights.some((night) => isNear(night, point));
+export const isOvernightPlace = (nights: Point[], point: Point) =>
+  nights.some((night) => isNear(night, point));
 
 /** Adds a stay that ends now, if it was overnight. The sun's time at its longitude stands in for a time zone. */
 export function rememberNight(nights: Point[], { centre, since }: Stay, now: number): Point[] {

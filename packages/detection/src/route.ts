@@ -18,7 +18,13 @@ function shortStops(line: Milestone[], clockShiftMs: number): Stop[] {
     if (here.metres > 0 && leftAt - here.fix.ts >= THRESHOLDS.shortStopMs) {
       const { lat, lng, ts } = here.fix;
       const metres = Math.round(here.metres);
-      stops.push({ lat, lng, arrivedAt: Math.round(ts - clockShiftMs), leftAt: leftAt - clockShiftMs, metres });
+      stops.push({
+        lat,
+        lng,
+        arrivedAt: Math.round(ts - clockShiftMs),
+        leftAt: leftAt - clockShiftMs,
+        metres,
+      });
     }
     here = next;
   }
@@ -30,7 +36,12 @@ function shortStops(line: Milestone[], clockShiftMs: number): Stop[] {
 
 /** The line as drawn on a map: within a few metres of the track, or coarser if it is very long. */
 export function routeOf(line: Milestone[], clockShiftMs: number): Route {
-  let points = line.map(({ fix: { lat, lng } }) => ({ lat, lng, x: lng * Math.cos(((line[0] as Milestone).fix.lat * Math.PI) / 180), y: lat }));
+  let points = line.map(({ fix: { lat, lng } }) => ({
+    lat,
+    lng,
+    x: lng * Math.cos(((line[0] as Milestone).fix.lat * Math.PI) / 180),
+    y: lat,
+  }));
   let toleranceM = TOLERANCE_M;
   do {
     points = simplify(points, toleranceM / METRES_PER_DEGREE) as typeof points;

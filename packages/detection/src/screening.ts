@@ -29,7 +29,8 @@ export function screenFix({ last, leap }: Screen, fix: Fix): Screen & { believed
     if (!isReachable(last, leap) && !isReachable(last, fix) && fix.ts - leap.ts < THRESHOLDS.holeMs) {
       return { last, leap, believed: [] };
     }
-    if (isReachable(last, leap) || !isReachable(last, fix)) return { last: fix, leap: null, believed: [leap, fix] };
+    if (isReachable(last, leap) || !isReachable(last, fix))
+      return { last: fix, leap: null, believed: [leap, fix] };
     return { last: fix, leap: null, believed: [fix] };
   }
   if (certainMetres(last, fix) > THRESHOLDS.leapM || !isReachable(last, fix)) {

@@ -33,7 +33,9 @@ export const wentSilent = ({ last, speed, now }: DetectorState) =>
 /** When an outing is over. One that went silent stays open, with GPS off, in case it was a tunnel. */
 export function endsAt(state: DetectorState, outing: Outing): number {
   const rests = restsAt(state, outing);
-  return outing.driving && wentSilent(state) ? Math.max(rests, outing.movedAt + THRESHOLDS.longestHoleMs) : rests;
+  return outing.driving && wentSilent(state)
+    ? Math.max(rests, outing.movedAt + THRESHOLDS.longestHoleMs)
+    : rests;
 }
 
 export function statusOf(state: DetectorState): DetectorStatus {

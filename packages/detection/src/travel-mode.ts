@@ -29,12 +29,14 @@ export function travelMode(fixes: Fix[]): TravelMode {
   const human = moving.filter(({ fix }) => isOnFoot(fix) || fix.activity === "cycling").length;
   const motor = moving.filter(({ fix }) => fix.activity === "automotive").length;
   if (motor > human) return "motor";
-  if (human > 2 * motor && human > moving.length / 4) return topSpeed > THRESHOLDS.rideTopSpeed ? "cycling" : "human";
+  if (human > 2 * motor && human > moving.length / 4)
+    return topSpeed > THRESHOLDS.rideTopSpeed ? "cycling" : "human";
 
   const accelerations = pairs(samples)
     .filter(([a, b]) => Math.max(a.speed, b.speed) > THRESHOLDS.walkingSpeed)
     .map(([a, b]) => Math.abs(b.speed - a.speed) / ((a.seconds + b.seconds) / 2));
-  if (topSpeed > THRESHOLDS.rideTopSpeed || quantile(accelerations, 0.9) > THRESHOLDS.engineAcceleration) return "motor";
+  if (topSpeed > THRESHOLDS.rideTopSpeed || quantile(accelerations, 0.9) > THRESHOLDS.engineAcceleration)
+    return "motor";
   return topSpeed < THRESHOLDS.easyRideSpeed ? "human" : "cycling";
 }
 
