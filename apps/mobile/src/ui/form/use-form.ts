@@ -1,0 +1,58 @@
+import { yupResolver } from "@hookform/resolvers/yup";
+import { Problem } from "@team-mileage/domain";
+import {
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type Resolver,
+  type UseFormReturn,
+  useForm as useHookForm,
+} from "react-hook-form";
+import type { AnyObjectSchema } from "yup";
+import { errorMessage } from "../error-message";
+
+interface FormOptions<Values> {
+  schema: AnyObjectSchema;
+  defaults: Values;
+  /** Gets the values as they were entered. A Problem that it throws shows beside the field that it names. */
+  onSubmit(values: Values): unknown;
+}
+
+export interface Form<Values extends FieldValues> extends UseFormReturn<Values> {
+  submit(): void;
+  busy: boolean;
+  dirty: boolean;
+  /** A failure that belongs to no field. */
+  failure: string | undefined;
+}
+
+export function useForm<Values extends FieldValues>({
+  schema,
+  defaults,
+  onSubmit,
+}: FormOptions<Values>): Form<Values> {
+  const form = useHookForm<Values>({
+    defaultValues: defaults as DefaultValues<Values>,
+    resolver: yupResolver(schema, { abortEarly: false }, { raw: true }) as Resolver<Values>,
+  });
+
+  const submit = form.handleSubmit(async (values) => {
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      // The server names "team.currency" where the form has "currency".
+      const named = error instanceof Problem ? error.field?.split(".").at(-1) : undefined;
+      const name = named && named in defaults ? (named as Path<Values>) : "root";
+      form.setError(name, { message: errorMessage(error) }, { shouldFocus: true });
+    }
+  });
+
+  const { isSubmitting, isDirty, errors } = form.formState;
+  return {
+    ...form,
+    submit: () => void (isSubmitting || submit()),
+    busy: isSubmitting,
+    dirty: isDirty,
+    failure: errors.root?.message,
+  };
+}

@@ -1,0 +1,101 @@
+// Figures and dates in the device's locale. The domain decides every digit and every day; Intl only
+// dresses them, and is given no time zone but UTC because phones get other zones wrong.
+import {
+  type Cents,
+  type DateRange,
+  formatDistance,
+  formatMoney,
+  formatRate,
+  type LocalDate,
+  localDate,
+  localTime,
+  MINUTE_MS,
+  type Rate,
+  type Times,
+  type Unit,
+} from "@team-mileage/domain";
+import { deviceTimeZone, LOCALE, USES_24_HOURS } from "./locale";
+
+// Making a formatter costs far more than using one.
+const numberFormats = new Map<string, Intl.NumberFormat>();
+
+/** A decimal such as "1234.50" with exactly its digits. A double carries 15 of them unchanged. */
+export function numberText(decimal: string | number, currency?: string): string {
+  const digits = String(decimal).split(".")[1]?.length ?? 0;
+  const key = `${currency} ${digits}`;
+  const format =
+    numberFormats.get(key) ??
+    new Intl.NumberFormat(LOCALE, {
+      ...(currency && { style: "currency", currency }),
+      minimumFractionDigits: digits,
+      maximumFractionDigits: digits,
+    });
+  numberFormats.set(key, format);
+  return format.format(Number(decimal));
+}
+
+/** "$12.00", from cents or from the server's decimal string. */
+export const moneyText = (amount: Cents | string, currency: string) =>
+  numberText(typeof amount === "string" ? amount : formatMoney(amount, currency), currency);
+
+/** "$0.725/mi". */
+export const rateText = (rate: Rate, currency: string) =>
+  `${numberText(formatRate(rate.e4), currency)}/${rate.unit}`;
+
+/** "10.25 mi", from metres or from the server's decimal string, which is in the unit already. */
+export const distanceText = (distance: number | string, unit: Unit) =>
+  `${numberText(typeof distance === "string" ? distance : formatDistance(distance, unit))}\u00A0${unit}`;
+
+/** "1 drive", "1,200 drives". */
+export const countText = (count: number, one: string, many = `${one}s`) =>
+  `${numberText(count)} ${count === 1 ? one : many}`;
+
+const STYLES = {
+  date: { day: "numeric", month: "short", year: "numeric" },
+  day: { weekday: "short", day: "numeric", month: "short" },
+  full: { weekday: "long", day: "numeric", month: "long", year: "numeric" },
+  dayMonth: { day: "numeric", month: "short" },
+  month: { month: "long", year: "numeric" },
+  monthShort: { month: "short" },
+  weekday: { weekday: "long" },
+  clock: { hour: "numeric", minute: "2-digit", ...(USES_24_HOURS && { hourCycle: "h23" }) },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+const dateFormats: Partial<Record<keyof typeof STYLES, Intl.DateTimeFormat>> = {};
+
+function dress(wallClock: string, style: keyof typeof STYLES): string {
+  dateFormats[style] ??= new Intl.DateTimeFormat(LOCALE, { ...STYLES[style], timeZone: "UTC" });
+  return dateFormats[style].format(new Date(`${wallClock}:00Z`));
+}
+
+export const dateText = (date: LocalDate, style: Exclude<keyof typeof STYLES, "clock"> = "date") =>
+  dress(`${date}T12:00`, style);
+
+export function rangeText({ from, to }: DateRange): string {
+  if (from === to) return dateText(from);
+  return `${dateText(from, from.slice(0, 4) === to.slice(0, 4) ? "dayMonth" : "date")} – ${dateText(to)}`;
+}
+
+/** "17:30" as the device would write it. */
+export const clockText = (time: string) => dress(`2000-01-01T${time}`, "clock");
+
+/** The time of day at an instant. Pass a drive's own zone. */
+export const timeText = (ms: number, timeZone = deviceTimeZone()) => clockText(localTime(ms, timeZone));
+
+export const instantText = (ms: number, timeZone = deviceTimeZone()) =>
+  `${dateText(localDate(ms, timeZone))}, ${timeText(ms, timeZone)}`;
+
+/** A drive's start and end in its own zone, or only its start when no end is known. */
+export function timesText({ startAt, endAt, timeZone }: Times): string {
+  const start = timeText(startAt, timeZone);
+  return endAt === startAt ? start : `${start} – ${timeText(endAt, timeZone)}`;
+}
+
+/** "45 min", "1 h 5 min". */
+export function durationText(ms: number): string {
+  const minutes = Math.round(ms / MINUTE_MS);
+  if (minutes < 60) return `${minutes} min`;
+  return `${Math.floor(minutes / 60)} h${minutes % 60 ? ` ${minutes % 60} min` : ""}`;
+}
+
+export const today = (): LocalDate => localDate(Date.now(), deviceTimeZone());

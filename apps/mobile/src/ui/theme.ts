@@ -1,0 +1,81 @@
+import { StyleSheet, useColorScheme, useWindowDimensions } from "react-native";
+
+const light = {
+  ground: "#F3F6F1",
+  surface: "#FFFFFF",
+  text: "#16242C",
+  textMuted: "#52626A",
+  rule: "#D3DBD6",
+  outline: "#77868C",
+  route: "#B3125F",
+  onRoute: "#FFFFFF",
+  business: "#12683F",
+  businessTint: "#DDF0DF",
+  personal: "#1A5C99",
+  personalTint: "#DCECF8",
+  warning: "#7A4E00",
+  warningTint: "#FCEFC7",
+  danger: "#B42318",
+  dangerTint: "#FDE5E1",
+  land: "#EAF1DF",
+  grid: "#BFD6E0",
+  /** Laid over whatever is hovered or pressed. */
+  wash: "#16242C12",
+  scrim: "#10181D8C",
+};
+
+export type Colors = typeof light;
+export type Color = keyof Colors;
+
+const dark: Colors = {
+  ground: "#10181D",
+  surface: "#18232A",
+  text: "#E9F0F2",
+  textMuted: "#9FB1B9",
+  rule: "#2C3B44",
+  outline: "#6F838D",
+  route: "#FF7DB6",
+  onRoute: "#2A0416",
+  business: "#74D6A0",
+  businessTint: "#15352A",
+  personal: "#8CC4F5",
+  personalTint: "#162F45",
+  warning: "#F2C963",
+  warningTint: "#3A2F10",
+  danger: "#FF9A8F",
+  dangerTint: "#431B18",
+  land: "#1B2A28",
+  grid: "#2B4450",
+  wash: "#E9F0F214",
+  scrim: "#000000A6",
+};
+
+/** The legend: each state's ink, and the tint that it stands on. */
+export const TONES = {
+  neutral: { ink: "text", tint: "wash" },
+  business: { ink: "business", tint: "businessTint" },
+  personal: { ink: "personal", tint: "personalTint" },
+  warning: { ink: "warning", tint: "warningTint" },
+  danger: { ink: "danger", tint: "dangerTint" },
+} as const satisfies Record<string, { ink: Color; tint: Color }>;
+export type Tone = keyof typeof TONES;
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const radius = { key: 3, control: 6, sheet: 14 } as const;
+export const size = { target: 48, frame: 1.5, form: 600, page: 1120, wide: 800 } as const;
+
+export const useColors = (): Colors => (useColorScheme() === "dark" ? dark : light);
+
+/** Whether there is room for the side rail, tables, dialogs, and a list beside its detail. */
+export const useWide = () => useWindowDimensions().width >= size.wide;
+
+/** Builds a style sheet once for each theme, and gives a hook that picks the current one. */
+export function themedStyles<Styles extends Parameters<typeof StyleSheet.create>[0]>(
+  build: (colors: Colors) => Styles & Parameters<typeof StyleSheet.create>[0],
+) {
+  const [inLight, inDark] = [light, dark].map((colors) => StyleSheet.create(build(colors)));
+  // biome-ignore lint/correctness/noComponentHookFactories: called once for each module, never while rendering
+  return function useStyles() {
+    return (useColors() === dark ? inDark : inLight) as Styles;
+  };
+}
