@@ -7,7 +7,7 @@ import {
   placeAt,
 } from "@team-mileage/domain";
 import { townAround } from "./gazetteer/gazetteer.ts";
-import { answerWithin, GEOCODER_LIMIT_MS, type PlaceSources, readRecentPlaces } from "./sources.ts";
+import { answerWithin, endsOf, GEOCODER_LIMIT_MS, type PlaceSources, readDrives } from "./sources.ts";
 
 /** The gazetteer has centres, not boundaries, so it can say that a drive ended near a town but not in it. */
 const NEAR = "Near ";
@@ -28,12 +28,13 @@ export async function withTown(place: Place): Promise<Place> {
 export async function reverse(sources: PlaceSources, point: Point, online: boolean): Promise<Place> {
   const { geocoder } = sources;
   const favorite = favoriteAt(placeAt("", point), await sources.favorites());
-  const visits = (await readRecentPlaces(sources)).filter((place) =>
-    isWithin(place, point, DEFAULT_RADIUS_M),
-  );
+  const drives = await readDrives(sources);
+  const lastVisit = endsOf(drives).find((place) => isWithin(place, point, DEFAULT_RADIUS_M));
+  // A typed address may have been given its town's centre, where it is not.
+  const measured = endsOf(drives.filter((drive) => drive.origin.source !== "manual"));
   const known =
     favorite ??
-    visits.find((place) => hasOwnAddress(place) && isWithin(place, point, SAME_ADDRESS_M)) ??
+    measured.find((place) => hasOwnAddress(place) && isWithin(place, point, SAME_ADDRESS_M)) ??
     (online && geocoder ? await answerWithin(GEOCODER_LIMIT_MS, () => geocoder.describe(point)) : null);
 
   const place = await withTown(placeAt(known?.address ?? "", point, known?.town));
@@ -41,6 +42,6 @@ export async function reverse(sources: PlaceSources, point: Point, online: boole
     ...place,
     address: hasOwnAddress(place) || !place.town ? place.address : NEAR + place.town,
     // A place that was private at the last visit stays so.
-    private: (favorite ?? visits[0])?.private ?? false,
+    private: (favorite ?? lastVisit)?.private ?? false,
   };
 }

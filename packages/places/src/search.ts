@@ -9,22 +9,23 @@ import {
   placeAt,
 } from "@team-mileage/domain";
 import { parseCoordinates } from "./coordinates.ts";
-import { findTowns } from "./gazetteer/gazetteer.ts";
 import { hasOwnAddress, reverse, withTown } from "./reverse.ts";
 import {
   answerWithin,
+  endsOf,
   GEOCODER_LIMIT_MS,
   type Geocoder,
   type PlaceSources,
-  readRecentPlaces,
+  readDrives,
 } from "./sources.ts";
+import { townPlaces } from "./town-places.ts";
 import { beginWordsOf, plainWords } from "./words.ts";
 
 export interface PlaceMatch {
   /** What the list shows: a favorite's name, else the address, else "lat, lng". */
   label: string;
   place: Place;
-  /** A "town" match has the town's centre as its point, even when a street was typed before the town. */
+  /** A "town" match is placed at the town's centre, even when a street was typed before the town. */
   source: "favorite" | "recent" | "geocoder" | "town" | "coordinates";
 }
 
@@ -59,21 +60,6 @@ async function geocode(geocoder: Geocoder, text: string): Promise<PlaceMatch[]> 
       return matchOf("geocoder", placeAt(described?.address || text, point, described?.town));
     }),
   );
-}
-
-/** Towns for the text. Failing that, for what follows its first comma or two, with the street kept as typed. */
-async function townMatches(text: string, near: Point | null, count: number): Promise<PlaceMatch[]> {
-  const parts = text.split(",").map((part) => part.trim());
-  for (let streetParts = 0; streetParts < Math.min(parts.length, 3); streetParts += 1) {
-    const rest = parts.slice(streetParts).join(" ");
-    // In "Nowhere, IL" the last part is a state, not the start of a town.
-    if (streetParts > 0 && rest.length <= 3) break;
-    const matches = (await findTowns(rest, near, count))
-      .map(({ label, point }) => placeAt([...parts.slice(0, streetParts), label].join(", "), point, label))
-      .filter(({ address }) => fitsLength(address, LIMITS.addressLength));
-    if (matches.length > 0) return matches.map((place) => matchOf("town", place));
-  }
-  return [];
 }
 
 export function createSearch(sources: PlaceSources) {
@@ -124,7 +110,7 @@ export function createSearch(sources: PlaceSources) {
       return [{ label: ownLabel(place, favorites), place, source: "coordinates" }];
     }
 
-    const recents = await readRecentPlaces(sources);
+    const recents = endsOf(await readDrives(sources));
     const matches = ownMatches(plainWords(text).split(" "), favorites, recents, limit);
     if (text !== "" && matches.length < limit) {
       const { geocoder } = sources;
@@ -133,9 +119,9 @@ export function createSearch(sources: PlaceSources) {
         online && geocoder && text.length >= LEAST_GEOCODED_LETTERS
           ? answerWithin(GEOCODER_LIMIT_MS, () => geocode(geocoder, text))
           : null,
-        townMatches(text, near, limit),
+        townPlaces(text, near, limit, favorites),
       ]);
-      for (const match of [...(geocoded ?? []), ...towns]) {
+      for (const match of [...(geocoded ?? []), ...towns.map((place) => matchOf("town", place))]) {
         if (!matches.some(({ place }) => place.address === match.place.address)) matches.push(match);
       }
     }

@@ -52,6 +52,4 @@ export async function readDrives(sources: PlaceSources): Promise<DriveFields[]> 
 }
 
 /** Where the driver has been, latest first. */
-export async function readRecentPlaces(sources: PlaceSources) {
-  return (await readDrives(sources)).flatMap((drive) => [drive.end, drive.start]);
-}
+export const endsOf = (drives: DriveFields[]) => drives.flatMap((drive) => [drive.end, drive.start]);

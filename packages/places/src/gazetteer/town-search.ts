@@ -42,7 +42,8 @@ export class TownSearch {
     const best: { row: number; score: number }[] = [];
     for (let split = words.length; split > 0; split -= 1) {
       const name = words.slice(0, split).join(" ");
-      if (name.length < LEAST_LETTERS) break;
+      // A house number is not the start of "Marseille 12".
+      if (name.replace(/[\d ]/g, "").length < LEAST_LETTERS) break;
       const region = words.slice(split).filter((word) => !/\d/.test(word));
       // Once "New York" has found a name, it is not read as "New something" in a state called York.
       const leastFit = best.length > 0 ? WHOLE_NAME : 0;
