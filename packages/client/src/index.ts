@@ -1,1 +1,16 @@
-export {};
+export type { DriveEdit, NewDrive } from "./actions/drives.ts";
+export type { ImportedDrive } from "./actions/imports.ts";
+export type { Undo, Undoable } from "./actions/write.ts";
+export type { Api, Download } from "./api/api.ts";
+export { ApiError } from "./api/api-error.ts";
+export { type Client, type ClientState, createClient } from "./client.ts";
+export type { Logbook, Recording } from "./logbook/logbook.ts";
+export type { Snapshot } from "./logbook/snapshot.ts";
+export type { Drive, Favorite, Preferences, Refusal, Vehicle } from "./logbook/views.ts";
+export type { Observable } from "./observable.ts";
+export type { Platform, TokenStore } from "./platform.ts";
+export { indexedDbStore } from "./store/indexeddb-store.ts";
+export { deviceData, type LocalData } from "./store/local-data.ts";
+export { type SqliteDatabase, sqliteStore } from "./store/sqlite-store.ts";
+export { NotSaved, type Store } from "./store/store.ts";
+export type { SyncStatus } from "./sync/sync.ts";

@@ -1,5 +1,7 @@
 export * from "./drives/check-drive.ts";
 export * from "./drives/drive.ts";
+export * from "./drives/merge-drives.ts";
+export * from "./drives/split-drive.ts";
 export * from "./drives/valuation.ts";
 export * from "./inputs.ts";
 export * from "./limits.ts";

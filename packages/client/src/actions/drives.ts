@@ -1,0 +1,140 @@
+import {
+  applyWorkHours,
+  type Classification,
+  type DriveFields,
+  defaultVehicle,
+  driveFields,
+  mergeDrives,
+  type Place,
+  PREFERENCES_ID,
+  Problem,
+  splitDrive,
+} from "@team-mileage/domain";
+import type { Ledger } from "../logbook/ledger.ts";
+import { byName } from "../logbook/snapshot.ts";
+import { type Drive, viewOf } from "../logbook/views.ts";
+import {
+  existing,
+  given,
+  type Transact,
+  type Undoable,
+  undoable,
+  undoing,
+  type Write,
+  writeEach,
+} from "./write.ts";
+
+/** Manual, unclassified and in the default vehicle unless it says otherwise. Adding an id twice adds one drive. */
+export type NewDrive = Pick<DriveFields, "distance" | "times" | "start" | "end"> &
+  Partial<DriveFields> & { id?: string };
+export type DriveEdit = Partial<Omit<DriveFields, "origin" | "deletedAt">>;
+type Ids = string | readonly string[];
+
+export interface DriveActions {
+  /** Work hours apply to it. */
+  addDrive(drive: NewDrive): Promise<Undoable & { drive: Drive }>;
+  /** Several at once, as for a round trip. */
+  addDrives(drives: readonly NewDrive[]): Promise<Undoable & { drives: Drive[] }>;
+  /** For a distance that the driver typed, pass the domain's `editDistance`. */
+  editDrive(ids: Ids, edit: DriveEdit): Promise<Undoable>;
+  /** Different edits with one undo, as when suggestions are accepted. */
+  editDrives(edits: readonly (DriveEdit & { id: string })[]): Promise<Undoable>;
+  classify(ids: Ids, classification: Classification): Promise<Undoable>;
+  deleteDrive(ids: Ids): Promise<Undoable>;
+  restoreDrive(ids: Ids): Promise<Undoable>;
+  /** The earliest drive takes in the others, and keeps its `id`. */
+  mergeDrives(ids: readonly string[]): Promise<Undoable & { id: string }>;
+  /** Splits at one of the route's stops, which `place` names. `id` is that of the second part. */
+  splitDrive(id: string, stopIndex: number, place?: Place): Promise<Undoable & { id: string }>;
+}
+
+/** Fills in what new drives leave out, from the vehicles and preferences as they are in this transaction. */
+export async function driveCompleter(ledger: Ledger): Promise<(drive: NewDrive) => Write> {
+  const preferences = (await ledger.find("preferences", PREFERENCES_ID))?.fields;
+  const vehicles = (await ledger.loadKind("vehicle")).map(({ id, fields }) => ({ id, ...fields }));
+  const usual = defaultVehicle(vehicles.sort(byName), preferences?.defaultVehicleId ?? null);
+  return ({ id = ledger.platform.newId(), vehicleId = usual?.id, ...rest }) => {
+    if (!vehicleId) {
+      throw new Problem("unavailable", "Your vehicles have not arrived yet. Connect once, then try again.");
+    }
+    if (!vehicles.some((vehicle) => vehicle.id === vehicleId)) throw unknownVehicle();
+    const fields = applyWorkHours(driveFields({ ...given(rest), vehicleId }), preferences?.workHours ?? []);
+    return { type: "create", kind: "drive", id, fields };
+  };
+}
+
+const unknownVehicle = () => new Problem("invalid", "That vehicle is not one of yours.", "vehicleId");
+export const driveEdit = (id: string, fields: Partial<DriveFields>): Write => ({
+  type: "edit",
+  kind: "drive",
+  id,
+  fields,
+});
+const listOf = (ids: Ids) => (typeof ids === "string" ? [ids] : ids);
+
+export async function addDriveIn(ledger: Ledger, drive: NewDrive) {
+  const write = (await driveCompleter(ledger))(drive);
+  const inverses = await writeEach(ledger, [[write]]);
+  const record = await existing(ledger, "drive", write.id);
+  return { inverses, drive: viewOf(ledger.row(`drive/${write.id}`), record) as Drive };
+}
+
+export function driveActions(transact: Transact): DriveActions {
+  async function addDrives(drives: readonly NewDrive[]) {
+    const added = await transact(async (ledger) => {
+      const results = [];
+      for (const drive of drives) results.push(await addDriveIn(ledger, drive));
+      return results;
+    });
+    const inverses = added.flatMap((it) => it.inverses);
+    return { drives: added.map((it) => it.drive), ...undoing(transact, inverses) };
+  }
+
+  const editDrives: DriveActions["editDrives"] = (edits) =>
+    undoable(transact, async (ledger) => {
+      for (const { vehicleId } of edits) {
+        if (vehicleId !== undefined && !(await ledger.find("vehicle", vehicleId))) throw unknownVehicle();
+      }
+      return edits.map(({ id, ...fields }) => [driveEdit(id, fields)]);
+    });
+  const editDrive = (ids: Ids, edit: DriveEdit) => editDrives(listOf(ids).map((id) => ({ ...edit, id })));
+  const setDeleted = (ids: Ids, deleted: boolean) =>
+    undoable(transact, ({ platform }) =>
+      listOf(ids).map((id) => [driveEdit(id, { deletedAt: deleted ? platform.now() : null })]),
+    );
+
+  return {
+    addDrives,
+    editDrives,
+    editDrive,
+    async addDrive(drive) {
+      const { drives, undo } = await addDrives([drive]);
+      return { drive: drives[0] as Drive, undo };
+    },
+    classify: (ids, classification) => editDrive(ids, { classification }),
+    deleteDrive: (ids) => setDeleted(ids, true),
+    restoreDrive: (ids) => setDeleted(ids, false),
+
+    mergeDrives: (ids) =>
+      transact(async (ledger) => {
+        const drives = [];
+        for (const id of new Set(ids)) drives.push(await existing(ledger, "drive", id));
+        const { id, fields } = mergeDrives(drives);
+        const deletedAt = ledger.platform.now();
+        const absorbed = drives
+          .filter((drive) => drive.id !== id)
+          .map((it) => driveEdit(it.id, { deletedAt }));
+        const inverses = await writeEach(ledger, [[driveEdit(id, fields), ...absorbed]], { intent: "merge" });
+        return { id, ...undoing(transact, inverses) };
+      }),
+
+    splitDrive: (whole, stopIndex, place) =>
+      transact(async (ledger) => {
+        const [first, second] = splitDrive((await existing(ledger, "drive", whole)).fields, stopIndex, place);
+        const id = ledger.platform.newId();
+        const rest: Write = { type: "create", kind: "drive", id, fields: second, rateFrom: whole };
+        const inverses = await writeEach(ledger, [[driveEdit(whole, first), rest]], { intent: "split" });
+        return { id, ...undoing(transact, inverses) };
+      }),
+  };
+}

@@ -1,0 +1,94 @@
+import {
+  type FavoriteFields,
+  favoriteFields,
+  LIMITS,
+  PREFERENCES_ID,
+  type PreferencesFields,
+  Problem,
+  type VehicleFields,
+  vehicleFields,
+} from "@team-mileage/domain";
+import type { Ledger } from "../logbook/ledger.ts";
+import type { Snapshot } from "../logbook/snapshot.ts";
+import {
+  existing,
+  given,
+  type Transact,
+  type Undoable,
+  undoable,
+  undoing,
+  type Write,
+  writeEach,
+} from "./write.ts";
+
+type Edit<Fields> = Partial<Omit<Fields, "deletedAt">>;
+type New<Fields> = Edit<Fields> & { name: string };
+
+export interface SettingsActions {
+  addVehicle(vehicle: New<VehicleFields>): Promise<Undoable & { id: string }>;
+  editVehicle(id: string, edit: Edit<VehicleFields>): Promise<Undoable>;
+  /** A vehicle that has drives is archived instead. */
+  deleteVehicle(id: string): Promise<Undoable & { archived: boolean }>;
+  addFavorite(favorite: New<FavoriteFields>): Promise<Undoable & { id: string }>;
+  editFavorite(id: string, edit: Edit<FavoriteFields>): Promise<Undoable>;
+  deleteFavorite(id: string): Promise<Undoable>;
+  /** Work hours, the default vehicle, and detection on or off. */
+  setPreferences(edit: Partial<PreferencesFields>): Promise<Undoable>;
+}
+
+const MOST = { vehicle: LIMITS.vehicles, favorite: LIMITS.favorites };
+
+export async function checkRoom(ledger: Ledger, kind: keyof typeof MOST, adding: number): Promise<void> {
+  const kept = (await ledger.loadKind(kind)).filter((record) => record.fields.deletedAt === null);
+  if (kept.length + adding <= MOST[kind]) return;
+  throw new Problem("too-large", `You can have at most ${MOST[kind].toLocaleString("en-US")} ${kind}s.`);
+}
+
+async function keepOneVehicle(ledger: Ledger, leavingId: string): Promise<void> {
+  const others = (await ledger.loadKind("vehicle")).filter(({ id }) => id !== leavingId);
+  if (others.some(({ fields }) => !fields.archived && fields.deletedAt === null)) return;
+  throw new Problem("invalid", "New drives need a vehicle. Add another one first.");
+}
+
+export function settingsActions(transact: Transact, loaded: () => Promise<Snapshot>): SettingsActions {
+  const add = (kind: keyof typeof MOST, fields: VehicleFields | FavoriteFields) =>
+    transact(async (ledger) => {
+      await checkRoom(ledger, kind, 1);
+      const id = ledger.platform.newId();
+      return {
+        id,
+        ...undoing(transact, await writeEach(ledger, [[{ type: "create", kind, id, fields } as Write]])),
+      };
+    });
+  const editVehicle = (id: string, edit: (now: number) => Partial<VehicleFields>) =>
+    undoable(transact, async (ledger) => {
+      const fields = edit(ledger.platform.now());
+      if (fields.archived || fields.deletedAt) await keepOneVehicle(ledger, id);
+      return [[{ type: "edit", kind: "vehicle", id, fields }]];
+    });
+
+  return {
+    addVehicle: (vehicle) => add("vehicle", vehicleFields(given(vehicle))),
+    editVehicle: (id, edit) => editVehicle(id, () => edit),
+    async deleteVehicle(id) {
+      const { drives, deleted } = await loaded();
+      const archived = [...drives, ...deleted].some((drive) => drive.vehicleId === id);
+      return {
+        archived,
+        ...(await editVehicle(id, (now) => (archived ? { archived } : { deletedAt: now }))),
+      };
+    },
+    addFavorite: (favorite) => add("favorite", favoriteFields(given(favorite))),
+    editFavorite: (id, fields) =>
+      undoable(transact, () => [[{ type: "edit", kind: "favorite", id, fields }]]),
+    deleteFavorite: (id) =>
+      undoable(transact, ({ platform }) => [
+        [{ type: "edit", kind: "favorite", id, fields: { deletedAt: platform.now() } }],
+      ]),
+    setPreferences: (fields) =>
+      undoable(transact, async (ledger) => {
+        if (fields.defaultVehicleId) await existing(ledger, "vehicle", fields.defaultVehicleId);
+        return [[{ type: "edit", kind: "preferences", id: PREFERENCES_ID, fields }]];
+      }),
+  };
+}

@@ -1,0 +1,135 @@
+// The one way in which an action becomes a change: checked as the server will check it, valued, and queued.
+import {
+  checkDrive,
+  type DriveFields,
+  type FieldsByKind,
+  type FrozenRate,
+  type Intent,
+  type Kind,
+  type OwnedRecord,
+  Problem,
+  parseChange,
+  type RecordOf,
+  seenOf,
+  valueDrive,
+  type WriteOp,
+} from "@team-mileage/domain";
+import { dequal } from "dequal";
+import type { Ledger } from "../logbook/ledger.ts";
+import { applyOp, keyOf, LANES, type Lane } from "../logbook/row.ts";
+import { foldRefused } from "./fold-refused.ts";
+
+export type Transact = <Result>(work: (ledger: Ledger) => Promise<Result>) => Promise<Result>;
+
+/** Puts back what an action changed, frozen rate included. */
+export type Undo = () => Promise<void>;
+export interface Undoable {
+  undo: Undo;
+}
+
+export type Write = {
+  [K in Kind]:
+    | { type: "create"; kind: K; id: string; fields: FieldsByKind[K]; rateFrom?: string }
+    | { type: "edit"; kind: K; id: string; fields: Partial<FieldsByKind[K]> };
+}[Kind];
+
+export interface WriteOptions {
+  intent?: Intent;
+  lane?: Lane;
+}
+
+const missing = (kind: Kind) => new Problem("not-found", `That ${kind} is not on this device.`);
+
+export async function existing<K extends Kind>(ledger: Ledger, kind: K, id: string): Promise<RecordOf<K>> {
+  const record = await ledger.find(kind, id);
+  if (!record) throw missing(kind);
+  return record;
+}
+
+/** Fields without those left undefined. */
+export const given = <Fields extends object>(fields: Fields) =>
+  Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) as Fields;
+
+/** Only what differs is sent, so that saving a whole form overrides no other device's edit. */
+function opFor(write: Write, before: OwnedRecord | null): WriteOp | null {
+  if (write.type === "create") return before ? null : write;
+  if (!before) throw missing(write.kind);
+  const held: Record<string, unknown> = { ...before.fields };
+  const changed = Object.entries(given(write.fields)).filter(([field, value]) => !dequal(value, held[field]));
+  if (changed.length === 0) return null;
+  return { ...write, fields: Object.fromEntries(changed), seen: seenOf(before.stamps) } as WriteOp;
+}
+
+function inheritedRate(ledger: Ledger, op: WriteOp, after: RecordOf<"drive">, intent?: Intent) {
+  if (intent === "undo") return after.valuation.previousRate;
+  if (op.type !== "create" || !op.rateFrom) return null;
+  const source = ledger.current(ledger.row(`drive/${op.rateFrom}`));
+  return source?.kind === "drive" ? source.valuation.rate : null;
+}
+
+/** Checks a drive against the rules that its schema cannot state, and gives the rate that it will show. */
+function checkedRate(
+  ledger: Ledger,
+  op: WriteOp,
+  after: RecordOf<"drive">,
+  intent?: Intent,
+): FrozenRate | null {
+  const { account, progress, purposes, platform } = ledger;
+  // A clock that has been set back must not put a drive from a moment ago in the future.
+  const now = Math.max(platform.now(), progress.serverClock);
+  checkDrive(op.fields as Partial<DriveFields>, after.fields, account?.team.unit ?? "mi", now);
+  return valueDrive(after.fields, after.valuation, purposes, inheritedRate(ledger, op, after, intent)).rate;
+}
+
+function inverseOf(op: WriteOp, before: OwnedRecord | null, now: number): Write {
+  const held = Object.entries(before?.fields ?? {}).filter(([field]) => field in op.fields);
+  const fields = before ? Object.fromEntries(held) : { deletedAt: now };
+  return { type: "edit", kind: op.kind, id: op.id, fields } as Write;
+}
+
+/** Queues writes to loaded or new rows as one change. Returns the writes that undo it. */
+export function writeChange(
+  ledger: Ledger,
+  writes: Write[],
+  { intent, lane = LANES.ordinary }: WriteOptions,
+) {
+  const steps = writes.flatMap((write) => {
+    const before = ledger.current(ledger.row(keyOf(write)));
+    const op = opFor(write, before);
+    return op ? [{ op, before }] : [];
+  });
+  if (steps.length === 0) return [];
+  parseChange({ id: "unsaved", at: 0, after: 0, ops: steps.map(({ op }) => op) });
+  const parts = steps.map(({ op, before }) => {
+    const after = applyOp(before, op);
+    return { op, rate: after?.kind === "drive" ? checkedRate(ledger, op, after, intent) : undefined };
+  });
+  ledger.enqueue(parts, lane, { intent });
+  return steps.map(({ op, before }) => inverseOf(op, before, ledger.platform.now()));
+}
+
+/** Queues each list of writes as a change of its own, and sends again what was refused of their records. */
+export async function writeEach(ledger: Ledger, changes: Write[][], options: WriteOptions = {}) {
+  const keys = changes.flat().map(keyOf);
+  await ledger.load(keys);
+  const inverses = changes.map((writes) => writeChange(ledger, writes, options));
+  for (const key of keys) await foldRefused(ledger, ledger.row(key));
+  return inverses.filter((writes) => writes.length > 0);
+}
+
+/** Runs an action whose changes `plan` gives, and offers their undo. */
+export async function undoable(
+  transact: Transact,
+  plan: (ledger: Ledger) => Promise<Write[][]> | Write[][],
+  options: WriteOptions = {},
+): Promise<Undoable> {
+  return undoing(transact, await transact(async (ledger) => writeEach(ledger, await plan(ledger), options)));
+}
+
+export function undoing(transact: Transact, inverses: Write[][]): Undoable {
+  return {
+    async undo() {
+      await transact((ledger) => writeEach(ledger, [...inverses].reverse(), { intent: "undo" }));
+    },
+  };
+}

@@ -1,0 +1,69 @@
+import { REQUEST_DELAY_MS } from "@team-mileage/domain";
+import type { Platform } from "../platform.ts";
+import { errorOf, unreachable } from "./api-error.ts";
+
+/** Conflicts are settled on the promise that no request is under way for as long as REQUEST_DELAY_MS. */
+const TIMEOUT_MS = REQUEST_DELAY_MS / 4;
+
+export type Method = "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
+
+export interface RequestOptions {
+  /** Sent as JSON. */
+  body?: unknown;
+  /** Values that are undefined or null are left out. */
+  query?: Record<string, string | number | boolean | null | undefined>;
+  signal?: AbortSignal;
+}
+
+export interface Call<Result> extends RequestOptions {
+  method: Method;
+  path: string;
+  /** Reads a successful reply. Each call of `alive` gives it that much more time. */
+  read(response: Response, alive: (ms: number) => void): Promise<Result>;
+}
+
+export async function readJson(response: Response) {
+  const text = await response.text();
+  return text === "" ? undefined : JSON.parse(text);
+}
+
+/** One request, with a deadline. Whatever goes wrong is thrown as an ApiError. */
+export async function send<Result>(
+  platform: Platform,
+  serverUrl: string,
+  { method, path, query = {}, body, signal, read }: Call<Result>,
+  accessToken?: string,
+): Promise<Result> {
+  const given = Object.entries(query).flatMap(([name, value]) => (value == null ? [] : [[name, `${value}`]]));
+  const search = given.length > 0 ? `?${new URLSearchParams(given)}` : "";
+  const controller = new AbortController();
+  const abort = () => controller.abort();
+  let cancelDeadline = platform.setTimer(abort, TIMEOUT_MS);
+  const alive = (ms: number) => {
+    cancelDeadline();
+    cancelDeadline = platform.setTimer(abort, ms);
+  };
+  signal?.addEventListener("abort", abort);
+  if (signal?.aborted) abort();
+
+  const lost = (cause: unknown) =>
+    Promise.reject(unreachable(path, { cause, timedOut: controller.signal.aborted && !signal?.aborted }));
+
+  try {
+    const { fetch } = platform;
+    const response = await fetch(serverUrl + path + search, {
+      method,
+      headers: {
+        ...(body !== undefined && { "content-type": "application/json" }),
+        ...(accessToken && { authorization: `Bearer ${accessToken}` }),
+      },
+      body: body === undefined ? undefined : JSON.stringify(body),
+      signal: controller.signal,
+    }).catch(lost);
+    if (!response.ok) throw await errorOf(response, path, platform.now());
+    return await read(response, alive).catch(lost);
+  } finally {
+    cancelDeadline();
+    signal?.removeEventListener("abort", abort);
+  }
+}

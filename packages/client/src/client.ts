@@ -1,0 +1,130 @@
+import {
+  Problem,
+  parseInput,
+  type Session,
+  signInSchema,
+  signUpSchema,
+  type User,
+} from "@team-mileage/domain";
+import { Mutex } from "async-mutex";
+import { type Api, createApi } from "./api/api.ts";
+import { send } from "./api/http.ts";
+import { type Logbook, openLogbook, spaceOf } from "./logbook/logbook.ts";
+import { Cell, type Observable } from "./observable.ts";
+import type { Platform } from "./platform.ts";
+import { Credentials, type Owner } from "./session/credentials.ts";
+import { parseServerUrl } from "./session/server-url.ts";
+import { deviceData } from "./store/local-data.ts";
+
+/** Kept in the store and not with the tokens, so that drives are recorded while the keychain is locked. */
+interface SignedIn {
+  serverUrl: string;
+  user: User | null;
+}
+const SIGNED_IN = "signedIn";
+
+export interface ClientState {
+  /** False until `open` has read the store. */
+  ready: boolean;
+  serverUrl: string;
+  /** Null while nobody is signed in. A session that has ended keeps it, and shows in its sync status. */
+  logbook: Logbook | null;
+}
+
+export interface Client extends Observable<ClientState> {
+  /** Finds who is signed in. It needs no token and no network, and loads no drives. */
+  open(): Promise<Logbook | null>;
+  /** With no token, for magic links and password resets. Signed-in calls go through `logbook.api`. */
+  publicApi: Api;
+  setServer(url: string): Promise<void>;
+  signUp(form: typeof signUpSchema.__outputType): Promise<Logbook>;
+  signIn(form: typeof signInSchema.__outputType): Promise<Logbook>;
+  /** Takes a session that another endpoint gave, as a magic link's does. */
+  adoptSession(session: Session): Promise<Logbook>;
+  /** Unsent changes stay on the device, for this account only. Ask first with `logbook.countUnsent()`. */
+  signOut(): Promise<{ unsent: number }>;
+  /** Once the server has deleted the account: signs out and erases all that the device holds of it. */
+  eraseAccount(): Promise<void>;
+  /** Stops all timers and listeners. The store stays open. */
+  close(): void;
+}
+
+export function createClient(platform: Platform, defaultServerUrl: string): Client {
+  const state = new Cell<ClientState>({ ready: false, serverUrl: defaultServerUrl, logbook: null });
+  const device = deviceData(platform.store);
+  const turns = new Mutex();
+  const publicApi = createApi(platform, (call) => send(platform, state.snapshot().serverUrl, call));
+  const ownerOf = (user: User): Owner => ({ serverUrl: state.snapshot().serverUrl, userId: user.id });
+
+  const open = () =>
+    turns.runExclusive(async () => {
+      const { serverUrl = defaultServerUrl, user } = (await device.get<SignedIn>(SIGNED_IN)) ?? {};
+      const held = state.snapshot();
+      let { logbook } = held;
+      if (serverUrl !== held.serverUrl || user?.id !== logbook?.user.id) {
+        logbook?.close();
+        logbook = user ? openLogbook(platform, serverUrl, user) : null;
+      }
+      state.update({ ready: true, serverUrl, logbook });
+      return logbook;
+    });
+  // Another tab may sign in or out. If this read fails, the next commit brings another.
+  const stopWatching = platform.store.watch(() => void open().catch(() => {}));
+
+  async function switchTo(user: User | null, serverUrl = state.snapshot().serverUrl) {
+    await device.set(SIGNED_IN, { serverUrl, user } satisfies SignedIn);
+    return open();
+  }
+
+  async function adoptSession(session: Session): Promise<Logbook> {
+    await open();
+    await new Credentials(platform, ownerOf(session.user)).save(session);
+    const logbook = await switchTo(session.user);
+    if (!logbook) throw new Problem("conflict", "You were signed out in another tab. Sign in again.");
+    await logbook.sync.resume();
+    return logbook;
+  }
+
+  async function authenticate(path: string, body: unknown) {
+    await open();
+    return adoptSession(await publicApi.request<Session>("POST", path, { body }));
+  }
+
+  async function signOut() {
+    const logbook = await open();
+    if (!logbook) return { unsent: 0 };
+    const unsent = await logbook.countUnsent();
+    await new Credentials(platform, ownerOf(logbook.user)).revoke();
+    await switchTo(null);
+    return { unsent };
+  }
+
+  return {
+    subscribe: state.subscribe,
+    snapshot: state.snapshot,
+    open,
+    publicApi,
+    adoptSession,
+    signOut,
+    signUp: async (form) => authenticate("/auth/sign-up", parseInput(signUpSchema, form)),
+    signIn: async (form) => authenticate("/auth/sign-in", parseInput(signInSchema, form)),
+    async setServer(url) {
+      const serverUrl = parseServerUrl(url);
+      const logbook = await open();
+      if (serverUrl === state.snapshot().serverUrl) return;
+      if (logbook) throw new Problem("conflict", "Sign out before you change the server.", "serverUrl");
+      await switchTo(null, serverUrl);
+    },
+    async eraseAccount() {
+      const logbook = await open();
+      if (!logbook) return;
+      const space = spaceOf(ownerOf(logbook.user));
+      await signOut();
+      await platform.store.write((writer) => writer.clear(space));
+    },
+    close() {
+      stopWatching();
+      state.snapshot().logbook?.close();
+    },
+  };
+}

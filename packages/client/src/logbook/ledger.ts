@@ -1,0 +1,174 @@
+import {
+  type Account,
+  indexPurposes,
+  type Kind,
+  type OwnedRecord,
+  type RecordOf,
+} from "@team-mileage/domain";
+import type { Platform } from "../platform.ts";
+import { type Entry, type Reader, sortable, type Writer } from "../store/store.ts";
+import { type Layout, type Progress, readProgress } from "./layout.ts";
+import {
+  currentRecord,
+  keyOf,
+  LANES,
+  type Lane,
+  type Pending,
+  type Purposes,
+  type Queued,
+  type RecordKey,
+  type Row,
+  targetOf,
+} from "./row.ts";
+
+/** One transaction on an account's records and outbox. */
+export class Ledger {
+  readonly platform: Platform;
+  readonly writer: Writer;
+  readonly layout: Layout;
+  readonly progress: Progress;
+  account: Account | null = null;
+  purposes: Purposes = new Map();
+  readonly #rows = new Map<RecordKey, Row>();
+  readonly #touched = new Set<Row>();
+  /** Null takes a change out of the outbox. */
+  readonly #outbox = new Map<string, Queued | null>();
+
+  private constructor(platform: Platform, writer: Writer, layout: Layout, progress: Progress) {
+    this.platform = platform;
+    this.writer = writer;
+    this.layout = layout;
+    this.progress = progress;
+  }
+
+  static run<Result>(platform: Platform, layout: Layout, work: (ledger: Ledger) => Promise<Result>) {
+    return platform.store.write(async (writer) => {
+      const [progress, [account]] = await Promise.all([
+        readProgress(writer, layout),
+        writer.get<Account>([layout.account]),
+      ]);
+      progress.deviceId ||= platform.newId();
+      const ledger = new Ledger(platform, writer, layout, progress);
+      if (account) ledger.useAccount(account);
+      const result = await work(ledger);
+      await ledger.flush();
+      return result;
+    });
+  }
+
+  useAccount(account: Account): void {
+    this.account = account;
+    this.purposes = indexPurposes(account.rateBooks);
+  }
+
+  /** Fetches rows, so that `row` can give them. */
+  async load(keys: readonly RecordKey[]): Promise<void> {
+    const wanted = keys.filter((key) => !this.#rows.has(key));
+    for (const row of await readRows(this.writer, this.layout, wanted)) this.#rows.set(row.key, row);
+  }
+
+  async loadKind<K extends Kind>(kind: K): Promise<RecordOf<K>[]> {
+    const stored = await this.writer.scan<Row>({ prefix: this.layout.row(`${kind}/`) });
+    for (const { value } of stored) if (!this.#rows.has(value.key)) this.#rows.set(value.key, value);
+    const rows = [...this.#rows.values()].filter((row) => row.key.startsWith(`${kind}/`));
+    return rows.flatMap((row) => this.current(row) ?? []) as RecordOf<K>[];
+  }
+
+  /** A row that was loaded, or an empty one for an id that is new. */
+  row(key: RecordKey): Row {
+    const row = this.#rows.get(key) ?? emptyRow(key);
+    this.#rows.set(key, row);
+    return row;
+  }
+
+  current(row: Row): OwnedRecord | null {
+    return currentRecord(row, this.purposes);
+  }
+
+  async find<K extends Kind>(kind: K, id: string): Promise<RecordOf<K> | null> {
+    const key = keyOf({ kind, id });
+    await this.load([key]);
+    return this.current(this.row(key)) as RecordOf<K> | null;
+  }
+
+  touch(row: Row): void {
+    this.#touched.add(row);
+  }
+
+  /** Puts a change in the outbox and its ops in their rows. */
+  enqueue(parts: Pick<Pending, "op" | "rate">[], lane: Lane, header: Partial<Queued> = {}): void {
+    const change: Queued = {
+      at: this.platform.now(),
+      after: this.progress.serverClock,
+      ...header,
+      id: this.platform.newId(),
+      number: ++this.progress.changes,
+      lane,
+      records: parts.map(({ op }) => targetOf(op)),
+    };
+    for (const part of parts) {
+      const row = this.row(targetOf(part.op));
+      if (part.op.type === "resend") row.pending.unshift({ ...part, change });
+      else row.pending.push({ ...part, change });
+      if (lane === LANES.ordinary) this.#bringForward(row);
+      this.touch(row);
+    }
+    this.#outbox.set(this.layout.queued(change), change);
+    this.progress.waiting += 1;
+  }
+
+  /** Gives a queued change another id, keeping its place, so that the server judges it afresh. */
+  rename(change: Queued): void {
+    const renamed = { ...change, id: this.platform.newId() };
+    for (const key of change.records) {
+      const row = this.row(key);
+      for (const pending of row.pending) if (pending.change.id === change.id) pending.change = renamed;
+      this.touch(row);
+    }
+    this.#outbox.set(this.layout.queued(change), renamed);
+  }
+
+  dequeue(change: Queued): void {
+    this.#outbox.set(this.layout.queued(change), null);
+    this.progress.waiting -= 1;
+  }
+
+  /** An edit must not overtake the import that made its drive. The import's change keeps its number. */
+  #bringForward(row: Row): void {
+    for (const pending of row.pending) {
+      if (pending.change.lane !== LANES.bulk || pending.refused) continue;
+      this.#outbox.set(this.layout.queued(pending.change), null);
+      pending.change = { ...pending.change, lane: LANES.ordinary };
+      this.#outbox.set(this.layout.queued(pending.change), pending.change);
+    }
+  }
+
+  /** Hands what was changed to the transaction, and lets go of every row, so that long work stays small. */
+  async flush(): Promise<void> {
+    const { layout, progress } = this;
+    const entries: Entry[] = [];
+    const sent: string[] = [];
+    for (const row of this.#touched) {
+      entries.push({
+        key: layout.row(row.key),
+        value: row,
+        rank: layout.rank(row, this.current(row)),
+        revision: layout.space + sortable(++progress.revision),
+      });
+    }
+    for (const [key, value] of this.#outbox) {
+      if (value) entries.push({ key, value });
+      else sent.push(key);
+    }
+    for (const held of [this.#rows, this.#touched, this.#outbox]) held.clear();
+    await this.writer.delete(sent);
+    await this.writer.put([...entries, { key: layout.progress, value: progress }]);
+  }
+}
+
+const emptyRow = (key: RecordKey): Row => ({ key, confirmed: null, restores: 0, pending: [] });
+
+export async function readRows(reader: Reader, layout: Layout, keys: readonly RecordKey[]): Promise<Row[]> {
+  const rows = await reader.get<Row>(keys.map((key) => layout.row(key)));
+  return keys.map((key, i) => rows[i] ?? emptyRow(key));
+}

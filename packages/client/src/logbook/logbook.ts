@@ -1,0 +1,111 @@
+import type { User } from "@team-mileage/domain";
+import { addDriveIn, type DriveActions, driveActions, type NewDrive } from "../actions/drives.ts";
+import { type ImportActions, importActions } from "../actions/imports.ts";
+import { type RefusalActions, refusalActions } from "../actions/refusals.ts";
+import { type SettingsActions, settingsActions } from "../actions/settings.ts";
+import type { Transact } from "../actions/write.ts";
+import { type Api, createApi } from "../api/api.ts";
+import type { Observable } from "../observable.ts";
+import type { Platform } from "../platform.ts";
+import { Credentials, type Owner } from "../session/credentials.ts";
+import { type LocalData, localData, localDataWithin } from "../store/local-data.ts";
+import { exchange } from "../sync/exchange.ts";
+import { Sync } from "../sync/sync.ts";
+import { Layout, readProgress } from "./layout.ts";
+import { Ledger } from "./ledger.ts";
+import type { Snapshot } from "./snapshot.ts";
+import type { Drive } from "./views.ts";
+import { WorkingCopy } from "./working-copy.ts";
+
+/** What a recorder can do in one transaction. Await nothing else inside it. */
+export interface Recording {
+  local: LocalData;
+  addDrive(drive: NewDrive): Promise<Drive>;
+}
+
+/**
+ * One account's drives, vehicles, favorites and preferences on this device. Every action works offline,
+ * with no token and without `load`. It resolves once it is saved and shows in the snapshot, or throws a Problem.
+ */
+export interface Logbook
+  extends Observable<Snapshot>,
+    DriveActions,
+    SettingsActions,
+    ImportActions,
+    RefusalActions {
+  /** As of signing in. The snapshot's account is kept current. */
+  user: User;
+  /** Resolves once the snapshot has all but the older drives. A background task need load no more. */
+  loadRecent(): Promise<void>;
+  /** Publishes the recent part first, and resolves once the snapshot has every drive. */
+  load(): Promise<void>;
+  /** A loaded drive, deleted or not. */
+  drive(id: string): Drive | undefined;
+  /** Changes that the server lacks: those waiting and those that need attention. */
+  countUnsent(): Promise<number>;
+  sync: Sync;
+  api: Api;
+  /** This account's data that never leaves the device, such as cached reports. */
+  local: LocalData;
+  /** Saves a recorder's state together with the drives that it has finished, whole or not at all. */
+  record<Result>(work: (recording: Recording) => Promise<Result>): Promise<Result>;
+  close(): void;
+}
+
+export const spaceOf = ({ serverUrl, userId }: Owner) =>
+  `account/${encodeURIComponent(serverUrl)}/${userId}/`;
+
+export function openLogbook(platform: Platform, serverUrl: string, user: User): Logbook {
+  const { store } = platform;
+  const owner = { serverUrl, userId: user.id };
+  const layout = new Layout(spaceOf(owner));
+  const api = createApi(platform, new Credentials(platform, owner).call);
+  const copy = new WorkingCopy(store, layout, (progress) => sync.observe(progress));
+  // What is committed is safe even if it cannot be read back just now. The next commit tries again.
+  const refresh = () => copy.refresh().catch(() => {});
+  const stopWatching = store.watch(refresh);
+
+  const transact: Transact = async (work) => {
+    const result = await Ledger.run(platform, layout, work);
+    await refresh();
+    return result;
+  };
+  const sync: Sync = new Sync(platform, (options) => exchange({ platform, layout, api, transact }, options));
+  async function loadedDrives() {
+    await copy.loadAll();
+    return copy.state.snapshot();
+  }
+
+  return {
+    user,
+    api,
+    sync,
+    subscribe: copy.state.subscribe,
+    snapshot: copy.state.snapshot,
+    drive: copy.drive,
+    loadRecent: () => copy.loadRecent(),
+    load: () => copy.loadAll(),
+    local: localData(store, layout.space),
+    ...driveActions(transact),
+    ...settingsActions(transact, loadedDrives),
+    ...importActions(transact, loadedDrives),
+    ...refusalActions(transact),
+    record: (work) =>
+      transact((ledger) =>
+        work({
+          local: localDataWithin(ledger.writer, layout.space),
+          addDrive: async (drive) => (await addDriveIn(ledger, drive)).drive,
+        }),
+      ),
+    countUnsent: () =>
+      store.read(async (reader) => {
+        const refused = await reader.scan({ by: "rank", prefix: layout.shelf("refused") });
+        return (await readProgress(reader, layout)).waiting + refused.length;
+      }),
+    close() {
+      stopWatching();
+      copy.close();
+      sync.close();
+    },
+  };
+}

@@ -1,0 +1,142 @@
+import {
+  type Account,
+  defaultVehicle,
+  indexPurposes,
+  type Kind,
+  NO_WORK_HOURS,
+  PREFERENCES_ID,
+} from "@team-mileage/domain";
+import { unlessSame } from "../observable.ts";
+import { currentRecord, type Purposes, type RecordKey, type Row } from "./row.ts";
+import { type Replacement, withReplacements } from "./sorted-list.ts";
+import {
+  type Drive,
+  type Favorite,
+  type Preferences,
+  problemOf,
+  type Refusal,
+  type Vehicle,
+  viewOf,
+} from "./views.ts";
+
+/** The working copy at one moment. Each part, and each item in it, keeps its identity until it changes. */
+export interface Snapshot {
+  /** "recent": all but the older drives, which are being read behind. */
+  loaded: "nothing" | "recent" | "all";
+  /** Null until the first sync on this device. */
+  account: Account | null;
+  /** Every purpose by id, archived ones and those of former teams included. */
+  purposes: Purposes;
+  /** Newest first, without deleted ones. */
+  drives: readonly Drive[];
+  unclassified: readonly Drive[];
+  deleted: readonly Drive[];
+  /** Drives whose value the server changed from `shownCents`. */
+  repriced: readonly Drive[];
+  /** By name, archived ones included. */
+  vehicles: readonly Vehicle[];
+  defaultVehicle: Vehicle | undefined;
+  /** By name. */
+  favorites: readonly Favorite[];
+  /** With deleted ones, as `sharedLabel` wants them. */
+  allFavorites: readonly Favorite[];
+  preferences: Preferences;
+  needsAttention: readonly Refusal[];
+}
+
+export const EMPTY_SNAPSHOT: Snapshot = {
+  loaded: "nothing",
+  account: null,
+  purposes: new Map(),
+  drives: [],
+  unclassified: [],
+  deleted: [],
+  repriced: [],
+  vehicles: [],
+  defaultVehicle: undefined,
+  favorites: [],
+  allFavorites: [],
+  preferences: {
+    id: PREFERENCES_ID,
+    workHours: NO_WORK_HOURS,
+    defaultVehicleId: null,
+    detectionEnabled: true,
+    waiting: false,
+    problem: null,
+  },
+  needsAttention: [],
+};
+
+type View = ReturnType<typeof viewOf>;
+const compare = (a: string, b: string) => (a < b ? -1 : Number(a > b));
+const newestFirst = (a: Drive, b: Drive) => b.times.startAt - a.times.startAt || compare(a.id, b.id);
+export const byName = (a: { id: string; name: string }, b: typeof a) =>
+  a.name.localeCompare(b.name) || compare(a.id, b.id);
+const isKept = (item: { deletedAt: number | null }) => item.deletedAt === null;
+
+/** Takes rows as they are read, and turns them into the next snapshot at a cost that follows their number. */
+export class SnapshotBuilder {
+  readonly #views = new Map<RecordKey, View>();
+  readonly #refusals = new Map<RecordKey, Refusal>();
+  readonly #staged = new Map<RecordKey, View | undefined>();
+  #account = EMPTY_SNAPSHOT.account;
+  #purposes = EMPTY_SNAPSHOT.purposes;
+
+  view(key: RecordKey): View | undefined {
+    return this.#views.get(key);
+  }
+
+  takeAccount(account: Account | null): void {
+    if (unlessSame(this.#account, account) === this.#account) return;
+    this.#account = account;
+    this.#purposes = indexPurposes(account?.rateBooks ?? []);
+  }
+
+  take(row: Row): void {
+    const record = currentRecord(row, this.#purposes);
+    this.#staged.set(row.key, unlessSame(this.#views.get(row.key), record ? viewOf(row, record) : undefined));
+    const problem = problemOf(row);
+    const [kind, id] = row.key.split("/") as [Kind, string];
+    if (problem) this.#refusals.set(row.key, { kind, id, problem });
+    else this.#refusals.delete(row.key);
+  }
+
+  build(last: Snapshot): Omit<Snapshot, "loaded"> {
+    const drives = this.#settle<Drive>("drive");
+    const favorites = this.#settle<Favorite>("favorite");
+    const vehicles = withReplacements(last.vehicles, this.#settle<Vehicle>("vehicle"), byName, isKept);
+    const preferences = this.#settle<Preferences>("preferences")[0]?.after ?? last.preferences;
+    const listOf = (list: readonly Drive[], belongs: (drive: Drive) => boolean) =>
+      withReplacements(list, drives, newestFirst, belongs);
+    return {
+      account: this.#account,
+      purposes: this.#purposes,
+      drives: listOf(last.drives, isKept),
+      unclassified: listOf(
+        last.unclassified,
+        (it) => isKept(it) && it.classification.status === "unclassified",
+      ),
+      deleted: listOf(last.deleted, (it) => !isKept(it)),
+      repriced: listOf(last.repriced, (it) => isKept(it) && it.shownCents !== null),
+      vehicles,
+      defaultVehicle: defaultVehicle(vehicles, preferences.defaultVehicleId),
+      favorites: withReplacements(last.favorites, favorites, byName, isKept),
+      allFavorites: withReplacements(last.allFavorites, favorites, byName, () => true),
+      preferences,
+      needsAttention: unlessSame(last.needsAttention, [...this.#refusals.values()]),
+    };
+  }
+
+  #settle<Item extends View>(kind: Kind): Replacement<Item>[] {
+    const replacements: Replacement<View>[] = [];
+    for (const [key, after] of this.#staged) {
+      if (!key.startsWith(kind)) continue;
+      this.#staged.delete(key);
+      const before = this.#views.get(key);
+      if (before !== after) replacements.push({ before, after });
+      if (after) this.#views.set(key, after);
+      else this.#views.delete(key);
+    }
+    return replacements as Replacement<Item>[];
+  }
+}

@@ -1,0 +1,65 @@
+// Records as screens get them: flat, valued, and with their standing in sync.
+import {
+  type Cents,
+  type DriveFields,
+  driveDate,
+  driveValue,
+  type FavoriteFields,
+  type FrozenRate,
+  type Kind,
+  type LocalDate,
+  type OwnedRecord,
+  type PreferencesFields,
+  type ProblemDetail,
+  type VehicleFields,
+} from "@team-mileage/domain";
+import type { Row } from "./row.ts";
+
+interface Standing {
+  id: string;
+  /** It has changes that the server has not answered yet. */
+  waiting: boolean;
+  /** Why the server refused a change to it. An edit, `retry` or `discard` resolves that. */
+  problem: ProblemDetail | null;
+}
+
+export interface Drive extends DriveFields, Standing {
+  date: LocalDate;
+  teamId: string | null;
+  rate: FrozenRate | null;
+  /** Fees included. Null unless the drive is business and has a rate. */
+  valueCents: Cents | null;
+  /** What this device showed before the server gave another value. Null once the notice is dismissed. */
+  shownCents: Cents | null;
+}
+export type Vehicle = VehicleFields & Standing;
+export type Favorite = FavoriteFields & Standing;
+export type Preferences = PreferencesFields & Standing;
+
+/** An entry under "Needs attention". */
+export interface Refusal {
+  kind: Kind;
+  id: string;
+  problem: ProblemDetail;
+}
+
+export const problemOf = (row: Row) => row.pending.find(({ refused }) => refused)?.refused ?? null;
+
+export function viewOf(row: Row, record: OwnedRecord): Drive | Vehicle | Favorite | Preferences {
+  const standing = {
+    id: record.id,
+    waiting: row.pending.some(({ refused }) => !refused),
+    problem: problemOf(row),
+  };
+  if (record.kind !== "drive") return { ...record.fields, ...standing };
+  const { teamId, rate } = record.valuation;
+  return {
+    ...record.fields,
+    ...standing,
+    date: driveDate(record.fields),
+    teamId,
+    rate,
+    valueCents: driveValue(record.fields, rate),
+    shownCents: row.shownCents ?? null,
+  };
+}

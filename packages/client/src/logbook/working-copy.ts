@@ -1,0 +1,113 @@
+import type { Account } from "@team-mileage/domain";
+import { Mutex } from "async-mutex";
+import { Cell } from "../observable.ts";
+import { type Reader, type Store, sortable } from "../store/store.ts";
+import { type Layout, type Progress, readProgress, SHELVES, type Shelf } from "./layout.ts";
+import type { Row } from "./row.ts";
+import { EMPTY_SNAPSHOT, SnapshotBuilder } from "./snapshot.ts";
+import type { Drive } from "./views.ts";
+
+/** Small enough that a swipe which has to wait for a page is not felt. */
+const PAGE = 200;
+
+/** The records in memory. It only ever reads the store, so it shows nothing that was not committed. */
+export class WorkingCopy {
+  readonly state = new Cell(EMPTY_SNAPSHOT);
+  readonly #store: Store;
+  readonly #layout: Layout;
+  readonly #onProgress: (progress: Progress) => void;
+  readonly #builder = new SnapshotBuilder();
+  readonly #turns = new Mutex();
+  /** For each shelf that has rows left to read, the last one read. */
+  readonly #unread = new Map<Shelf, string | undefined>(SHELVES.map((shelf) => [shelf, undefined]));
+  /** Undefined until the copy is loaded: a background task writes without paying for that. */
+  #seen: Progress | undefined;
+  #closed = false;
+
+  constructor(store: Store, layout: Layout, onProgress: (progress: Progress) => void) {
+    this.#store = store;
+    this.#layout = layout;
+    this.#onProgress = onProgress;
+  }
+
+  drive = (id: string) => this.#builder.view(`drive/${id}`) as Drive | undefined;
+
+  async loadRecent(): Promise<void> {
+    await this.#read(async (reader) => {
+      if (this.#seen) return;
+      const progress = await readProgress(reader, this.#layout);
+      await this.#readAccount(reader);
+      for (const shelf of SHELVES) {
+        await this.#readPage(reader, shelf, shelf === "settings" || shelf === "refused" ? undefined : PAGE);
+      }
+      this.#seen = progress;
+    });
+    await this.refresh();
+  }
+
+  async loadAll(): Promise<void> {
+    await this.loadRecent();
+    // Screens redo their sums on each snapshot, so those come ever more rarely.
+    for (let pages = 1; this.#unread.size > 0 && !this.#closed; pages += 1) {
+      await this.#read(async (reader) => {
+        const [shelf] = this.#unread.keys();
+        if (shelf) await this.#readPage(reader, shelf, PAGE);
+      });
+      if (Number.isInteger(Math.log2(pages))) await this.refresh();
+    }
+    await this.refresh();
+  }
+
+  /** Catches up with what has been committed since, by this tab or another, and publishes it as one. */
+  refresh(): Promise<void> {
+    return this.#turns.runExclusive(async () => {
+      const progress = await this.#store.read((reader) => this.#readChanged(reader));
+      if (this.#seen) {
+        const loaded = this.#unread.size > 0 ? "recent" : "all";
+        this.state.update({ ...this.#builder.build(this.state.snapshot()), loaded });
+      }
+      this.#onProgress(progress);
+    });
+  }
+
+  close(): void {
+    this.#closed = true;
+  }
+
+  #read(work: (reader: Reader) => Promise<void>): Promise<void> {
+    return this.#turns.runExclusive(() => this.#store.read(work));
+  }
+
+  async #readAccount(reader: Reader): Promise<void> {
+    const [account = null] = await reader.get<Account>([this.#layout.account]);
+    this.#builder.takeAccount(account);
+  }
+
+  async #readPage(reader: Reader, shelf: Shelf, limit: number | undefined): Promise<void> {
+    const after = this.#unread.get(shelf);
+    const entries = await reader.scan<Row>({ by: "rank", prefix: this.#layout.shelf(shelf), after, limit });
+    for (const { value } of entries) this.#builder.take(value);
+    if (entries.length === limit) this.#unread.set(shelf, entries.at(-1)?.rank);
+    else this.#unread.delete(shelf);
+  }
+
+  async #readChanged(reader: Reader): Promise<Progress> {
+    const progress = await readProgress(reader, this.#layout);
+    if (!this.#seen) return progress;
+    if (progress.replies !== this.#seen.replies) await this.#readAccount(reader);
+    const prefix = this.#layout.space;
+    let after: string | undefined = prefix + sortable(this.#seen.revision);
+    while (after && after < prefix + sortable(progress.revision)) {
+      const entries: { value: Row; revision?: string }[] = await reader.scan<Row>({
+        by: "revision",
+        prefix,
+        after,
+        limit: PAGE,
+      });
+      for (const { value } of entries) this.#builder.take(value);
+      after = entries.at(-1)?.revision;
+    }
+    this.#seen = progress;
+    return progress;
+  }
+}

@@ -1,0 +1,85 @@
+import { type Change, LIMITS, SYNC_PROTOCOL, type SyncReply, type SyncRequest } from "@team-mileage/domain";
+import type { Transact } from "../actions/write.ts";
+import type { Api } from "../api/api.ts";
+import { ApiError, unreachable } from "../api/api-error.ts";
+import { type Layout, readProgress } from "../logbook/layout.ts";
+import { readRows } from "../logbook/ledger.ts";
+import type { Queued } from "../logbook/row.ts";
+import type { Platform } from "../platform.ts";
+import type { Reader } from "../store/store.ts";
+import { answerChanges, saveReply } from "./save-reply.ts";
+
+/** In characters of JSON. At three bytes each at worst, a batch still fits the server's limit. */
+export const BATCH_SIZE = LIMITS.syncBytes / 5;
+
+export interface ExchangeOptions {
+  batchSize: number;
+  signal: AbortSignal;
+}
+
+interface Parts {
+  platform: Platform;
+  layout: Layout;
+  api: Api;
+  transact: Transact;
+}
+
+/** The oldest changes that fit, and always at least one. */
+async function readBatch(reader: Reader, layout: Layout, batchSize: number): Promise<Change[]> {
+  const entries = await reader.scan<Queued>({ prefix: layout.outbox, limit: LIMITS.syncChanges });
+  const keys = [...new Set(entries.flatMap(({ value }) => value.records))];
+  const rows = new Map((await readRows(reader, layout, keys)).map((row) => [row.key, row]));
+  const changes: Change[] = [];
+  let size = 0;
+  for (const { value } of entries) {
+    const { id, at, after, intent, records } = value;
+    const ops = records.flatMap((key) => rows.get(key)?.pending.find((it) => it.change.id === id)?.op ?? []);
+    const change = { id, at, after, intent, ops };
+    size += JSON.stringify(change).length;
+    if (size > batchSize && changes.length > 0) break;
+    changes.push(change);
+  }
+  return changes;
+}
+
+/** Sends one batch and saves the reply. Says whether there is more to send or to pull. No lock is held meanwhile. */
+export async function exchange({ platform, layout, api, transact }: Parts, options: ExchangeOptions) {
+  const { batchSize, signal } = options;
+  const { sent, changes } = await platform.store.read(async (reader) => {
+    const sent = await readProgress(reader, layout);
+    return { sent, changes: sent.comparing ? [] : await readBatch(reader, layout, batchSize) };
+  });
+  const deviceId = sent.deviceId || (await transact(async ({ progress }) => progress.deviceId));
+  const body: Omit<SyncRequest, "clock"> = {
+    protocol: SYNC_PROTOCOL,
+    deviceId,
+    cursor: sent.cursor,
+    changes,
+  };
+
+  // The clock is read as each attempt goes out, so that the time a token refresh takes shifts no stamp.
+  const stamped = { toJSON: () => ({ ...body, clock: platform.now() }) };
+  const reply = await api.request<SyncReply>("POST", "/sync", { body: stamped, signal }).catch((error) => {
+    // Nothing smaller can be sent, so this change must not hold up the rest.
+    if (error instanceof ApiError && error.status === 413 && changes.length === 1) return error;
+    throw error;
+  });
+  if (!(reply instanceof ApiError) && typeof reply?.cursor !== "string") throw unreachable("/sync");
+
+  return transact(async (ledger) => {
+    // Another tab has saved a reply since, which may be newer. Sending again is harmless.
+    if (ledger.progress.replies !== sent.replies) return true;
+    if (signal.aborted) throw unreachable("/sync");
+    ledger.progress.replies += 1;
+    if (reply instanceof ApiError) {
+      await answerChanges(
+        ledger,
+        changes,
+        changes.map(({ id }) => ({ id, refused: reply.toJSON() })),
+      );
+    } else {
+      await saveReply(ledger, changes, reply);
+    }
+    return ledger.progress.more || ledger.progress.waiting > 0;
+  });
+}
