@@ -1,5 +1,6 @@
 export * from "./drives/check-drive.ts";
 export * from "./drives/drive.ts";
+export * from "./drives/history.ts";
 export * from "./drives/merge-drives.ts";
 export * from "./drives/split-drive.ts";
 export * from "./drives/valuation.ts";

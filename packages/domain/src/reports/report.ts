@@ -11,6 +11,7 @@ export const reportFilterSchema = exactObject({
   status: string().oneOf(STATUSES),
   vehicle: idInput("Vehicle"),
   purpose: idInput("Purpose"),
+  team: idInput("Team"),
 }).test("range", ({ from, to }, { createError }) => {
   return !from || !to || from <= to || createError({ path: "to", message: "To can't be before From." });
 });
@@ -23,6 +24,8 @@ export interface ReportFilter {
   status?: Status;
   vehicle?: string;
   purpose?: string;
+  /** A former team, for one's own drives that were claimed from it. Left out, the current team. */
+  team?: string;
 }
 
 /** A drive as its team's admins may see it, and no more. Decimals are strings. */
@@ -35,8 +38,8 @@ export interface SharedDrive {
   startAt: string;
   endAt: string;
   /** Shared labels, never more. */
-  from: string;
-  to: string;
+  startAddress: string;
+  endAddress: string;
   distance: string;
   firstDistance: string | null;
   basis: Basis;

@@ -1,0 +1,59 @@
+import { resolve } from "node:path";
+
+export type Config = ReturnType<typeof readConfig>;
+
+/** A fault that the operator can put right. It is shown without a stack trace. */
+export class SetupError extends Error {}
+
+/** Reads the operator's settings. An error names the setting but not its value, which may hold a password. */
+export function readConfig(env: Record<string, string | undefined>) {
+  function setting<Value>(name: string, rule: string, parse: (text: string) => Value | undefined) {
+    const text = env[name]?.trim();
+    if (!text) return null;
+    const value = parse(text);
+    if (value === undefined) throw new SetupError(`${name} must be ${rule}.`);
+    return value;
+  }
+  const text = (name: string) => env[name]?.trim() || null;
+  const whole = (name: string, min: number, max: number) =>
+    setting(name, `a whole number from ${min} to ${max}`, (digits) =>
+      /^\d+$/.test(digits) && Number(digits) >= min && Number(digits) <= max ? Number(digits) : undefined,
+    );
+  const url = (name: string, ...schemes: string[]) =>
+    setting(name, `an address that starts with ${schemes.join(":// or ")}://`, (address) =>
+      schemes.some((scheme) => URL.parse(address)?.protocol === `${scheme}:`) ? address : undefined,
+    );
+  const oneOf = <Choice extends string>(name: string, ...choices: Choice[]) =>
+    setting(name, `one of ${choices.join(", ")}`, (word) =>
+      choices.find((choice) => choice === word.toLowerCase()),
+    );
+  const list = (name: string) => text(name)?.split(/[\s,]+/) ?? [];
+
+  const dataDir = text("DATA_DIR");
+  const tileUrl = url("TILE_URL", "https", "http");
+  const tileCredit = text("TILE_CREDIT");
+  if (tileUrl && !tileCredit)
+    throw new SetupError("TILE_CREDIT must name the map's makers when TILE_URL is set.");
+
+  return {
+    port: whole("PORT", 0, 65_535) ?? 4000,
+    host: text("HOST") ?? "127.0.0.1",
+    // The launcher runs in the checkout, so a relative path is taken from where it was called.
+    dataDir: dataDir ? resolve(env.INIT_CWD ?? "", dataDir) : resolve("data"),
+    databaseUrl: url("DATABASE_URL", "postgres", "postgresql"),
+    publicUrl: url("PUBLIC_URL", "https", "http")?.replace(/\/+$/, "") ?? null,
+    secret: setting("SECRET", "at least 32 characters", (secret) =>
+      secret.length >= 32 ? secret : undefined,
+    ),
+    smtpUrl: url("SMTP_URL", "smtp", "smtps"),
+    mailFrom: text("MAIL_FROM"),
+    teamRelayHosts: list("TEAM_RELAY_HOSTS"),
+    routerUrl: url("ROUTER_URL", "https", "http"),
+    tiles: tileUrl && tileCredit ? { url: tileUrl, credit: tileCredit } : null,
+    trustedProxies: list("TRUST_PROXY"),
+    newTeams: oneOf("NEW_TEAMS", "open", "closed") !== "closed",
+    requestsPerMinute: whole("REQUESTS_PER_MINUTE", 1, 1_000_000_000) ?? 600,
+    backupsKept: whole("BACKUPS_KEPT", 0, 1_000) ?? 7,
+    logLevel: oneOf("LOG_LEVEL", "silent", "error", "warn", "info") ?? "info",
+  };
+}

@@ -1,0 +1,152 @@
+// Both databases hold the same plain types: instants as epoch ms, flags as 0 or 1, JSON as text.
+import type { Basis, Cents, Kind, LocalDate, RateE4, Role, Status, Unit } from "@team-mileage/domain";
+import type { Kysely } from "kysely";
+
+export type Flag = 0 | 1;
+export const flag = (on: boolean): Flag => (on ? 1 : 0);
+
+export interface UserRow {
+  id: string;
+  /** Lower case. Null once the account is deleted and only its name stays with an employer. */
+  email: string | null;
+  displayName: string;
+  passwordHash: string | null;
+  emailProvenAt: number | null;
+  /** Rises with every write to the user's records, inside that write's transaction. */
+  syncCounter: number;
+  createdAt: number;
+}
+
+export interface SessionRow {
+  id: string;
+  userId: string;
+  /** Counts refreshes. */
+  generation: number;
+  usedAt: number;
+}
+
+export interface TeamRow {
+  id: string;
+  name: string;
+  inviteCode: string;
+  unit: Unit;
+  currency: string;
+  timeZone: string;
+  activeProgramId: string;
+  createdAt: number;
+}
+
+/** A user has exactly one row with no `leftAt`. */
+export interface MembershipRow {
+  userId: string;
+  teamId: string;
+  role: Role;
+  joinedAt: number;
+  leftAt: number | null;
+}
+
+export interface ProgramRow {
+  id: string;
+  teamId: string;
+  name: string;
+  rateSource: "irs" | "custom";
+  rates: string;
+  createdAt: number;
+}
+
+export interface PurposeRow {
+  id: string;
+  teamId: string;
+  programId: string;
+  name: string;
+  isDefault: Flag;
+  archived: Flag;
+  rates: string;
+  createdAt: number;
+}
+
+/** Vehicles, favorites and preferences. */
+export interface RecordRow {
+  userId: string;
+  kind: Exclude<Kind, "drive">;
+  id: string;
+  version: number;
+  name: string | null;
+  stamps: string;
+  fields: string;
+}
+
+/** The last four columns are the drive itself, and only its owner's. The rest is derived from them for queries. */
+export interface DriveRow {
+  id: string;
+  userId: string;
+  version: number;
+  updatedAt: number;
+  teamId: string | null;
+  /** Set only while the drive is business and not deleted. Nobody but its owner sees a drive without it. */
+  sharedTeamId: string | null;
+  /** The version at which it last became shared. Earlier history stays private. */
+  sharedSince: number | null;
+  status: Status;
+  deleted: Flag;
+  date: LocalDate;
+  startAt: number;
+  endAt: number;
+  startLabel: string;
+  endLabel: string;
+  metres: number;
+  firstM: number | null;
+  basis: Basis;
+  /** Rounded per drive, so that a total is the sum of its rows in either unit. */
+  hundredthsMi: number;
+  hundredthsKm: number;
+  vehicleId: string;
+  purposeId: string | null;
+  notes: string;
+  parkingCents: Cents;
+  tollCents: Cents;
+  rateE4: RateE4 | null;
+  rateUnit: Unit | null;
+  provisional: Flag;
+  valueCents: Cents | null;
+  reimbursed: Flag;
+  valuation: string;
+  stamps: string;
+  fields: string;
+  route: string | null;
+}
+
+export interface DriveHistoryRow {
+  userId: string;
+  driveId: string;
+  version: number;
+  at: number;
+  actorId: string;
+  action: string;
+  snapshot: string;
+}
+
+/** A change that has had its answer, so that a replay gets the same one. */
+export interface ReceiptRow {
+  userId: string;
+  changeId: string;
+  refusal: string | null;
+}
+
+/** A feature with tables of its own adds them to this interface beside its code. */
+export interface Tables {
+  installation: { id: 1; epoch: string; sealKey: string };
+  users: UserRow;
+  sessions: SessionRow;
+  teams: TeamRow;
+  memberships: MembershipRow;
+  programs: ProgramRow;
+  purposes: PurposeRow;
+  records: RecordRow;
+  drives: DriveRow;
+  driveHistory: DriveHistoryRow;
+  receipts: ReceiptRow;
+}
+
+/** The database or a transaction on it. Inside a transaction use only that: SQLite has one connection. */
+export type Database = Kysely<Tables>;

@@ -1,0 +1,101 @@
+import {
+  formatDistance,
+  formatMoney,
+  formatRate,
+  type Page,
+  type SharedDrive,
+  type Team,
+} from "@team-mileage/domain";
+import { sql } from "kysely";
+import { readCursor, toPage } from "../http/paging.ts";
+import type { VisibleDrives } from "./visibility.ts";
+
+export type Units = Pick<Team, "unit" | "currency">;
+
+/** The columns that anyone but a drive's owner may be given, with the names that go with its ids. */
+export function selectShared(drives: VisibleDrives) {
+  return drives
+    .select(["drives.id", "drives.userId", "status", "date", "startAt", "endAt", "startLabel", "endLabel"])
+    .select(["metres", "firstM", "basis", "vehicleId", "purposeId", "notes", "parkingCents", "tollCents"])
+    .select(["rateE4", "rateUnit", "provisional", "valueCents"])
+    .select((eb) => [
+      eb.selectFrom("users").select("displayName").whereRef("users.id", "=", "drives.userId").as("member"),
+      eb.selectFrom("purposes").select("name").whereRef("purposes.id", "=", "drives.purposeId").as("purpose"),
+      eb
+        .selectFrom("records")
+        .select("name")
+        .whereRef("records.userId", "=", "drives.userId")
+        .where("kind", "=", "vehicle")
+        .whereRef("records.id", "=", "drives.vehicleId")
+        .as("vehicle"),
+    ]);
+}
+
+type SharedQuery = ReturnType<typeof selectShared>;
+export type SharedRow = Awaited<ReturnType<SharedQuery["execute"]>>[number];
+
+export function toSharedDrive(row: SharedRow, { unit, currency }: Units): SharedDrive {
+  return {
+    id: row.id,
+    userId: row.userId,
+    member: row.member ?? "",
+    status: row.status,
+    date: row.date,
+    startAt: new Date(row.startAt).toISOString(),
+    endAt: new Date(row.endAt).toISOString(),
+    startAddress: row.startLabel,
+    endAddress: row.endLabel,
+    distance: formatDistance(row.metres, unit),
+    firstDistance: row.firstM === null ? null : formatDistance(row.firstM, unit),
+    basis: row.basis,
+    vehicleId: row.vehicleId,
+    vehicle: row.vehicle ?? "",
+    purposeId: row.purposeId,
+    purpose: row.purpose,
+    notes: row.notes,
+    rateApplied: row.rateE4 === null ? null : formatRate(row.rateE4),
+    rateUnit: row.rateUnit,
+    provisional: row.provisional === 1,
+    parkingFee: formatMoney(row.parkingCents, currency),
+    tollFee: formatMoney(row.tollCents, currency),
+    value: row.valueCents === null ? null : formatMoney(row.valueCents, currency),
+  };
+}
+
+export interface PageRequest {
+  size: number;
+  cursor?: string;
+  order: "asc" | "desc";
+}
+
+/** Sorts drives by date and start, from a cursor on, with one row more than the page for `toDrivePage`. */
+export function pageOf(drives: VisibleDrives, { size, cursor, order }: PageRequest): VisibleDrives {
+  const sorted = drives
+    .orderBy("date", order)
+    .orderBy("startAt", order)
+    .orderBy("drives.id", order)
+    .limit(size + 1);
+  if (!cursor) return sorted;
+  const [date, startAt, id] = readCursor(cursor, /^([\d-]{10}) (\d{1,15}) ([\w-]+)$/);
+  const beyond = sql.raw(order === "asc" ? ">" : "<");
+  return sorted.where(
+    sql<boolean>`(date, "startAt", drives.id) ${beyond} (${date}, ${Number(startAt)}, ${id})`,
+  );
+}
+
+export function toDrivePage<Row extends SharedRow, Item>(
+  rows: Row[],
+  size: number,
+  toItem: (row: Row) => Item,
+) {
+  return toPage(rows, size, ({ date, startAt, id }) => [date, startAt, id], toItem);
+}
+
+export async function listSharedDrives(
+  drives: VisibleDrives,
+  page: PageRequest,
+  units: Units,
+): Promise<Page<SharedDrive>> {
+  const rows = page.size === 0 ? [] : await selectShared(pageOf(drives, page)).execute();
+  return toDrivePage(rows, page.size, (row) => toSharedDrive(row, units));
+}

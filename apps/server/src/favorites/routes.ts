@@ -1,0 +1,86 @@
+import {
+  addressInput,
+  exactObject,
+  favoriteFields,
+  idInput,
+  LIMITS,
+  latitudeInput,
+  longitudeInput,
+  nameInput,
+  type RecordOf,
+  radiusInput,
+  textInput,
+} from "@team-mileage/domain";
+import { boolean, type InferType } from "yup";
+import type { Actor } from "../accounts/actor.ts";
+import type { Context } from "../context.ts";
+import { type Api, idParams } from "../http/api.ts";
+import { pointFrom } from "../records/point-input.ts";
+import { createRecord, editRecord, findRecord, listRecords, withoutUndefined } from "../records/rest.ts";
+import { write } from "../records/write.ts";
+
+const favoriteSchema = exactObject({
+  name: nameInput(),
+  address: addressInput(),
+  lat: latitudeInput().nullable(),
+  lng: longitudeInput().nullable(),
+  town: textInput("Town", LIMITS.nameLength).nullable(),
+  radiusM: radiusInput(),
+  private: boolean(),
+});
+const newFavoriteSchema = favoriteSchema.shape({ id: idInput(), name: nameInput().required() });
+
+const toFields = ({ lat, lng, ...fields }: InferType<typeof favoriteSchema>) =>
+  withoutUndefined({ ...fields, point: pointFrom(lat, lng, "lat") });
+
+function toJson(actor: Actor, { id, fields: { point, deletedAt: _, ...fields } }: RecordOf<"favorite">) {
+  return { id, userId: actor.user.id, ...fields, lat: point?.lat ?? null, lng: point?.lng ?? null };
+}
+
+export function favoriteRoutes(app: Api, context: Context) {
+  const findFavorite = async (actor: Actor, id: string) =>
+    toJson(actor, await findRecord(context.db, actor, "favorite", id));
+
+  app.get("/favorites", { schema: { summary: "Your favorite locations" } }, async ({ actor }) => ({
+    items: (await listRecords(context.db, actor, "favorite")).map((favorite) => toJson(actor, favorite)),
+    next: null,
+  }));
+
+  app.get(
+    "/favorites/:id",
+    { schema: { summary: "One of your favorites", params: idParams } },
+    ({ actor, params }) => findFavorite(actor, params.id),
+  );
+
+  app.post(
+    "/favorites",
+    { schema: { summary: "Add a favorite location", body: newFavoriteSchema } },
+    async ({ actor, body: { id: givenId, ...body } }, reply) => {
+      const fields = favoriteFields({ ...toFields(body), name: body.name });
+      const id = await write(context, actor, (writer) => createRecord(writer, "favorite", givenId, fields));
+      return reply.code(201).send(await findFavorite(actor, id));
+    },
+  );
+
+  app.patch(
+    "/favorites/:id",
+    { schema: { summary: "Edit a favorite", params: idParams, body: favoriteSchema } },
+    async ({ actor, params, body }) => {
+      await write(context, actor, (writer) =>
+        editRecord(writer, "favorite", params.id, () => toFields(body)),
+      );
+      return findFavorite(actor, params.id);
+    },
+  );
+
+  app.delete(
+    "/favorites/:id",
+    { schema: { summary: "Delete a favorite", params: idParams } },
+    async ({ actor, params }, reply) => {
+      await write(context, actor, (writer) =>
+        editRecord(writer, "favorite", params.id, () => ({ deletedAt: writer.now })),
+      );
+      return reply.code(204).send();
+    },
+  );
+}

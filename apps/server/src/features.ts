@@ -1,0 +1,30 @@
+import { accountRoutes } from "./accounts/routes.ts";
+import type { Context } from "./context.ts";
+import { driveRoutes } from "./drives/routes.ts";
+import { favoriteRoutes } from "./favorites/routes.ts";
+import type { Api } from "./http/api.ts";
+import { openApiRoutes } from "./http/openapi.ts";
+import { statusRoutes } from "./http/status-routes.ts";
+import { webAppRoutes } from "./http/web-app.ts";
+import { preferenceRoutes } from "./preferences/routes.ts";
+import { purposeRoutes } from "./rates/purpose-routes.ts";
+import { reportRoutes } from "./reports/routes.ts";
+import { syncRoutes } from "./sync/routes.ts";
+import { teamRoutes } from "./teams/routes.ts";
+import { vehicleRoutes } from "./vehicles/routes.ts";
+
+/** Each adds its routes and hooks to the app. */
+export const FEATURES: ((app: Api, context: Context) => void | Promise<void>)[] = [
+  openApiRoutes,
+  statusRoutes,
+  webAppRoutes,
+  accountRoutes,
+  teamRoutes,
+  purposeRoutes,
+  syncRoutes,
+  driveRoutes,
+  vehicleRoutes,
+  favoriteRoutes,
+  preferenceRoutes,
+  reportRoutes,
+];

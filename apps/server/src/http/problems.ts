@@ -1,0 +1,41 @@
+import { STATUS_CODES } from "node:http";
+import { Problem, type ProblemCode } from "@team-mileage/domain";
+import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+
+const STATUS: Record<ProblemCode, number> = {
+  invalid: 400,
+  unauthenticated: 401,
+  forbidden: 403,
+  "not-found": 404,
+  conflict: 409,
+  "too-large": 413,
+  throttled: 429,
+  unavailable: 503,
+};
+
+function sendProblem(reply: FastifyReply, { code, message, field }: Problem, status = STATUS[code]) {
+  const problem = { type: "about:blank", title: STATUS_CODES[status], status, detail: message, code, field };
+  return reply.code(status).type("application/problem+json").send(problem);
+}
+
+/** Turns whatever a route throws into RFC 9457 problem details. */
+export function replyWithProblem(
+  error: FastifyError | Problem,
+  request: FastifyRequest,
+  reply: FastifyReply,
+) {
+  if (error instanceof Problem) return sendProblem(reply, error);
+  if (error.code === "FST_ERR_CTP_BODY_TOO_LARGE") {
+    const limit = request.routeOptions.bodyLimit.toLocaleString("en-US");
+    return sendProblem(reply, new Problem("too-large", `This request can be at most ${limit} bytes.`));
+  }
+  if (error.statusCode && error.statusCode < 500) {
+    return sendProblem(reply, new Problem("invalid", error.message), error.statusCode);
+  }
+  // A database error's other properties can quote a row, and so a place or a note.
+  request.log.error({ code: error.code, stack: error.stack }, "request failed");
+  return sendProblem(reply, new Problem("unavailable", "The server failed. Try again."), 500);
+}
+
+export const notFound = (what: string) => new Problem("not-found", `There is no such ${what}.`);
+export const notAllowed = () => new Problem("forbidden", "Not allowed.");

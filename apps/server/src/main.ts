@@ -1,0 +1,20 @@
+import { readConfig, SetupError } from "./config.ts";
+import { startServer } from "./server.ts";
+
+async function start() {
+  const config = readConfig(process.env);
+  const server = await startServer(config).catch((error: NodeJS.ErrnoException) => {
+    if (error.syscall !== "listen" && error.syscall !== "getaddrinfo") throw error;
+    throw new SetupError(`Can't listen on HOST ${config.host}, PORT ${config.port}: ${error.message}`);
+  });
+  for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => void server.stop());
+  console.log(`Team Mileage is running at ${config.publicUrl ?? server.url}/app/`);
+}
+
+try {
+  await start();
+} catch (error) {
+  if (!(error instanceof SetupError)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+}

@@ -1,0 +1,30 @@
+import { exactObject, NO_WORK_HOURS, PREFERENCES_ID, workHoursSchema } from "@team-mileage/domain";
+import type { Context } from "../context.ts";
+import type { Api } from "../http/api.ts";
+import { editRecord, findRecord } from "../records/rest.ts";
+import { write } from "../records/write.ts";
+
+export function preferenceRoutes(app: Api, context: Context) {
+  app.get("/work-hours", { schema: { summary: "Your work hours" } }, async ({ actor }) => ({
+    days: (await findRecord(context.db, actor, "preferences", PREFERENCES_ID)).fields.workHours,
+  }));
+
+  app.put(
+    "/work-hours",
+    {
+      schema: {
+        summary: "Set your work hours; weekdays left out are off",
+        body: exactObject({ days: workHoursSchema.required() }),
+      },
+    },
+    async ({ actor, body }) => {
+      const days = NO_WORK_HOURS.map(
+        (off) => body.days.find(({ weekday }) => weekday === off.weekday) ?? off,
+      );
+      await write(context, actor, (writer) =>
+        editRecord(writer, "preferences", PREFERENCES_ID, () => ({ workHours: days })),
+      );
+      return { days };
+    },
+  );
+}

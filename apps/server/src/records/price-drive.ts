@@ -1,0 +1,24 @@
+import { type DriveRecord, type FrozenRate, Problem, valueDrive } from "@team-mileage/domain";
+import type { Writer } from "./write.ts";
+
+/**
+ * Values a drive whose `valuation` is still the one from before the change.
+ * A former team takes it only if it was driven or classified (`changedAt`) while the user was a member.
+ */
+export function priceDrive(
+  { purposes, leftAt }: Writer,
+  drive: DriveRecord,
+  changedAt: number,
+  inherited: FrozenRate | null = null,
+): DriveRecord {
+  const valuation = valueDrive(drive.fields, drive.valuation, purposes, inherited);
+  const left = drive.valuation.teamId === null && valuation.teamId ? leftAt.get(valuation.teamId) : null;
+  if (left && Math.min(changedAt, drive.fields.times.startAt) > left) {
+    throw new Problem(
+      "invalid",
+      "That purpose belongs to a team that you had left. Pick another.",
+      "purposeId",
+    );
+  }
+  return { ...drive, valuation };
+}

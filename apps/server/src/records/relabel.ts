@@ -1,0 +1,24 @@
+import type { FavoriteFields } from "@team-mileage/domain";
+import type { Database } from "../database/tables.ts";
+import { sharedLabels } from "./rows.ts";
+
+/** Brings the shared labels of a user's drives in line with their favorites. Gives the teams that see a change. */
+export async function relabelDrives(
+  trx: Database,
+  userId: string,
+  favorites: FavoriteFields[],
+): Promise<string[]> {
+  const drives = await trx
+    .selectFrom("drives")
+    .select(["id", "sharedTeamId", "startLabel", "endLabel", "fields"])
+    .where("userId", "=", userId)
+    .execute();
+  const teams = new Set<string>();
+  for (const { id, sharedTeamId, startLabel, endLabel, fields } of drives) {
+    const labels = sharedLabels(JSON.parse(fields), favorites);
+    if (labels.startLabel === startLabel && labels.endLabel === endLabel) continue;
+    await trx.updateTable("drives").set(labels).where("id", "=", id).where("userId", "=", userId).execute();
+    if (sharedTeamId) teams.add(sharedTeamId);
+  }
+  return [...teams];
+}

@@ -1,0 +1,140 @@
+import type {
+  DriveRecord,
+  FavoriteFields,
+  HistoryAction,
+  Kind,
+  OwnedRecord,
+  RecordOf,
+} from "@team-mileage/domain";
+import { inBatches } from "../database/batches.ts";
+import type { Database, DriveHistoryRow, DriveRow, RecordRow } from "../database/tables.ts";
+import { snapshotOf } from "../drives/snapshot.ts";
+import { relabelDrives } from "./relabel.ts";
+import {
+  DRIVE_RECORD_COLUMNS,
+  deriveColumns,
+  storedColumns,
+  toDriveRecord,
+  toRecord,
+  toRecordRow,
+} from "./rows.ts";
+import { upsertDrives, upsertRecords } from "./upsert.ts";
+
+export const recordKey = ({ kind, id }: { kind: Kind; id: string }) => `${kind} ${id}`;
+
+/** Why a record was written, for its history. */
+export interface Cause {
+  at: number;
+  actorId: string;
+  action: HistoryAction;
+}
+
+/**
+ * One user's records inside a transaction: the only code that writes them.
+ * It numbers each write for sync, derives a drive's queried columns and keeps its history.
+ */
+export class UserRecords {
+  private readonly trx: Database;
+  private readonly userId: string;
+  private counter: number;
+  private readonly held = new Map<string, OwnedRecord>();
+  private readonly sharedSince = new Map<string, number | null>();
+  private favoriteList: FavoriteFields[] | null = null;
+  private favoritesChanged = false;
+  private readonly recordRows = new Map<string, RecordRow>();
+  private readonly driveRows = new Map<string, DriveRow>();
+  private readonly history: DriveHistoryRow[] = [];
+  private readonly changedTeams = new Set<string>();
+
+  private constructor(trx: Database, userId: string, counter: number) {
+    this.trx = trx;
+    this.userId = userId;
+    this.counter = counter;
+  }
+
+  /** Waits for the user's other writes to end, and loads all their records but the drives. */
+  static async lock(trx: Database, userId: string): Promise<UserRecords> {
+    const { syncCounter } = await trx
+      .updateTable("users")
+      .set((eb) => ({ syncCounter: eb.ref("syncCounter") }))
+      .where("id", "=", userId)
+      .returning("syncCounter")
+      .executeTakeFirstOrThrow();
+    const records = new UserRecords(trx, userId, syncCounter);
+    const rows = await trx.selectFrom("records").selectAll().where("userId", "=", userId).execute();
+    for (const row of rows) records.held.set(recordKey(row), toRecord(row));
+    return records;
+  }
+
+  async loadDrives(ids: readonly string[]): Promise<void> {
+    for (const batch of inBatches([...new Set(ids)].filter((id) => !this.get("drive", id)))) {
+      const rows = await this.trx
+        .selectFrom("drives")
+        .select([...DRIVE_RECORD_COLUMNS, "sharedSince"])
+        .where("id", "in", batch)
+        .where("userId", "=", this.userId)
+        .execute();
+      for (const row of rows) {
+        const drive = toDriveRecord(row);
+        this.held.set(recordKey(drive), drive);
+        this.sharedSince.set(row.id, row.sharedSince);
+      }
+    }
+  }
+
+  /** Deleted records too. A drive is here only once it has been loaded. */
+  get<K extends Kind>(kind: K, id: string) {
+    return this.held.get(recordKey({ kind, id })) as RecordOf<K> | undefined;
+  }
+
+  all<K extends Kind>(kind: K) {
+    return [...this.held.values()].filter((record) => record.kind === kind) as RecordOf<K>[];
+  }
+
+  wasPut(record: Exclude<OwnedRecord, DriveRecord>): boolean {
+    return this.recordRows.has(recordKey(record));
+  }
+
+  put(record: OwnedRecord, cause: Cause): void {
+    this.counter += 1;
+    if (record.kind === "drive") this.putDrive(record, cause);
+    else this.recordRows.set(recordKey(record), toRecordRow(record, this.userId, this.counter));
+    if (record.kind === "favorite") [this.favoriteList, this.favoritesChanged] = [null, true];
+    this.held.set(recordKey(record), record);
+  }
+
+  private get favorites(): FavoriteFields[] {
+    this.favoriteList ??= this.all("favorite").map(({ fields }) => fields);
+    return this.favoriteList;
+  }
+
+  private putDrive(drive: DriveRecord, cause: Cause): void {
+    const { id } = drive;
+    const { userId, counter: version } = this;
+    const previous = this.get("drive", id);
+    const before = previous && deriveColumns(previous, this.favorites);
+    const after = deriveColumns(drive, this.favorites);
+    const sharedSince = after.sharedTeamId === null ? null : (this.sharedSince.get(id) ?? version);
+    this.sharedSince.set(id, sharedSince);
+    const bookkeeping = { id, userId, version, updatedAt: cause.at, sharedSince };
+    this.driveRows.set(id, { ...bookkeeping, ...after, ...storedColumns(drive) });
+
+    const snapshot = snapshotOf(after, before);
+    if (snapshot === null) return;
+    this.history.push({ userId, driveId: id, version, ...cause, snapshot });
+    const teamId = after.sharedTeamId ?? before?.sharedTeamId;
+    if (teamId) this.changedTeams.add(teamId);
+  }
+
+  /** Writes what was put. Gives the teams whose reports changed: never one for a private drive. */
+  async save(): Promise<string[]> {
+    const { trx, userId } = this;
+    if (this.recordRows.size + this.driveRows.size === 0) return [];
+    await upsertRecords(trx, [...this.recordRows.values()]);
+    await upsertDrives(trx, [...this.driveRows.values()]);
+    for (const rows of inBatches(this.history)) await trx.insertInto("driveHistory").values(rows).execute();
+    await trx.updateTable("users").set({ syncCounter: this.counter }).where("id", "=", userId).execute();
+    const relabelled = this.favoritesChanged ? await relabelDrives(trx, userId, this.favorites) : [];
+    return [...new Set([...this.changedTeams, ...relabelled])];
+  }
+}

@@ -1,0 +1,43 @@
+import { indexPurposes, type PurposeEntry } from "@team-mileage/domain";
+import type { Actor } from "../accounts/actor.ts";
+import type { Context } from "../context.ts";
+import type { Database } from "../database/tables.ts";
+import { loadMemberBooks } from "../rates/rate-books.ts";
+import type { Installation } from "../sync/installation.ts";
+import { archiveVehiclesInUse } from "../vehicles/archive-in-use.ts";
+import { UserRecords } from "./user-records.ts";
+
+/** All that a change is checked and priced against. */
+export interface Writer {
+  trx: Database;
+  actor: Actor;
+  now: number;
+  installation: Installation;
+  records: UserRecords;
+  purposes: Map<string, PurposeEntry>;
+  /** For each team that the user is or was in, when they left it. */
+  leftAt: Map<string, number | null>;
+}
+
+export type WriteContext = Pick<Context, "db" | "now" | "installation" | "events">;
+
+/** The one write path, for sync and REST alike: runs `action` in a transaction, saves, and tells open reports. */
+export async function write<Result>(
+  { db, now, installation, events }: WriteContext,
+  actor: Actor,
+  action: (writer: Writer) => Promise<Result>,
+): Promise<Result> {
+  const userId = actor.user.id;
+  const { result, teams } = await db.transaction().execute(async (trx) => {
+    const records = await UserRecords.lock(trx, userId);
+    const books = await loadMemberBooks(trx, userId);
+    const purposes = indexPurposes(books.map(({ book }) => book));
+    const leftAt = new Map(books.map(({ book, leftAt }) => [book.teamId, leftAt]));
+    const writer = { trx, actor, now: now(), installation, records, purposes, leftAt };
+    const result = await action(writer);
+    await archiveVehiclesInUse(writer);
+    return { result, teams: await records.save() };
+  });
+  for (const teamId of teams) events.emit("reportChanged", { teamId, userId });
+  return result;
+}

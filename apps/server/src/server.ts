@@ -1,0 +1,38 @@
+import { EventEmitter } from "node:events";
+import { mkdirSync } from "node:fs";
+import type { Config } from "./config.ts";
+import type { Context } from "./context.ts";
+import { migrate } from "./database/migrate.ts";
+import { openDatabase } from "./database/open.ts";
+import { buildApp } from "./http/app.ts";
+import { loadSecret } from "./secrets.ts";
+import { loadInstallation } from "./sync/installation.ts";
+
+/** Opens the database and brings it up to date. Close it with `context.db.destroy()`. */
+export async function openContext(config: Config, now = Date.now): Promise<Context> {
+  mkdirSync(config.dataDir, { recursive: true, mode: 0o700 });
+  const db = await openDatabase(config);
+  try {
+    await migrate(db);
+    const installation = await loadInstallation(db);
+    return { config, db, now, secret: loadSecret(config), installation, events: new EventEmitter() };
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+}
+
+export async function startServer(config: Config, now = Date.now) {
+  const context = await openContext(config, now);
+  const app = await buildApp(context);
+  async function stop() {
+    await app.close();
+    await context.db.destroy();
+  }
+  try {
+    return { url: await app.listen({ port: config.port, host: config.host }), app, context, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}

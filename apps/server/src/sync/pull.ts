@@ -1,0 +1,65 @@
+import { type OwnedRecord, Problem } from "@team-mileage/domain";
+import type { Context } from "../context.ts";
+import { DRIVE_RECORD_COLUMNS, toDriveRecord, toRecord } from "../records/rows.ts";
+
+const PAGE = 1_000;
+const NEWEST_DRIVES = 200;
+
+/** The user's records written since a cursor, in the order in which they were written. */
+export async function pull(
+  { db, installation }: Pick<Context, "db" | "installation">,
+  userId: string,
+  cursor: Cursor | null,
+) {
+  const restored = cursor !== null && cursor.epoch !== installation.epoch;
+  const since = cursor && !restored ? cursor.version : 0;
+  // The counter commits with the rows that it numbers, so nothing at or below it can still appear.
+  const { syncCounter } = await db
+    .selectFrom("users")
+    .select("syncCounter")
+    .where("id", "=", userId)
+    .executeTakeFirstOrThrow();
+  const others = db.selectFrom("records").selectAll().where("userId", "=", userId);
+  const drives = db.selectFrom("drives").select(DRIVE_RECORD_COLUMNS).where("userId", "=", userId);
+
+  const written =
+    since >= syncCounter
+      ? []
+      : [
+          ...(await others
+            .where("version", ">", since)
+            .orderBy("version")
+            .limit(PAGE + 1)
+            .execute()),
+          ...(await drives
+            .where("version", ">", since)
+            .orderBy("version")
+            .limit(PAGE + 1)
+            .execute()),
+        ]
+          .filter(({ version }) => version <= syncCounter)
+          .sort((a, b) => a.version - b.version);
+  const rows = written.slice(0, PAGE);
+  const more = written.length > PAGE;
+  const upTo = more ? (rows.at(-1)?.version ?? since) : syncCounter;
+
+  if (more && cursor === null) {
+    const newest = drives.orderBy("date", "desc").orderBy("startAt", "desc").limit(NEWEST_DRIVES);
+    const ahead = [...(await others.execute()), ...(await newest.execute())];
+    rows.push(...ahead.filter(({ version }) => version > upTo));
+  }
+  const records: OwnedRecord[] = rows.map((row) => ("kind" in row ? toRecord(row) : toDriveRecord(row)));
+  return { records, cursor: `${installation.epoch}.${upTo}`, more, restored };
+}
+
+interface Cursor {
+  epoch: string;
+  version: number;
+}
+
+export function parseCursor(cursor: string | null): Cursor | null {
+  if (cursor === null) return null;
+  const [, epoch, version] = /^(\w+)\.(\d{1,15})$/.exec(cursor) ?? [];
+  if (!epoch) throw new Problem("invalid", "The cursor must come from an earlier reply.", "cursor");
+  return { epoch, version: Number(version) };
+}

@@ -1,0 +1,81 @@
+import {
+  type Change,
+  type ChangeAnswer,
+  correctedTime,
+  type OwnedRecord,
+  Problem,
+  parseChange,
+} from "@team-mileage/domain";
+import type { Actor } from "../accounts/actor.ts";
+import type { Context } from "../context.ts";
+import type { Database, ReceiptRow } from "../database/tables.ts";
+import { applyChange } from "../records/apply-change.ts";
+import { write } from "../records/write.ts";
+
+interface Batch {
+  deviceId: string;
+  clock: number;
+  changes: unknown[];
+}
+
+function attempt<Result>(action: () => Result): Result | Problem {
+  try {
+    return action();
+  } catch (error) {
+    if (error instanceof Problem) return error;
+    throw error;
+  }
+}
+
+async function loadRefusals(trx: Database, userId: string, changes: Change[]) {
+  const ids = changes.map(({ id }) => id);
+  const receipts = trx
+    .selectFrom("receipts")
+    .selectAll()
+    .where("userId", "=", userId)
+    .where("changeId", "in", ids);
+  const rows = ids.length > 0 ? await receipts.execute() : [];
+  return new Map(rows.map(({ changeId, refusal }) => [changeId, refusal]));
+}
+
+/** Applies a device's changes in order, in one transaction. `touched` is each record they name, as it now is. */
+export async function push(context: Context, actor: Actor, { deviceId, clock, changes: inputs }: Batch) {
+  if (inputs.length === 0) return { answers: [], touched: [] };
+  const arrivedAt = context.now();
+  const userId = actor.user.id;
+  const parsed = inputs.map((input) => attempt(() => parseChange(input)));
+  const changes = parsed.filter((change): change is Change => !(change instanceof Problem));
+  const ops = changes.flatMap((change) => change.ops);
+  const targets = ops.map((op) => (op.type === "resend" ? op.record : op));
+
+  return write(context, actor, async (writer) => {
+    const { trx, records } = writer;
+    await records.loadDrives([
+      ...targets.filter(({ kind }) => kind === "drive").map(({ id }) => id),
+      ...ops.flatMap((op) => (op.type === "create" && op.rateFrom) || []),
+    ]);
+    const refusals = await loadRefusals(trx, userId, changes);
+    const receipts: ReceiptRow[] = [];
+
+    const answers = parsed.map((change, index): ChangeAnswer => {
+      if (change instanceof Problem)
+        return { id: String(Object(inputs[index]).id), refused: change.toJSON() };
+      if (!refusals.has(change.id)) {
+        const stamp = { at: correctedTime(change, clock, arrivedAt), by: deviceId };
+        const outcome = attempt(() => applyChange(writer, change, stamp));
+        const refusal = outcome instanceof Problem ? JSON.stringify(outcome) : null;
+        refusals.set(change.id, refusal);
+        // A record that exists is its own receipt for having been created.
+        if (refusal || change.ops.some(({ type }) => type !== "create")) {
+          receipts.push({ userId, changeId: change.id, refusal });
+        }
+      }
+      const refusal = refusals.get(change.id);
+      return refusal ? { id: change.id, refused: JSON.parse(refusal) } : { id: change.id };
+    });
+
+    if (receipts.length > 0) await trx.insertInto("receipts").values(receipts).execute();
+    const touched = targets.flatMap(({ kind, id }): OwnedRecord | [] => records.get(kind, id) ?? []);
+    return { answers, touched };
+  });
+}

@@ -1,0 +1,4 @@
+export { freePort } from "./free-port.ts";
+export { createDatabase, findPostgres, startPostgres } from "./postgres.ts";
+export { startTestServer, type TestServer } from "./test-server.ts";
+export { TestUser } from "./test-user.ts";

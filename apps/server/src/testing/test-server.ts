@@ -1,0 +1,101 @@
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { setTimeout } from "node:timers/promises";
+import { readConfig } from "../config.ts";
+import { inBatches } from "../database/batches.ts";
+import type { Tables } from "../database/tables.ts";
+import { startServer } from "../server.ts";
+import { beginNewEpoch } from "../sync/installation.ts";
+import { send, TestUser } from "./test-user.ts";
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** Follows the real clock until it is set. */
+function settableClock() {
+  let fixed: number | null = null;
+  const now = () => fixed ?? Date.now();
+  return {
+    now,
+    set(instant: number | string) {
+      fixed = new Date(instant).getTime();
+    },
+    advance(ms: number) {
+      fixed = now() + ms;
+    },
+  };
+}
+
+/** The real server on a free loopback port and a temporary data folder. `env` holds operator's settings. */
+export async function startTestServer(env: Record<string, string | undefined> = {}) {
+  const dataDir = mkdtempSync(join(tmpdir(), "team-mileage-"));
+  const clock = settableClock();
+  const config = readConfig({
+    PORT: "0",
+    DATA_DIR: dataDir,
+    LOG_LEVEL: "error",
+    REQUESTS_PER_MINUTE: "1000000",
+    ...env,
+  });
+  let running = await startServer(config, clock.now);
+  const { url } = running;
+  const samePort = { ...config, port: Number(new URL(url).port) };
+
+  /** Stops the server, runs `meanwhile`, and starts it again on the same address and data. */
+  async function restart(meanwhile?: () => unknown) {
+    await running.stop();
+    // Lets fetch notice that its kept-alive sockets have closed.
+    await setTimeout(50);
+    await meanwhile?.();
+    running = await startServer(samePort, clock.now);
+  }
+
+  return {
+    url,
+    clock,
+    restart,
+    get context() {
+      return running.context;
+    },
+    get app() {
+      return running.app;
+    },
+
+    /** A request with no token. */
+    request: (method: string, path: string, body?: unknown) => send(url + path, method, body),
+
+    /** The admin of a new team in Denver, which follows the IRS table unless `team` says otherwise. */
+    signUp: (displayName = "Team admin", team: object = {}) =>
+      TestUser.signUp(url, { displayName, team: { name: "Test team", timeZone: "America/Denver", ...team } }),
+
+    /** Copies every user's records. The function given back puts them back, as restoring a backup would. */
+    async backUpRecords() {
+      const tables = ["records", "drives", "driveHistory", "receipts"] satisfies (keyof Tables)[];
+      const { db } = running.context;
+      const copies = await Promise.all(tables.map((table) => db.selectFrom(table).selectAll().execute()));
+      const counters = await db.selectFrom("users").select(["id", "syncCounter"]).execute();
+      return async function restore() {
+        await running.context.db.transaction().execute(async (trx) => {
+          for (const [index, table] of tables.entries()) {
+            await trx.deleteFrom(table).execute();
+            for (const rows of inBatches(copies[index]!))
+              await trx
+                .insertInto(table)
+                .values(rows as any)
+                .execute();
+          }
+          for (const { id, syncCounter } of counters) {
+            await trx.updateTable("users").set({ syncCounter }).where("id", "=", id).execute();
+          }
+          await beginNewEpoch(trx);
+        });
+        await restart();
+      };
+    },
+
+    async stop() {
+      await running.stop();
+      rmSync(dataDir, { recursive: true });
+    },
+  };
+}
