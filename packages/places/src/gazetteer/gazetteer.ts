@@ -14,9 +14,14 @@ let search: TownSearch | undefined;
 /** Null when it cannot be fetched, as in a browser that is offline. The next call tries again. */
 async function load(): Promise<Towns | null> {
   if (towns) return towns;
-  const file = await import("../../generated/gazetteer.js").catch(() => null);
-  if (file) towns ??= new Towns(JSON.parse(file.json));
-  return towns ?? null;
+  try {
+    // Metro's import() can throw as well as reject.
+    const { json } = await import("../../generated/gazetteer.js");
+    towns ??= new Towns(JSON.parse(json));
+    return towns;
+  } catch {
+    return null;
+  }
 }
 
 export async function findTowns(text: string, near: Point | null, count: number): Promise<Town[]> {
