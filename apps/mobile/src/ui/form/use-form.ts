@@ -8,11 +8,12 @@ import {
   type UseFormReturn,
   useForm as useHookForm,
 } from "react-hook-form";
-import type { AnyObjectSchema } from "yup";
+import type { AnyObjectSchema, Lazy } from "yup";
 import { errorMessage } from "../error-message";
 
 interface FormOptions<Values> {
-  schema: AnyObjectSchema;
+  /** Use `lazy` from yup where the rules depend on the values. */
+  schema: AnyObjectSchema | Lazy<FieldValues>;
   defaults: Values;
   /** Gets the values as they were entered. A Problem that it throws shows beside the field that it names. */
   onSubmit(values: Values): unknown;
@@ -33,7 +34,11 @@ export function useForm<Values extends FieldValues>({
 }: FormOptions<Values>): Form<Values> {
   const form = useHookForm<Values>({
     defaultValues: defaults as DefaultValues<Values>,
-    resolver: yupResolver(schema, { abortEarly: false }, { raw: true }) as Resolver<Values>,
+    resolver: yupResolver(
+      schema as AnyObjectSchema,
+      { abortEarly: false },
+      { raw: true },
+    ) as Resolver<Values>,
   });
 
   const submit = form.handleSubmit(async (values) => {

@@ -1,0 +1,9 @@
+import type { NoParams, ScreenEntry } from "../../navigation/screen-entry";
+
+declare module "../../navigation/screen-entry" {
+  interface ScreenParams {
+    Favorites: NoParams;
+  }
+}
+
+export const screens: ScreenEntry[] = [];

@@ -1,0 +1,18 @@
+import type { ScreenEntry } from "../../navigation/screen-entry";
+
+declare module "../../navigation/screen-entry" {
+  interface ScreenParams {
+    AddDrive: {
+      /** The id of a drive to repeat. */
+      repeat?: string;
+      /** For a missing leg: the id of the drive at whose end it starts. */
+      from?: string;
+      /** For a missing leg: the id of the drive at whose start it ends. */
+      to?: string;
+      /** Epoch milliseconds. */
+      startAt?: string;
+    };
+  }
+}
+
+export const screens: ScreenEntry[] = [];

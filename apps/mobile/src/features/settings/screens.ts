@@ -1,0 +1,18 @@
+import type { NoParams, ScreenEntry } from "../../navigation/screen-entry";
+
+declare module "../../navigation/screen-entry" {
+  interface ScreenParams {
+    Settings: NoParams;
+    NeedsAttention: NoParams;
+  }
+}
+
+export const screens: ScreenEntry[] = [
+  {
+    name: "Settings",
+    path: "settings",
+    title: "Settings",
+    tab: "Settings",
+    load: () => import("./settings-screen"),
+  },
+];

@@ -1,0 +1,83 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import {
+  DefaultTheme,
+  type LinkingOptions,
+  NavigationContainer,
+  type ParamListBase,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useEffect, useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useColors, useWide } from "../ui";
+import { lazyScreen } from "./lazy-screen";
+import { linkingFor } from "./linking";
+import { navigationRef, TABS_ROUTE } from "./navigate";
+import { isTab, type TabName } from "./screen-entry";
+import { SCREENS } from "./screens";
+import { TabBar } from "./tab-bar";
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+const routes = SCREENS.map((entry) => ({ ...entry, component: lazyScreen(entry) }));
+const PRELOAD_AFTER_MS = 1_500;
+
+function TabScreens() {
+  const wide = useWide();
+  return (
+    <Tabs.Navigator
+      backBehavior="fullHistory"
+      screenOptions={{ headerShown: false }}
+      tabBar={({ state }) => !wide && <TabBar current={state.routeNames[state.index] as TabName} />}
+    >
+      {routes
+        .filter(({ name }) => isTab(name))
+        .map(({ name, title, component }) => (
+          <Tabs.Screen key={name} name={name} component={component} options={{ title }} />
+        ))}
+    </Tabs.Navigator>
+  );
+}
+
+export function Navigator({ signedIn }: { signedIn: boolean }) {
+  const colors = useColors();
+  const wide = useWide();
+  const [tab, setTab] = useState<TabName>();
+  const linking = useMemo(() => linkingFor(SCREENS, signedIn), [signedIn]);
+  const followTab = () =>
+    setTab(routes.find(({ name }) => name === navigationRef.getCurrentRoute()?.name)?.tab);
+
+  // Once the first screen is up, a browser fetches the others, so that they open without a connection.
+  useEffect(() => {
+    if (process.env.EXPO_OS !== "web" || !signedIn) return;
+    const timer = setTimeout(() => Promise.allSettled(SCREENS.map(({ load }) => load())), PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [signedIn]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking as LinkingOptions<ParamListBase>}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } }}
+      documentTitle={{ formatter: (options) => [options?.title, "Team Mileage"].filter(Boolean).join(" · ") }}
+      onReady={followTab}
+      onStateChange={followTab}
+    >
+      <View style={styles.window}>
+        {signedIn && wide && <TabBar rail current={tab} />}
+        <View style={styles.page}>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            {signedIn && <Stack.Screen name={TABS_ROUTE} component={TabScreens} />}
+            {routes
+              .filter((route) => !isTab(route.name) && (route.tab ? signedIn : !signedIn))
+              .map(({ name, title, component }) => (
+                <Stack.Screen key={name} name={name} component={component} options={{ title }} />
+              ))}
+          </Stack.Navigator>
+        </View>
+      </View>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({ window: { flex: 1, flexDirection: "row" }, page: { flex: 1 } });

@@ -1,0 +1,97 @@
+import ChartColumn from "lucide-react-native/icons/chart-column";
+import ReceiptText from "lucide-react-native/icons/receipt-text";
+import Route from "lucide-react-native/icons/route";
+import Settings from "lucide-react-native/icons/settings";
+import Users from "lucide-react-native/icons/users";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSnapshot } from "../data";
+import { Icon, radius, space, Text, Touchable, themedStyles, Wordmark } from "../ui";
+import { navigate } from "./navigate";
+import { TAB_NAMES, type TabName } from "./screen-entry";
+
+const GLYPHS = { Drives: Route, Reports: ChartColumn, Statements: ReceiptText, Team: Users, Settings };
+
+/** Bottom tabs, or the side rail of a wide window. */
+export function TabBar({ current, rail }: { current: TabName | undefined; rail?: boolean }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const unclassified = useSnapshot((snapshot) => snapshot.unclassified.length);
+  return (
+    <View
+      role="navigation"
+      style={
+        rail ? [styles.rail, { paddingTop: insets.top }] : [styles.bar, { paddingBottom: insets.bottom }]
+      }
+    >
+      {rail && (
+        <View style={styles.brand}>
+          <Wordmark />
+        </View>
+      )}
+      <View role="tablist" aria-orientation={rail ? "vertical" : "horizontal"} style={!rail && styles.tabs}>
+        {TAB_NAMES.map((name) => {
+          const selected = name === current;
+          const waiting = name === "Drives" ? unclassified : 0;
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={selected}
+              aria-label={waiting ? `${name}, ${waiting} to classify` : name}
+              onPress={() => navigate(name)}
+              style={[rail ? styles.railTab : styles.tab, selected && styles.selected]}
+            >
+              <Icon glyph={GLYPHS[name]} color={selected ? "route" : "textMuted"} size={22} />
+              <Text
+                variant={rail ? "body" : "caption"}
+                color={selected ? "route" : "textMuted"}
+                strong={selected}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={rail ? 1.6 : 1.2}
+              >
+                {name}
+              </Text>
+              {waiting > 0 && (
+                <View style={[styles.badge, rail ? styles.railBadge : styles.tabBadge]}>
+                  <Text variant="caption" strong color="surface" maxFontSizeMultiplier={1.2}>
+                    {waiting > 99 ? "99+" : waiting}
+                  </Text>
+                </View>
+              )}
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { backgroundColor: colors.surface, borderTopColor: colors.rule, borderTopWidth: 1 },
+  tabs: { flexDirection: "row", marginTop: -1 },
+  tab: {
+    flex: 1,
+    alignItems: "center",
+    gap: 2,
+    paddingVertical: space.sm,
+    borderColor: "transparent",
+    borderTopWidth: 3,
+  },
+  rail: { width: 216, backgroundColor: colors.surface, borderRightColor: colors.rule, borderRightWidth: 1 },
+  brand: { justifyContent: "center", height: 96, paddingHorizontal: space.xl },
+  railTab: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    paddingLeft: space.xl - 3,
+    paddingRight: space.lg,
+    borderColor: "transparent",
+    borderLeftWidth: 3,
+  },
+  selected: { borderColor: colors.route },
+  badge: { paddingHorizontal: 5, backgroundColor: colors.text, borderRadius: radius.key },
+  railBadge: { marginLeft: "auto" },
+  tabBadge: { position: "absolute", top: 2, left: "50%", marginLeft: space.md },
+}));

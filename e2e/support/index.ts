@@ -1,0 +1,3 @@
+export { expectAccessible } from "./accessible.ts";
+export { signIn, useApp } from "./app.ts";
+export { screenshot } from "./looks.ts";
