@@ -5,6 +5,7 @@ export const LIMITS = {
   bodyBytes: 256_000,
   routePoints: 10_000,
   recordingMs: 24 * 3_600_000,
+  driveMs: 31 * 24 * 3_600_000,
   importDrives: 100_000,
   importTableBytes: 25_000_000,
   importHistoryBytes: 200_000_000,

@@ -110,6 +110,9 @@ export interface DriveRow {
   provisional: Flag;
   valueCents: Cents | null;
   reimbursed: Flag;
+  mocked: Flag;
+  /** Straight line × road factor, for review flags. It tells of positions, so it never leaves the server. */
+  estimatedM: number | null;
   valuation: string;
   stamps: string;
   fields: string;

@@ -3,6 +3,7 @@ import {
   type DriveRecord,
   driveDate,
   driveValue,
+  estimateRoadMetres,
   type FavoriteFields,
   isShared,
   type OwnedRecord,
@@ -50,7 +51,7 @@ export type DerivedColumns = ReturnType<typeof deriveColumns>;
 
 /** The columns that queries and reports read. None of them holds a position or a route. */
 export function deriveColumns({ fields, valuation }: DriveRecord, favorites: readonly FavoriteFields[]) {
-  const { classification, distance, times } = fields;
+  const { classification, distance, times, start, end } = fields;
   const { teamId, rate } = valuation;
   return {
     teamId,
@@ -76,6 +77,8 @@ export function deriveColumns({ fields, valuation }: DriveRecord, favorites: rea
     provisional: flag(rate?.provisional ?? false),
     valueCents: driveValue(fields, rate),
     reimbursed: flag(fields.reimbursed),
+    mocked: flag(fields.origin.mocked ?? false),
+    estimatedM: start.point && end.point && estimateRoadMetres(start.point, end.point),
   } satisfies Partial<DriveRow>;
 }
 

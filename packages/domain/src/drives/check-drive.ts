@@ -20,6 +20,9 @@ export function checkDrive(changed: Partial<DriveFields>, drive: DriveFields, un
     }
     if (times.endAt < times.startAt)
       throw new Problem("invalid", "The end can't be before the start.", "endAt");
+    if (times.endAt > times.startAt + LIMITS.driveMs) {
+      throw new Problem("invalid", "A drive can last at most 31 days. Check the end.", "endAt");
+    }
     const justRecorded = changed === drive && drive.origin.source === "auto";
     if (!justRecorded && times.startAt > now + LIMITS.futureMs) {
       throw new Problem("invalid", "The start time can't be in the future.", "startAt");

@@ -112,6 +112,8 @@ create table drives (
   provisional integer not null,
   "valueCents" integer,
   reimbursed integer not null,
+  mocked integer not null,
+  "estimatedM" integer,
   valuation text not null,
   stamps text not null,
   fields text not null,
