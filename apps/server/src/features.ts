@@ -9,6 +9,7 @@ import { webAppRoutes } from "./http/web-app.ts";
 import { preferenceRoutes } from "./preferences/routes.ts";
 import { purposeRoutes } from "./rates/purpose-routes.ts";
 import { reportRoutes } from "./reports/routes.ts";
+import { routingRoutes } from "./routing/routes.ts";
 import { syncRoutes } from "./sync/routes.ts";
 import { teamRoutes } from "./teams/routes.ts";
 import { vehicleRoutes } from "./vehicles/routes.ts";
@@ -27,4 +28,5 @@ export const FEATURES: ((app: Api, context: Context) => void | Promise<void>)[] 
   favoriteRoutes,
   preferenceRoutes,
   reportRoutes,
+  routingRoutes,
 ];

@@ -19,8 +19,8 @@ test("a currency with no minor unit rounds to whole units", () => {
   expect(formatMoney(mileageCents(miles(1.5), perMile("9"), "JPY"), "JPY")).toBe("14");
 });
 
-test("value agrees with exact big-integer arithmetic for any distance and rate", () => {
-  fc.assert(
+test("value agrees with exact big-integer arithmetic for any distance and rate", async () => {
+  await fc.assert(
     fc.property(fc.nat(10_000_000), fc.integer({ min: 1, max: 100_000 }), (metres, e4) => {
       const hundredths = (BigInt(metres) * 200_000n + 1_609_344n) / 3_218_688n;
       const expected = Number((hundredths * BigInt(e4) + 5_000n) / 10_000n);
@@ -61,8 +61,8 @@ test("rates show all their digits, and amounts their sign", () => {
   expect(formatMoney(cents(-5), "USD")).toBe("-0.05");
 });
 
-test("any decimal that is written reads back the same", () => {
-  fc.assert(
+test("any decimal that is written reads back the same", async () => {
+  await fc.assert(
     fc.property(fc.integer(), (scaled) => parseDecimal(formatDecimal(scaled, 4, 2), 4) === scaled),
     { seed: 1 },
   );
