@@ -1,19 +1,22 @@
-import { LIMITS, metresBetween } from "@team-mileage/domain";
+import { LIMITS, metresBetween, type Point, ROAD_FACTOR } from "@team-mileage/domain";
 import type { Fix } from "./fix.ts";
 import {
   accuracyOf,
+  certainMetres,
   hasMoved,
   isCoarse,
   isDriven,
   isFast,
   isHole,
   isSharper,
+  pointOf,
+  secondsBetween,
   speedBetween,
 } from "./movement.ts";
 import { rememberNight } from "./nights.ts";
 import { isReachable, isWellFormed, screenFix } from "./screening.ts";
 import type { DetectorState, Outing } from "./state.ts";
-import { endsAt, wentSilent } from "./status.ts";
+import { endsAt, restsAt, wentSilent } from "./status.ts";
 import { THRESHOLDS } from "./thresholds.ts";
 
 /** `now` is the phone's clock when the event is handled. */
@@ -52,7 +55,6 @@ export function advance(before: DetectorState, event: DetectorEvent): Advance {
     return { state, track };
   }
 
-  // A wake may be the end of a tunnel, so it leaves a silent drive open for the fixes that it will bring.
   settle(state, now);
   if (event.type === "wake") check(state, now);
   if (event.type === "motion") {
@@ -60,12 +62,14 @@ export function advance(before: DetectorState, event: DetectorEvent): Advance {
     if (event.activity === "automotive") check(state, now);
   }
   if (event.type === "start") {
-    if (!state.outing?.driving || wentSilent(state)) end(state, now);
+    if (!state.outing?.driving || wentSilent(state)) end(state, wentSilent(state));
     const outing = state.outing ?? { ...open(state, now), origin: null, from: now };
     state.outing = { ...outing, driving: true, manual: true, movedAt: now };
   }
   if (event.type === "stop") {
-    end(state, now);
+    if (state.last && state.leap && isFast(state.last, state.leap) && isReachable(state.last, state.leap))
+      follow(state, state.leap);
+    end(state, wentSilent(state));
     state.checkUntil = 0;
   }
   return { state, track };
@@ -91,58 +95,80 @@ function check(state: DetectorState, at: number): void {
 
 function takeFix(state: DetectorState, fix: Fix): void {
   const newest = state.leap ?? state.last;
-  if (newest && fix.ts <= newest.ts) return;
+  if (fix.ts < state.endedAt || (newest && fix.ts <= newest.ts)) return;
   if (isCoarse(fix)) {
-    settle(state, fix.ts);
-    const known = state.outing ? state.last : state.stay?.centre;
-    if (!known || metresBetween(known, fix) > THRESHOLDS.fenceM + accuracyOf(fix)) check(state, fix.ts);
+    takeCoarseFix(state, fix);
     return;
   }
   const { believed, leap } = screenFix(state, fix);
-  for (const next of believed) follow(state, next);
   state.leap = leap;
+  for (const next of believed) follow(state, next);
   if (leap) check(state, fix.ts);
 }
 
-function follow(state: DetectorState, fix: Fix): void {
-  const { last } = state;
-  if (last && !isReachable(last, fix)) {
-    end(state, last.ts, state.speed > THRESHOLDS.cruisingSpeed);
-    Object.assign(state, { anchor: null, stay: null, car: null, last: null });
-  } else if (last && !(hasMoved(last, fix) && isFast(last, fix))) {
-    // Silence that does not resume down the road was a stop, and is judged before this fix counts.
-    state.now = Math.max(state.now, fix.ts);
-    const interrupted = wentSilent(state) && isHole(last, fix);
-    state.speed = 0;
-    settle(state, fix.ts, interrupted);
+function takeCoarseFix(state: DetectorState, fix: Fix): void {
+  settle(state, fix.ts);
+  const { outing, last, wokenBy } = state;
+  if (outing?.driving && last && wentSilent(state) && isFast(last, fix) && isReachable(last, fix)) {
+    const provenM = outing.glimpse ? certainMetres(last, outing.glimpse) : 0;
+    if (certainMetres(last, fix) > provenM + THRESHOLDS.restM)
+      state.outing = { ...outing, glimpse: fix, movedAt: fix.ts, drivenAt: fix.ts };
   }
+  const isAwayFrom = (point?: Point | null) =>
+    !point || metresBetween(point, fix) > THRESHOLDS.fenceM + accuracyOf(fix);
+  const sameTower = wokenBy && fix.ts - wokenBy.ts < THRESHOLDS.sameTowerMs && !isAwayFrom(wokenBy);
+  if (sameTower || !isAwayFrom(outing ? last : state.stay?.centre)) return;
+  state.wokenBy = fix;
+  check(state, fix.ts);
+}
+
+/** Takes a fix that is exact, new and believed. */
+function follow(state: DetectorState, fix: Fix): void {
   state.now = Math.max(state.now, fix.ts);
+  judgeSilenceBefore(state, fix);
 
   const anchor = state.anchor ?? fix;
   const moved = hasMoved(anchor, fix);
   if (moved || anchor === fix || isSharper(fix, anchor)) state.anchor = fix;
-  state.speed = state.last ? fix.speed || speedBetween(state.last, fix) : 0;
-  if (state.speed < 0 && state.last) state.speed = speedBetween(state.last, fix);
+  state.speed = speedAt(state, anchor, fix);
 
-  const stay = state.stay ?? { fix, centre: pointOf(fix), since: fix.ts };
-  const left = metresBetween(stay.centre, fix) > THRESHOLDS.fenceM + accuracyOf(fix);
-  state.stay = stay;
-  if (!state.outing && (left || (moved && isFast(anchor, fix)))) {
+  state.stay ??= { fix, centre: pointOf(fix), since: fix.ts };
+  const left = metresBetween(state.stay.centre, fix) > THRESHOLDS.fenceM + accuracyOf(fix);
+  if (!state.outing && (left || (moved && isDriven(anchor, fix)))) {
     state.outing = open(state, fix.ts);
     check(state, fix.ts);
   }
-  if (!state.outing) state.stay = { ...stay, fix };
+  if (!state.outing) state.stay = { ...state.stay, fix };
   else if (moved) state.outing = extend(state.outing, anchor, state.last ?? anchor, fix);
   state.last = fix;
 
-  if (state.outing && fix.ts - state.outing.openedAt >= LIMITS.recordingMs) {
+  if (state.outing && fix.ts - state.outing.openedAt >= LIMITS.recordingMs - THRESHOLDS.longestHoleMs) {
     const { driving, manual } = state.outing;
-    end(state, fix.ts);
-    state.outing = { ...open(state, fix.ts), from: fix.ts, driving, manual };
+    end(state, false);
+    state.outing = { ...open(state, fix.ts), driving, manual };
   }
 }
 
-const pointOf = ({ lat, lng }: Fix) => ({ lat, lng });
+/** Time that does not end down the road was a stop, and may have ended the outing before this fix. */
+function judgeSilenceBefore(state: DetectorState, fix: Fix): void {
+  const { last, outing } = state;
+  if (!last) return;
+  if (!isReachable(last, fix)) {
+    end(state, state.speed > THRESHOLDS.cruisingSpeed);
+    forgetPosition(state, last);
+  } else if (outing && fix.ts >= restsAt(state, outing) && !(hasMoved(last, fix) && isFast(last, fix))) {
+    end(state, wentSilent(state) && isHole(last, fix));
+  }
+}
+
+function speedAt({ last, speed }: DetectorState, anchor: Fix, fix: Fix): number {
+  if (!last) return 0;
+  if (fix.speed !== null && fix.speed > 0) return fix.speed;
+  // Android says 0 when it does not know, so 0 is taken only from a good fix after one that did know.
+  if (fix.speed === 0 && (last.speed ?? 0) > 0 && accuracyOf(fix) < THRESHOLDS.stepM) return 0;
+  if (hasMoved(anchor, fix)) return speedBetween(anchor, fix);
+  return Math.min(speed, (metresBetween(anchor, fix) + accuracyOf(fix)) / secondsBetween(anchor, fix));
+}
 
 function open(state: DetectorState, at: number): Outing {
   const { stay } = state;
@@ -158,32 +184,50 @@ function open(state: DetectorState, at: number): Outing {
     movedAt: at,
     drivenAt: at,
     metres: 0,
+    mark: null,
+    glimpse: null,
   };
 }
 
 function extend(outing: Outing, anchor: Fix, last: Fix, fix: Fix): Outing {
-  const metres = outing.metres + metresBetween(anchor, fix);
   const from = isHole(last, fix) ? last : anchor;
-  if (!isDriven(from, fix)) return { ...outing, metres, movedAt: fix.ts };
-  const fast = isFast(from, fix);
-  const fastMs = outing.fastMs + (fast ? fix.ts - from.ts : 0);
+  const mark = outing.mark ?? anchor;
+  // Once a drive has come to rest, it takes more than one jump of an indoor position to set it going again.
+  const goesOn = mark.ts === anchor.ts && isDriven(from, fix);
+  const setsOff = (fix.speed ?? 0) > THRESHOLDS.drivingSpeed || certainMetres(mark, fix) > THRESHOLDS.restM;
+  if (outing.driving && !goesOn && !setsOff) return { ...outing, mark };
+  const metres = outing.metres + metresBetween(mark, fix);
+  const moved = { ...outing, metres, mark: fix, movedAt: fix.ts, glimpse: null };
+  if (!isDriven(from, fix)) return moved;
+  const fastMs = outing.fastMs + (isFast(from, fix) ? fix.ts - from.ts : 0);
   // A phone that wakes late sees only the end of the first minute: the way it has come stands for the rest.
-  const farEnough = fastMs > 0 && outing.fastMs > 0 && metres > THRESHOLDS.shortestM;
+  const farEnough = outing.fastMs > 0 && metres * ROAD_FACTOR > THRESHOLDS.shortestM;
   const started = fastMs >= THRESHOLDS.startAfterMs || farEnough || fix.activity === "automotive";
-  return { ...outing, metres, fastMs, driving: outing.driving || started, movedAt: fix.ts, drivenAt: fix.ts };
+  return { ...moved, fastMs, driving: outing.driving || started, drivenAt: fix.ts };
 }
 
-function settle(state: DetectorState, at: number, interrupted?: boolean): void {
+function settle(state: DetectorState, at: number): void {
   state.now = Math.max(state.now, at);
-  if (state.outing && at >= endsAt(state, state.outing)) end(state, at - 1, interrupted ?? wentSilent(state));
+  if (state.outing && at >= endsAt(state, state.outing)) end(state, wentSilent(state));
 }
 
-function end(state: DetectorState, at: number, interrupted = false): void {
+function end(state: DetectorState, interrupted: boolean): void {
   const { outing, last } = state;
   if (!outing) return;
-  state.ended = [...state.ended, { ...outing, to: at, interrupted }];
   state.outing = null;
-  state.endedAt = last?.ts ?? at;
+  if (!last) return;
+  state.ended = [...state.ended, { ...outing, to: last.ts, interrupted }];
+  state.endedAt = last.ts;
   state.anchor = last;
-  if (last) state.stay = { fix: last, centre: pointOf(last), since: outing.movedAt };
+  state.stay = { fix: last, centre: pointOf(last), since: outing.movedAt };
+  if (interrupted && outing.glimpse) forgetPosition(state, outing.glimpse);
+}
+
+/** The next exact fix starts afresh, and nothing is drawn from the last one to it. */
+function forgetPosition(state: DetectorState, lastSeen: Fix): void {
+  state.endedAt = lastSeen.ts + 1;
+  state.last = null;
+  state.anchor = null;
+  state.stay = null;
+  state.car = null;
 }

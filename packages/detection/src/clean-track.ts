@@ -20,13 +20,15 @@ function isSpike(a: Fix, b: Fix, c: Fix): boolean {
   return detour && (2 * metresBetween(expected, b)) / (before * after) > IMPOSSIBLE_ACCELERATION;
 }
 
-/** The fixes that can be true, once each and in order of time. */
-export function cleanTrack(track: Fix[]): Fix[] {
-  const clean: Fix[] = [];
+/** The fixes that can be true, once each and in order of time, cut wherever no vehicle could have gone on. */
+export function cleanTrack(track: Fix[]): Fix[][] {
+  const pieces: Fix[][] = [];
   const keep = (fix: Fix) => {
-    const [a, b] = [clean.at(-2), clean.at(-1)];
-    if (a && b && isSpike(a, b, fix)) clean.pop();
-    clean.push(fix);
+    const piece = pieces.at(-1) ?? [];
+    if (piece.length > 1 && isSpike(piece.at(-2) as Fix, piece.at(-1) as Fix, fix)) piece.pop();
+    const before = piece.at(-1);
+    if (before && isReachable(before, fix)) piece.push(fix);
+    else pieces.push([fix]);
   };
   let screen: Screen = { last: null, leap: null };
   let before: Fix | undefined;
@@ -40,5 +42,5 @@ export function cleanTrack(track: Fix[]): Fix[] {
   }
   // No later fix can vouch for the last one, so it is enough that it could be reached.
   if (screen.last && screen.leap && isReachable(screen.last, screen.leap)) keep(screen.leap);
-  return clean;
+  return pieces;
 }

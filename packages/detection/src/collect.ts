@@ -1,16 +1,16 @@
 import { type Doubt, estimateRoadMetres, metresBetween, type Point, type Route } from "@team-mileage/domain";
 import { cleanTrack } from "./clean-track.ts";
 import type { Fix } from "./fix.ts";
-import { findLegs, type Leg } from "./legs.ts";
-import { measureLength } from "./length.ts";
-import { certainMetres, isHole } from "./movement.ts";
+import { type Journey, measureJourney, unseenDeparture } from "./journey.ts";
+import { coverAll, findLegs, joinLegs, type Leg } from "./legs.ts";
+import { certainMetres, isHole, pointOf } from "./movement.ts";
 import { isOvernightPlace } from "./nights.ts";
+import { looksLikeRail } from "./rail.ts";
 import { routeOf } from "./route.ts";
-import { isReachable } from "./screening.ts";
+import { pairs } from "./series.ts";
 import type { DetectorState, EndedOuting } from "./state.ts";
-import { pairs } from "./steps.ts";
 import { THRESHOLDS } from "./thresholds.ts";
-import { travelMode } from "./travel-mode.ts";
+import { sensedMode, travelMode } from "./travel-mode.ts";
 
 export interface DriveEnd extends Point {
   /** The phone has spent a night here. */
@@ -58,68 +58,100 @@ export function collectDrives(state: DetectorState, track: readonly Fix[]): Coll
   const collected: Collected = { state: { ...state, ended: [] }, drives: [], missed: [] };
   for (const outing of state.ended) {
     const own = track.filter(({ ts }) => ts >= outing.from && ts <= outing.to);
-    collectOuting(collected, outing, cleanTrack(outing.origin ? [outing.origin, ...own] : own));
+    for (const piece of cleanTrack(outing.origin ? [outing.origin, ...own] : own))
+      collectOuting(collected, outing, piece);
   }
   return collected;
 }
 
-function collectOuting({ state, drives, missed }: Collected, outing: EndedOuting, track: Fix[]): void {
-  const { manual } = outing;
-  const legs = manual ? [{ first: 0, last: track.length - 1 }] : outing.driving ? findLegs(track) : [];
-  let seenTo = 0;
-  const offerMissedUpTo = (index: number) => {
-    for (const [a, b] of pairs(track.slice(seenTo, index + 1))) {
-      if (!isHole(a, b) || certainMetres(a, b) < THRESHOLDS.walkToCarM) continue;
-      state.car = null;
-      if (isReachable(a, b)) missed.push({ ...span(state, a, b), metres: estimateRoadMetres(a, b) });
-    }
-  };
+function collectOuting(collected: Collected, outing: EndedOuting, track: Fix[]): void {
+  const { state } = collected;
+  const journeys = journeysOf(outing, track);
+  let accountedTo = 0;
+  for (const legs of journeys) {
+    const [{ first }, { last }] = [legs[0] as Leg, legs.at(-1) as Leg];
+    const journey = legs.map((leg) => track.slice(leg.first, leg.last + 1));
+    const rest = first > accountedTo && !outing.manual ? track[first - 1] : undefined;
+    const departure = unseenDeparture(rest, track[first] as Fix, state.car);
+    offerMissed(collected, track.slice(accountedTo, departure ? first : first + 1));
+    accountedTo = last;
 
-  for (const leg of track.length > 1 ? legs : []) {
-    const seen = track.slice(leg.first, leg.last + 1);
-    const departure = manual ? null : unseenDeparture(state, track, leg);
-    offerMissedUpTo(departure ? leg.first - 1 : leg.first);
-    seenTo = leg.last;
-    const mode = manual ? "motor" : travelMode(seen);
-    if (mode === "human") continue;
-
-    const fixes = departure ? [departure, ...seen] : seen;
-    const { line, metres, bridgedM } = measureLength(fixes);
-    const ends = span(state, fixes[0] as Fix, fixes.at(-1) as Fix);
-    const tooShort = metres < THRESHOLDS.shortestM || ends.endAt - ends.startAt < THRESHOLDS.shortestMs;
-    if (manual ? metres < THRESHOLDS.stepM : tooShort) continue;
-    const doubt = mode === "cycling" ? mode : null;
-    if (!doubt) state.car = { lat: ends.end.lat, lng: ends.end.lng, parkedAt: (fixes.at(-1) as Fix).ts };
-    drives.push({
-      ...ends,
-      metres: Math.round(metres),
-      bridgedM: Math.round(bridgedM),
-      doubt,
-      mocked: seen.some((fix) => fix.mocked === true),
-      interrupted: outing.interrupted && leg === legs.at(-1),
-      manual,
-      route: routeOf(line, state.clockShiftMs),
-    });
+    const interrupted = outing.interrupted && legs === journeys.at(-1);
+    if (interrupted && outing.glimpse) journey.at(-1)?.push(outing.glimpse);
+    const drive = driveOf(state, journey, departure, outing.manual);
+    if (!drive) continue;
+    collected.drives.push({ ...drive, interrupted });
+    if (drive.doubt !== "transit") state.car = { ...pointOf(drive.end), seenAt: (track[last] as Fix).ts };
+    else state.car ??= { ...pointOf(drive.start), seenAt: (track[first] as Fix).ts };
   }
-  offerMissedUpTo(track.length - 1);
+  offerMissed(collected, track.slice(accountedTo));
 }
 
-function span({ clockShiftMs, nights }: DetectorState, from: Fix, to: Fix) {
-  const endAt = ({ lat, lng }: Fix) => ({ lat, lng, overnight: isOvernightPlace(nights, { lat, lng }) });
+function journeysOf({ manual, driving }: EndedOuting, track: Fix[]): Leg[][] {
+  if (!driving || track.length < 2) return [];
+  const legs = findLegs(track);
+  if (manual) return [coverAll(track, legs)].filter((journey) => journey.length > 0);
+  // A ride to the car, or on from it, is no part of the drive.
+  return joinLegs(
+    track,
+    legs.filter(({ first, last }) => sensedMode(track.slice(first, last + 1)) !== "human"),
+  );
+}
+
+function driveOf(state: DetectorState, journey: Journey, departure: Fix | null, manual: boolean) {
+  const seen = journey.flat();
+  const mode = manual ? "motor" : travelMode(seen);
+  if (mode === "human") return null;
+  const line = departure ? [departure, ...seen] : seen;
+  const ends = span(state, line[0] as Fix, line.at(-1) as Fix);
+  const { metres, bridgedM, stops } = measureJourney(journey, departure);
+  const underFloor = metres < THRESHOLDS.shortestM || ends.endAt - ends.startAt < THRESHOLDS.shortestMs;
+  if (underFloor && !manual) return null;
+
+  const transit = !manual && (looksLikeRail(seen) || isWithoutCar(state, line[0] as Fix));
   return {
-    startAt: Math.round(from.ts - clockShiftMs),
-    endAt: Math.round(to.ts - clockShiftMs),
+    ...ends,
+    metres: Math.round(metres),
+    bridgedM: Math.round(bridgedM),
+    doubt: mode === "cycling" ? mode : transit ? ("transit" as const) : null,
+    mocked: seen.some((fix) => fix.mocked === true),
+    manual,
+    route: routeOf(
+      line,
+      stops.map((stop) => ({
+        ...stop,
+        arrivedAt: onPhoneClock(state, stop.arrivedAt),
+        leftAt: onPhoneClock(state, stop.leftAt),
+      })),
+    ),
+  };
+}
+
+/** Whether the driver left the car earlier in the day and was seen to get here without it. */
+function isWithoutCar({ car, nights }: DetectorState, start: Fix): boolean {
+  if (!car || start.ts - car.seenAt > THRESHOLDS.awayFromCarMs || isOvernightPlace(nights, start))
+    return false;
+  return metresBetween(car, start) > THRESHOLDS.awayFromCarM;
+}
+
+/** Offers each long hole in a part of the track that belongs to no drive. */
+function offerMissed({ state, missed }: Collected, fixes: Fix[]): void {
+  for (const [a, b] of pairs(fixes)) {
+    if (!isHole(a, b) || certainMetres(a, b) < THRESHOLDS.walkToCarM) continue;
+    // If the car was at hand, it may well have come along.
+    if (!isWithoutCar(state, a)) state.car = { ...pointOf(b), seenAt: b.ts };
+    missed.push({ ...span(state, a, b), metres: estimateRoadMetres(a, b) });
+  }
+}
+
+const onPhoneClock = ({ clockShiftMs }: DetectorState, time: number) => Math.round(time - clockShiftMs);
+
+function span(state: DetectorState, from: Fix, to: Fix) {
+  const endAt = (fix: Fix) => ({ ...pointOf(fix), overnight: isOvernightPlace(state.nights, fix) });
+  return {
+    startAt: onPhoneClock(state, from.ts),
+    endAt: onPhoneClock(state, to.ts),
     start: endAt(from),
     end: endAt(to),
   };
-}
-
-/** Where and when a leg began, if the phone woke only after that: at the parked car, else where the phone lay. */
-function unseenDeparture({ car }: DetectorState, track: Fix[], { first }: Leg): Fix | null {
-  const [rest, woke] = [track[first - 1], track[first] as Fix];
-  if (!rest || woke.ts - rest.ts <= THRESHOLDS.holeMs) return null;
-  if (metresBetween(rest, woke) > THRESHOLDS.longestUnseenM) return null;
-  const { lat, lng } = car && metresBetween(car, rest) <= THRESHOLDS.walkToCarM ? car : rest;
-  const travelMs = (estimateRoadMetres({ lat, lng }, woke) / THRESHOLDS.townSpeed) * 1000;
-  return { ...rest, lat, lng, ts: Math.max(rest.ts, woke.ts - travelMs - 1) };
 }

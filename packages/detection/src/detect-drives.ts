@@ -1,5 +1,6 @@
 import { advance, type DetectorEvent } from "./advance.ts";
 import { collectDrives, type DetectedDrive, type MissedDrive } from "./collect.ts";
+import { inOrderTaken } from "./file-order.ts";
 import type { Fix } from "./fix.ts";
 import { type DetectorState, initialState, trackNeededFrom } from "./state.ts";
 
@@ -24,17 +25,24 @@ export class MemoryDetector {
   }
 }
 
-const middleOf = (a: number, b: number, c: number) => Math.max(Math.min(a, b), Math.min(Math.max(a, b), c));
+const FIXES_PER_STEP = 256;
+
+/** `detectDrives` for a caller that must stay responsive: it yields the share done so far. */
+export function* detectStepwise(rows: readonly Fix[]): Generator<number, DetectedDrive[], void> {
+  const detector = new MemoryDetector();
+  const fixes = inOrderTaken(rows);
+  for (const [i, fix] of fixes.entries()) {
+    if (i % FIXES_PER_STEP === 0) yield i / fixes.length;
+    detector.handle({ type: "fixes", fixes: [fix], now: fix.ts });
+  }
+  detector.handle({ type: "stop", now: detector.state.clock });
+  return detector.drives;
+}
 
 /** Feeds a trace to the detector fix by fix, and closes a drive that is still open at its end. */
 export function detectDrives(fixes: readonly Fix[]): DetectedDrive[] {
-  const detector = new MemoryDetector();
-  let now = 0;
-  fixes.forEach((fix, i) => {
-    // A file has no clock but its fixes. The middle of three is not misled by one wrong timestamp.
-    now = middleOf((fixes[i - 1] ?? fix).ts, fix.ts, (fixes[i + 1] ?? fix).ts);
-    detector.handle({ type: "fixes", fixes: [fix], now });
-  });
-  detector.handle({ type: "stop", now });
-  return detector.drives;
+  const steps = detectStepwise(fixes);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
 }

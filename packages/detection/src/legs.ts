@@ -1,66 +1,134 @@
 import { metresBetween } from "@team-mileage/domain";
 import type { Fix } from "./fix.ts";
-import { isDriven, isOnFoot, speedBetween } from "./movement.ts";
-import { pairs, type Step, stepsOf } from "./steps.ts";
+import { accuracyOf, certainMetres, isDriven, isOnFoot } from "./movement.ts";
+import { pairs } from "./series.ts";
+import { type Step, stepsOf } from "./steps.ts";
 import { THRESHOLDS } from "./thresholds.ts";
 
-/** Whether the slow time between two driven steps was a traffic jam: it led somewhere, and not on foot. */
-function isJam(track: Fix[], slow: Step[], before: Step, after: Step): boolean {
-  const arrivals = [before.to, ...slow.map((step) => step.to), after.to];
-  const between = track.slice(before.toIndex, after.fromIndex);
-  return (
-    pairs(arrivals).every(([a, b]) => b.ts - a.ts < THRESHOLDS.stopAfterMs) &&
-    metresBetween(before.to, after.from) > THRESHOLDS.fenceM &&
-    between.filter(isOnFoot).length < between.length / 4
-  );
-}
-
-/** Whether two steps in a row went onward at speed. A position that flips between two spots never does. */
-const goesOnward = ([a, b]: [Step, Step]) =>
-  b.from.ts - a.to.ts < THRESHOLDS.holeMs &&
-  metresBetween(a.from, b.to) >
-    Math.max(metresBetween(a.from, a.to), metresBetween(b.from, b.to)) + THRESHOLDS.stepM / 2;
-
-function isRolling(a: Fix, b: Fix): boolean {
-  if (b.ts - a.ts > THRESHOLDS.holeMs || isOnFoot(b)) return false;
-  return speedBetween(a, b) > THRESHOLDS.walkingSpeed;
-}
-
-/** A part of a track, by its first and last index. */
+/** Travel faster than on foot from one stop to the next, by its first and last index in the track. */
 export interface Leg {
   first: number;
   last: number;
 }
 
-/** From first movement to arrival: the driven steps, and the slow metres of leaving and parking. */
-function legOf(track: Fix[], driven: Step[]): Leg {
-  const rolling = (i: number) =>
-    i >= 0 && i + 1 < track.length && isRolling(track[i] as Fix, track[i + 1] as Fix);
-  const opening = driven[0] as Step;
-  let first = opening.fromIndex;
-  let last = (driven.at(-1) as Step).toIndex;
-  while (first + 1 < opening.toIndex && !rolling(first)) first += 1;
-  while (rolling(first - 1)) first -= 1;
-  while (rolling(last)) last += 1;
-  return { first, last };
+/** The nearest fix in that direction that a car rolled to or from, within a minute. */
+function rolledTo(track: Fix[], index: number, direction: 1 | -1): number | null {
+  const from = track[index] as Fix;
+  for (let i = index + direction, fix = track[i]; fix; i += direction, fix = track[i]) {
+    const ms = Math.abs(fix.ts - from.ts);
+    if (ms > THRESHOLDS.holeMs || isOnFoot(fix)) break;
+    const metres = metresBetween(from, fix);
+    const pace = fix.activity === "automotive" ? THRESHOLDS.walkingSpeed / 2 : THRESHOLDS.walkingSpeed;
+    if (metres > (pace * ms) / 1000 && metres > Math.min(accuracyOf(from), accuracyOf(fix)) / 2) return i;
+  }
+  return null;
 }
 
-/** The parts of a clean track that were travelled faster than on foot, cut at every real stop. */
-export function findLegs(track: Fix[]): Leg[] {
-  const groups: Step[][] = [];
-  let slow: Step[] = [];
-  for (const step of stepsOf(track)) {
-    if (!isDriven(step.from, step.to)) {
-      slow.push(step);
-      continue;
-    }
-    const group = groups.at(-1);
-    const before = group?.at(-1);
-    const goesOn =
-      before && (step.from.ts - before.to.ts < THRESHOLDS.stopAfterMs || isJam(track, slow, before, step));
-    if (goesOn) group?.push(step);
-    else groups.push([step]);
-    slow = [];
+/** Follows the slow metres of parking, or backwards those of leaving, to where the car stood. */
+function standstill(track: Fix[], from: number, direction: 1 | -1): number {
+  const isManoeuvre = (i: number) =>
+    Math.abs((track[i] as Fix).ts - (track[from] as Fix).ts) <= THRESHOLDS.manoeuvreMs;
+  let index = from;
+  for (
+    let next: number | null = from;
+    next !== null && isManoeuvre(next);
+    next = rolledTo(track, index, direction)
+  ) {
+    index = next;
   }
-  return groups.filter((group) => pairs(group).some(goesOnward)).map((group) => legOf(track, group));
+  return index;
+}
+
+/** Takes back the end of a leg over fixes whose own speed says that their position only drifted. */
+function withoutDrift(track: Fix[], end: number, otherEnd: number): number {
+  const inward = Math.sign(otherEnd - end);
+  const isStill = (i: number) => {
+    const fix = track[i] as Fix;
+    const reportsRest = fix.speed !== null && fix.speed >= 0 && fix.speed < THRESHOLDS.walkingSpeed / 2;
+    return reportsRest && certainMetres(fix, track[end] as Fix) < THRESHOLDS.restM;
+  };
+  let index = end;
+  while (index + inward !== otherEnd && isStill(index) && isStill(index + inward)) index += inward;
+  return index;
+}
+
+/** From first movement to arrival. */
+function legOf(track: Fix[], run: Step[]): Leg {
+  const opening = run[0] as Step;
+  const first = standstill(track, opening.hole ? opening.fromIndex : opening.toIndex, -1);
+  const last = standstill(track, (run.at(-1) as Step).toIndex, 1);
+  // Some phones report a speed of 0 whenever they have none.
+  const knowsSpeed = run.filter(({ to }) => (to.speed ?? 0) > 0).length > 0.8 * run.length;
+  if (!knowsSpeed) return { first, last };
+  const arrival = withoutDrift(track, last, first);
+  return { first: withoutDrift(track, first, arrival), last: arrival };
+}
+
+/** Whether two steps in a row went onward. A position that flips between two spots never does. */
+function goesOnward([a, b]: [Step, Step]): boolean {
+  const longer = Math.max(metresBetween(a.from, a.to), metresBetween(b.from, b.to));
+  return metresBetween(a.from, b.to) > longer + THRESHOLDS.stepM / 2;
+}
+
+/** Whether the slow time between two legs was a traffic jam: it led somewhere, never rested, and not on foot. */
+function isJam(between: Fix[]): boolean {
+  const [from, to] = [between[0] as Fix, between.at(-1) as Fix];
+  const arrivals = [from, ...stepsOf(between).map((step) => step.to), to];
+  return (
+    metresBetween(from, to) > THRESHOLDS.fenceM &&
+    pairs(arrivals).every(([a, b]) => b.ts - a.ts < THRESHOLDS.stopAfterMs) &&
+    between.filter(isOnFoot).length < between.length / 4
+  );
+}
+
+/** The steps made in a vehicle, in runs that have no stop in them. */
+function drivenRuns(track: Fix[]): Step[][] {
+  const runs: Step[][] = [];
+  for (const step of stepsOf(track).filter(({ from, to }) => isDriven(from, to))) {
+    const run = runs.at(-1);
+    const movingAt = step.hole ? step.from.ts : step.to.ts;
+    if (run && movingAt - (run.at(-1) as Step).to.ts < THRESHOLDS.shortStopMs) run.push(step);
+    else runs.push([step]);
+  }
+  return runs;
+}
+
+/** The legs of a clean track, each from first movement to arrival. */
+export function findLegs(track: Fix[]): Leg[] {
+  const legs: Leg[] = [];
+  for (const run of drivenRuns(track).filter((steps) => pairs(steps).some(goesOnward))) {
+    const { first, last } = legOf(track, run);
+    const before = legs.at(-1);
+    const stopped =
+      !before ||
+      ((track[first] as Fix).ts - (track[before.last] as Fix).ts >= THRESHOLDS.shortStopMs &&
+        !isJam(track.slice(before.last, first + 1)));
+    if (stopped) legs.push({ first, last });
+    else before.last = last;
+  }
+  return legs;
+}
+
+/** Legs with only short stops between them make one journey. */
+export function joinLegs(track: Fix[], legs: Leg[]): Leg[][] {
+  const journeys: Leg[][] = [];
+  let arrivedAt = Number.NEGATIVE_INFINITY;
+  for (const leg of legs) {
+    if ((track[leg.first] as Fix).ts - arrivedAt >= THRESHOLDS.stopAfterMs) journeys.push([]);
+    journeys.at(-1)?.push(leg);
+    arrivedAt = (track[leg.last] as Fix).ts;
+  }
+  return journeys;
+}
+
+/** For a recording made by hand: stretches the legs over all movement at either end, however slow. */
+export function coverAll(track: Fix[], legs: Leg[]): Leg[] {
+  const end = track.length - 1;
+  const moves = (first: number, last: number) =>
+    track.slice(first, last + 1).some((fix) => certainMetres(track[first] as Fix, fix) > THRESHOLDS.restM);
+  if (legs.length === 0) return moves(0, end) ? [{ first: 0, last: end }] : [];
+  return legs.map(({ first, last }, i) => ({
+    first: i === 0 && moves(0, first) ? 0 : first,
+    last: i === legs.length - 1 && moves(last, end) ? (stepsOf(track).at(-1) as Step).toIndex : last,
+  }));
 }

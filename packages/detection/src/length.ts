@@ -1,36 +1,87 @@
-import { metresBetween, ROAD_FACTOR } from "@team-mileage/domain";
+import { METRES_PER_DEGREE, type Point, ROAD_FACTOR } from "@team-mileage/domain";
 import type { Fix } from "./fix.ts";
-import { accuracyOf, isHole } from "./movement.ts";
-
-/** A fix on the measured line, with the distance to it from the start. */
-export interface Milestone {
-  fix: Fix;
-  metres: number;
-}
+import { isHole, secondsBetween } from "./movement.ts";
+import { pairs, quantile } from "./series.ts";
+import { type Motion, smooth } from "./smoothing.ts";
+import { THRESHOLDS } from "./thresholds.ts";
 
 export interface Length {
-  line: Milestone[];
   metres: number;
+  /** The part of `metres` that lies in holes. */
   bridgedM: number;
 }
 
+/** Most of a fix's stated error is shared with its neighbours. Only the rest makes a track zigzag. */
+const JITTER_SHARE = 0.25;
+const LEAST_JITTER_M = 1;
+/** A car on a straight road keeps its course for this long. */
+const STEADY_SECONDS = 12;
+/** Slower than this, in m/s, a smoothed position is only wandering. */
+const CREEP_SPEED = 0.2;
+
+/** Metres east and north from one point to another nearby. */
+export function displacement(from: Point, to: Point) {
+  const degreesEast = ((to.lng - from.lng + 540) % 360) - 180;
+  return {
+    x: degreesEast * METRES_PER_DEGREE * Math.cos(((from.lat + to.lat) * Math.PI) / 360),
+    y: (to.lat - from.lat) * METRES_PER_DEGREE,
+  };
+}
+
+/**
+ * How far fixes stray from a steady course. Even on straight road they stray by the noise, so the small
+ * strays give a floor; the large ones show reflections in a city, where no stated accuracy would.
+ */
+function observedJitter(fixes: Fix[]) {
+  const strays = pairs(pairs(fixes))
+    .filter(([[a], [, c]]) => secondsBetween(a, c) <= STEADY_SECONDS)
+    .map(([[a, b], [, c]]) => {
+      const [toB, toC] = [displacement(a, b), displacement(a, c)];
+      const share = secondsBetween(a, b) / secondsBetween(a, c);
+      return Math.hypot(toB.x - toC.x * share, toB.y - toC.y * share);
+    });
+  return { floor: Math.max(LEAST_JITTER_M, 2 * quantile(strays, 0.25)), unstated: 3 * quantile(strays, 0.9) };
+}
+
+function smoothTrack(fixes: Fix[]): { fix: Fix; x: Motion; y: Motion }[] {
+  const { floor, unstated } = observedJitter(fixes);
+  const along = (axis: "x" | "y") => {
+    let position = 0;
+    return smooth(
+      fixes.map((fix, i) => {
+        const before = fixes[i - 1] ?? fix;
+        const jitter = fix.accuracy && fix.accuracy > 0 ? fix.accuracy * JITTER_SHARE : unstated;
+        position += displacement(before, fix)[axis];
+        return {
+          seconds: secondsBetween(before, fix),
+          position,
+          variance: Math.max(floor, jitter) ** 2,
+        };
+      }),
+    );
+  };
+  const [x, y] = [along("x"), along("y")];
+  return fixes.map((fix, i) => ({ fix, x: x[i] as Motion, y: y[i] as Motion }));
+}
+
+/** The length of the road behind a run of clean fixes. */
 export function measureLength(fixes: Fix[]): Length {
-  let from = fixes[0] as Fix;
-  const line = [{ fix: from, metres: 0 }];
-  let metres = 0;
-  let bridgedM = 0;
-  fixes.forEach((fix, i) => {
-    const straight = metresBetween(from, fix);
-    if (
-      i === 0 ||
-      (i < fixes.length - 1 && straight < Math.max(15, (accuracyOf(from) + accuracyOf(fix)) / 2))
-    )
-      return;
-    const hole = isHole(fixes[i - 1] as Fix, fix);
-    metres += hole ? straight * ROAD_FACTOR : straight;
-    if (hole) bridgedM += straight * ROAD_FACTOR;
-    line.push({ fix, metres });
-    from = fix;
-  });
-  return { line, metres, bridgedM };
+  const length = { metres: 0, bridgedM: 0 };
+  for (const [a, b] of pairs(smoothTrack(fixes))) {
+    const seconds = secondsBetween(a.fix, b.fix);
+    const straight = Math.hypot(b.x.position - a.x.position, b.y.position - a.y.position);
+    if (straight < CREEP_SPEED * seconds && straight < THRESHOLDS.stepM) continue;
+    const [before, after] = [Math.hypot(a.x.velocity, a.y.velocity), Math.hypot(b.x.velocity, b.y.velocity)];
+    // The curve that leaves one fix and meets the next at their velocities gives back the corners between them.
+    const midway = (axis: "x" | "y") =>
+      (1.5 * (b[axis].position - a[axis].position)) / seconds - (a[axis].velocity + b[axis].velocity) / 4;
+    const curved = (seconds * (before + 4 * Math.hypot(midway("x"), midway("y")) + after)) / 6;
+    // In a hole the road may wind, but no more than the speed on either side leaves time for.
+    const hole = isHole(a.fix, b.fix);
+    const likely = hole ? Math.max(before, after) * seconds : curved;
+    const metres = Math.max(straight, Math.min(likely, straight * ROAD_FACTOR));
+    length.metres += metres;
+    if (hole) length.bridgedM += metres;
+  }
+  return length;
 }

@@ -1,4 +1,4 @@
-import { metresBetween } from "@team-mileage/domain";
+import { metresBetween, type Point } from "@team-mileage/domain";
 import type { Fix } from "./fix.ts";
 import { THRESHOLDS } from "./thresholds.ts";
 
@@ -7,6 +7,7 @@ const USUAL_ACCURACY_M = 10;
 
 export const accuracyOf = ({ accuracy }: Fix) =>
   accuracy !== null && accuracy > 0 ? accuracy : USUAL_ACCURACY_M;
+export const pointOf = ({ lat, lng }: Point): Point => ({ lat, lng });
 export const isCoarse = (fix: Fix) => accuracyOf(fix) > THRESHOLDS.coarseM;
 export const isOnFoot = ({ activity }: Fix) => activity === "walking" || activity === "running";
 

@@ -20,20 +20,21 @@ export const isReachable = (a: Fix, b: Fix) =>
 
 /**
  * Takes the next fix in time and returns those that can now be believed. A place that could not
- * have been reached is believed once the phone has insisted on it for a minute: either it flew,
+ * have been reached is believed once the phone has insisted on it for minutes: either it flew,
  * or the earlier place was the false one.
  */
 export function screenFix({ last, leap }: Screen, fix: Fix): Screen & { believed: Fix[] } {
   if (!last) return { last: fix, leap: null, believed: [fix] };
   if (leap && metresBetween(leap, fix) < metresBetween(last, fix) && isReachable(leap, fix)) {
-    if (!isReachable(last, leap) && !isReachable(last, fix) && fix.ts - leap.ts < THRESHOLDS.holeMs) {
+    if (!isReachable(last, leap) && !isReachable(last, fix) && fix.ts - leap.ts < THRESHOLDS.checkMs) {
       return { last, leap, believed: [] };
     }
     if (isReachable(last, leap) || !isReachable(last, fix))
       return { last: fix, leap: null, believed: [leap, fix] };
     return { last: fix, leap: null, believed: [fix] };
   }
-  if (certainMetres(last, fix) > THRESHOLDS.leapM || !isReachable(last, fix)) {
+  const leaps = certainMetres(last, fix) > THRESHOLDS.leapM && fix.ts - last.ts > THRESHOLDS.holeMs;
+  if (leaps || !isReachable(last, fix)) {
     return { last, leap: fix, believed: [] };
   }
   return { last: fix, leap: null, believed: [fix] };

@@ -25,10 +25,15 @@ export interface Outing {
   driving: boolean;
   /** The driver pressed Start. */
   manual: boolean;
+  /** The last movement that was surely no drift, and its time. */
+  mark: Fix | null;
   movedAt: number;
+  /** When it last moved as a vehicle does. */
   drivenAt: number;
   /** A running estimate, for display. */
   metres: number;
+  /** Since exact fixes stopped at speed: the coarse one that proves the most progress. */
+  glimpse: Fix | null;
 }
 
 export interface EndedOuting extends Outing {
@@ -55,14 +60,16 @@ export interface DetectorState extends Screen {
   motion: { activity: string; at: number } | null;
   /** GPS stays on until then to see whether a drive has begun. */
   checkUntil: number;
+  /** The last coarse fix that switched GPS on. The same tower does not do so again at once. */
+  wokenBy: Fix | null;
   stay: Stay | null;
   outing: Outing | null;
   /** Waiting for `collectDrives`. */
   ended: EndedOuting[];
   /** Fixes before this time belong to outings that are over. */
   endedAt: number;
-  /** Where the last drive ended, unless the phone has since travelled unseen. */
-  car: (Point & { parkedAt: number }) | null;
+  /** Where the car is thought to stand. */
+  car: (Point & { seenAt: number }) | null;
   /** The latest places where the phone spent a night. */
   nights: Point[];
 }
@@ -79,6 +86,7 @@ export function initialState(): DetectorState {
     speed: 0,
     motion: null,
     checkUntil: 0,
+    wokenBy: null,
     stay: null,
     outing: null,
     ended: [],

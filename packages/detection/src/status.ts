@@ -1,4 +1,5 @@
 import type { Point } from "@team-mileage/domain";
+import { isFast, pointOf } from "./movement.ts";
 import type { DetectorState, Outing } from "./state.ts";
 import { THRESHOLDS } from "./thresholds.ts";
 
@@ -30,12 +31,12 @@ export function restsAt({ checkUntil, last }: DetectorState, outing: Outing): nu
 export const wentSilent = ({ last, speed, now }: DetectorState) =>
   last !== null && speed > THRESHOLDS.cruisingSpeed && now - last.ts > THRESHOLDS.holeMs;
 
-/** When an outing is over. One that went silent stays open, with GPS off, in case it was a tunnel. */
+/** When an outing is over. One that may be in a tunnel, or just out of one, stays open with GPS off. */
 export function endsAt(state: DetectorState, outing: Outing): number {
+  const { last, leap } = state;
   const rests = restsAt(state, outing);
-  return outing.driving && wentSilent(state)
-    ? Math.max(rests, outing.movedAt + THRESHOLDS.longestHoleMs)
-    : rests;
+  const mayGoOn = wentSilent(state) || (last !== null && leap !== null && isFast(last, leap));
+  return outing.driving && mayGoOn ? Math.max(rests, outing.movedAt + THRESHOLDS.longestHoleMs) : rests;
 }
 
 export function statusOf(state: DetectorState): DetectorStatus {
@@ -48,7 +49,7 @@ export function statusOf(state: DetectorState): DetectorStatus {
   );
   return {
     gps: underWay && outing.driving ? "recording" : checking ? "checking" : "parked",
-    fence: centre ? { lat: centre.lat, lng: centre.lng, radiusM: THRESHOLDS.fenceM } : null,
+    fence: centre ? { ...pointOf(centre), radiusM: THRESHOLDS.fenceM } : null,
     settleAt: due.length > 0 ? Math.min(...due) - clockShiftMs : null,
     recording: outing?.driving
       ? {

@@ -26,6 +26,3 @@ export function stepsOf(track: Fix[]): Step[] {
   });
   return steps;
 }
-
-/** Each item with the one after it. */
-export const pairs = <T>(items: T[]) => items.slice(1).map((item, i): [T, T] => [items[i] as T, item]);

@@ -13,12 +13,16 @@ export const THRESHOLDS = {
   shortStopMs: 100_000,
   /** Brisk walking. Anything slower at either end of a drive is not part of it. */
   walkingSpeed: 2.2,
+  /** The longest that leaving or finding a parking space is followed at less than 15 km/h. */
+  manoeuvreMs: 2 * MINUTE,
   /** How long movement at a walker's pace may still turn out to be a traffic jam. */
   crawlMs: 15 * MINUTE,
 
   fenceM: 150,
   /** How long GPS looks for a drive after a wake. */
   checkMs: 3 * MINUTE,
+  /** How long a tower that led to a false wake is disregarded. */
+  sameTowerMs: 60 * MINUTE,
   /** How long a motion reading describes the fixes that follow it. */
   motionMs: 2 * MINUTE,
   /** A recording that was started by hand and never stopped ends after this long at rest. */
@@ -28,9 +32,11 @@ export const THRESHOLDS = {
   coarseM: 250,
   /** The least movement that counts, however exact two fixes claim to be. */
   stepM: 30,
+  /** A phone that stays this close, beyond its stated error, is at rest. */
+  restM: 75,
   /** 300 km/h. */
   impossibleSpeed: 83,
-  /** A fix this far from the one before is believed only when the next one agrees. */
+  /** After silence, a fix this far from the one before is believed only when the next one agrees. */
   leapM: 500,
   /** Timestamps may disagree with the clock by this much before either is called wrong. */
   clockSlackMs: 2 * MINUTE,
@@ -47,13 +53,18 @@ export const THRESHOLDS = {
   /** How far people walk from where they park. A longer move with no track may be a missed drive. */
   walkToCarM: 500,
 
-  /** A cyclist holds neither 36 km/h for half of a ride nor 65 km/h for a twentieth of it. */
-  rideMedianSpeed: 10,
-  rideTopSpeed: 18,
-  /** Under 27 km/h throughout, with no sign of an engine, is a run or an easy ride. */
-  easyRideSpeed: 7.5,
+  /** A cyclist holds neither 43 km/h for half of a ride nor 72 km/h for a twentieth of it. */
+  rideMedianSpeed: 12,
+  rideTopSpeed: 20,
+  /** Under 23 km/h throughout, with no sign of an engine, is a run or an easy ride. */
+  easyRideSpeed: 6.5,
   /** In m/s² over ten seconds. Cars in town pass it often, and legs seldom do. */
-  engineAcceleration: 0.4,
+  engineAcceleration: 0.5,
+  /** So many halts between spells above a cyclist's top speed, with no corner turned, suggest a train. */
+  stations: 3,
+  /** A vehicle boarded this far from the parked car, within this time, is probably not that car. */
+  awayFromCarM: 1_000,
+  awayFromCarMs: 12 * 60 * MINUTE,
 
   /** A stay this long that includes 03:00 is overnight. */
   nightMs: 5 * 60 * MINUTE,
