@@ -1,14 +1,6 @@
 import { LIMITS, Problem } from "@team-mileage/domain";
 import type { Database, MembershipRow } from "../database/tables.ts";
-
-/** Holds off other changes to the team's members and rates until the transaction ends. */
-export async function lockTeam(trx: Database, teamId: string): Promise<void> {
-  await trx
-    .updateTable("teams")
-    .set((eb) => ({ createdAt: eb.ref("createdAt") }))
-    .where("id", "=", teamId)
-    .execute();
-}
+import { lockTeam } from "./lock-team.ts";
 
 export async function countMembers(db: Database, teamId: string): Promise<number> {
   const { members } = await db

@@ -1,7 +1,9 @@
 import type { Migration } from "kysely/migration";
 import * as core from "./001-core.ts";
+import * as accounts from "./002-accounts.ts";
 
 /** Only ever appended to: a released migration never changes. */
 export const MIGRATIONS: Record<string, Migration> = {
   "001-core": core,
+  "002-accounts": accounts,
 };
