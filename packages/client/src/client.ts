@@ -94,8 +94,9 @@ export function createClient(platform: Platform, defaultServerUrl: string): Clie
     const logbook = await open();
     if (!logbook) return { unsent: 0 };
     const unsent = await logbook.countUnsent();
-    await new Credentials(platform, ownerOf(logbook.user)).revoke();
     await switchTo(null);
+    // A keychain that refuses must not keep anyone signed in. Nothing uses tokens without their logbook.
+    await new Credentials(platform, ownerOf(logbook.user)).revoke().catch(() => {});
     return { unsent };
   }
 

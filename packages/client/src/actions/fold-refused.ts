@@ -1,4 +1,4 @@
-import { type Op, seenOf } from "@team-mileage/domain";
+import { newerFields, type Op, seenOf } from "@team-mileage/domain";
 import type { Ledger } from "../logbook/ledger.ts";
 import { LANES, type Pending, type Row, spansRecords } from "../logbook/row.ts";
 
@@ -8,39 +8,44 @@ export async function dropRefused(ledger: Ledger, row: Row, which: (pending: Pen
     await ledger.load(change.records);
     for (const other of change.records.map((key) => ledger.row(key))) {
       other.pending = other.pending.filter((pending) => pending.change.id !== change.id);
+      // The second part of a split that never happened.
+      if (!ledger.current(other))
+        other.pending = other.pending.filter((it) => !it.refused || spansRecords(it));
       ledger.touch(other);
     }
   }
 }
 
 /**
- * Queues a record's refused changes again as one, with the values that it shows now.
- * A refused merge or split is dropped: its drives have changed, so it has to be chosen afresh.
+ * Queues a record's refused changes again as one, with the values that it shows now. They keep their time,
+ * so that they still lose to what another device did later. A refused merge or split is dropped instead:
+ * its drives have changed, so it has to be chosen afresh.
  */
 export async function foldRefused(ledger: Ledger, row: Row): Promise<void> {
   await dropRefused(ledger, row, spansRecords);
   const refused = row.pending.filter((pending) => pending.refused);
+  const [oldest] = refused;
   const record = ledger.current(row);
-  if (refused.length === 0 || !record) return;
+  const { confirmed } = row;
+  if (!oldest || !record) return;
   // Edits that wait behind a refused create will be refused in turn, and are folded into it then.
-  if (!row.confirmed && refused.length < row.pending.length) return;
+  if (!confirmed && refused.length < row.pending.length) return;
 
+  const setBy = (pendings: Pending[]) =>
+    pendings.flatMap(({ op }) =>
+      op.type === "resend" ? newerFields(op.record.stamps, confirmed?.stamps ?? {}) : Object.keys(op.fields),
+    );
   await dropRefused(ledger, row, () => true);
+  const [wanted, onTheirWay] = [setBy(refused), setBy(row.pending)];
+  const fields = Object.entries(record.fields).filter(
+    ([it]) => wanted.includes(it) && !onTheirWay.includes(it),
+  );
+  if (confirmed && fields.length === 0) return;
   const { kind, id } = record;
+  const op = confirmed
+    ? { type: "edit", kind, id, fields: Object.fromEntries(fields), seen: seenOf(confirmed.stamps) }
+    : { type: "create", kind, id, fields: record.fields };
   const rate = record.kind === "drive" ? record.valuation.rate : undefined;
-  if (!row.confirmed) {
-    ledger.enqueue([{ op: { type: "create", kind, id, fields: record.fields } as Op, rate }], LANES.ordinary);
-    return;
-  }
-  const held: Record<string, unknown> = { ...row.confirmed.fields };
-  const fields = Object.entries(record.fields).filter(([field, value]) => value !== held[field]);
-  if (fields.length === 0) return;
-  const op = {
-    type: "edit",
-    kind,
-    id,
-    fields: Object.fromEntries(fields),
-    seen: seenOf(record.stamps),
-  } as Op;
-  ledger.enqueue([{ op, rate }], LANES.ordinary);
+  const { at, after } = oldest.change;
+  ledger.enqueue([{ op: op as Op, rate }], LANES.ordinary, { at, after });
 }

@@ -35,12 +35,11 @@ export class WorkingCopy {
   async loadRecent(): Promise<void> {
     await this.#read(async (reader) => {
       if (this.#seen) return;
-      const progress = await readProgress(reader, this.#layout);
+      this.#seen = await readProgress(reader, this.#layout);
       await this.#readAccount(reader);
       for (const shelf of SHELVES) {
         await this.#readPage(reader, shelf, shelf === "settings" || shelf === "refused" ? undefined : PAGE);
       }
-      this.#seen = progress;
     });
     await this.refresh();
   }

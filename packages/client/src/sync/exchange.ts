@@ -7,7 +7,8 @@ import { readRows } from "../logbook/ledger.ts";
 import type { Queued } from "../logbook/row.ts";
 import type { Platform } from "../platform.ts";
 import type { Reader } from "../store/store.ts";
-import { answerChanges, saveReply } from "./save-reply.ts";
+import { saveAnswers } from "./answers.ts";
+import { saveReply } from "./save-reply.ts";
 
 /** In characters of JSON. At three bytes each at worst, a batch still fits the server's limit. */
 export const BATCH_SIZE = LIMITS.syncBytes / 5;
@@ -30,9 +31,13 @@ async function readBatch(reader: Reader, layout: Layout, batchSize: number): Pro
   const keys = [...new Set(entries.flatMap(({ value }) => value.records))];
   const rows = new Map((await readRows(reader, layout, keys)).map((row) => [row.key, row]));
   const changes: Change[] = [];
+  const regrouped = new Set<string>();
   let size = 0;
   for (const { value } of entries) {
     const { id, at, after, intent, records } = value;
+    // What follows a merge or split of its drives waits for that answer, since it may fall with it.
+    if (records.some((key) => regrouped.has(key))) break;
+    if (records.length > 1) for (const key of records) regrouped.add(key);
     const ops = records.flatMap((key) => rows.get(key)?.pending.find((it) => it.change.id === id)?.op ?? []);
     const change = { id, at, after, intent, ops };
     size += JSON.stringify(change).length;
@@ -72,7 +77,7 @@ export async function exchange({ platform, layout, api, transact }: Parts, optio
     if (signal.aborted) throw unreachable("/sync");
     ledger.progress.replies += 1;
     if (reply instanceof ApiError) {
-      await answerChanges(
+      await saveAnswers(
         ledger,
         changes,
         changes.map(({ id }) => ({ id, refused: reply.toJSON() })),
