@@ -10,6 +10,7 @@ import {
   Problem,
   splitDrive,
 } from "@team-mileage/domain";
+import { dequal } from "dequal";
 import type { Ledger } from "../logbook/ledger.ts";
 import { byName } from "../logbook/snapshot.ts";
 import { type Drive, viewOf } from "../logbook/views.ts";
@@ -79,7 +80,35 @@ export async function addDriveIn(ledger: Ledger, drive: NewDrive) {
   return { inverses, drive: viewOf(ledger.row(`drive/${write.id}`), record) as Drive };
 }
 
+/** What a merge or split moves between drives, as it stands. */
+async function sharesOf(ledger: Ledger, writes: Write[]) {
+  const shares = [];
+  for (const { id } of writes) {
+    const drive = (await ledger.find("drive", id))?.fields;
+    shares.push(drive && [drive.distance.metres, drive.parkingCents, drive.tollCents, drive.deletedAt]);
+  }
+  return shares;
+}
+
 export function driveActions(transact: Transact): DriveActions {
+  /** Its undo is refused once those shares have moved on, since it would then lose or double some. */
+  async function regroup(ledger: Ledger, writes: Write[], intent: "merge" | "split"): Promise<Undoable> {
+    const inverses = await writeEach(ledger, [writes], { intent });
+    const left = await sharesOf(ledger, writes);
+    return {
+      undo: () =>
+        transact(async (later) => {
+          if (!dequal(left, await sharesOf(later, writes))) {
+            throw new Problem(
+              "conflict",
+              `These drives have changed since, so the ${intent} can't be undone.`,
+            );
+          }
+          await writeEach(later, inverses, { intent: "undo" });
+        }),
+    };
+  }
+
   async function addDrives(drives: readonly NewDrive[]) {
     const added = await transact(async (ledger) => {
       const results = [];
@@ -124,8 +153,7 @@ export function driveActions(transact: Transact): DriveActions {
         const absorbed = drives
           .filter((drive) => drive.id !== id)
           .map((it) => driveEdit(it.id, { deletedAt }));
-        const inverses = await writeEach(ledger, [[driveEdit(id, fields), ...absorbed]], { intent: "merge" });
-        return { id, ...undoing(transact, inverses) };
+        return { id, ...(await regroup(ledger, [driveEdit(id, fields), ...absorbed], "merge")) };
       }),
 
     splitDrive: (whole, stopIndex, place) =>
@@ -133,8 +161,7 @@ export function driveActions(transact: Transact): DriveActions {
         const [first, second] = splitDrive((await existing(ledger, "drive", whole)).fields, stopIndex, place);
         const id = ledger.platform.newId();
         const rest: Write = { type: "create", kind: "drive", id, fields: second, rateFrom: whole };
-        const inverses = await writeEach(ledger, [[driveEdit(whole, first), rest]], { intent: "split" });
-        return { id, ...undoing(transact, inverses) };
+        return { id, ...(await regroup(ledger, [driveEdit(whole, first), rest], "split")) };
       }),
   };
 }

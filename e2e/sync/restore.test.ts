@@ -1,0 +1,59 @@
+import { HOUR_MS } from "@team-mileage/domain";
+import { expect, test } from "vitest";
+import { Device, newDrive, offline, personal, signedIn, typed, useServer } from "./device.ts";
+
+const server = await useServer();
+
+async function restoredServer(history = 0) {
+  const account = await signedIn(server);
+  const { phone, setRate } = account;
+  const classification = phone.business;
+  await phone.log.addDrives(Array(history).fill(newDrive()));
+  const [hidden, deleted] = [await phone.add({ classification }), await phone.add({ classification })];
+  await phone.sync();
+  const restore = await server.backUpRecords();
+
+  server.clock.advance(HOUR_MS);
+  await phone.log.classify(hidden, personal);
+  await phone.log.deleteDrive(deleted);
+  const van = await phone.log.addVehicle({ name: "Van" });
+  const lost = await phone.add({ classification, vehicleId: van.id });
+  await phone.sync();
+  server.clock.advance(HOUR_MS);
+  await restore();
+  await setRate("0.80");
+  return { ...account, hidden, deleted, lost };
+}
+
+test("phones resend what a backup lacks, at the old rates, and never show the older copy", async () => {
+  const { user, phone, totals, hidden, deleted, lost } = await restoredServer();
+  await phone.log.editDrive(lost, typed(20));
+  const shown = new Set<string>();
+  phone.log.subscribe(() => {
+    const [a, b, c] = [hidden, deleted, lost].map(phone.log.drive);
+    shown.add(`${a?.classification.status} ${b?.deletedAt !== null} ${c?.valueCents}`);
+  });
+  expect((await phone.sync()).waiting).toBe(0);
+  expect([...shown]).toEqual(["personal true 1400"]);
+  expect(phone.now.needsAttention).toEqual([]);
+  expect(await totals()).toMatchObject({ drives: 1, value: "14.00" });
+  expect((await Device.of(server, user)).now.drives).toEqual(phone.now.drives);
+});
+
+test("resending survives a restart after every reply", async () => {
+  const { phone, totals, hidden } = await restoredServer(1_050);
+  let restarts = 0;
+  do {
+    phone.network = (url, init) => {
+      if (url.endsWith("/sync")) phone.network = offline;
+      return fetch(url, init);
+    };
+    await phone.sync();
+    await phone.restart();
+    restarts += 1;
+    expect(phone.log.drive(hidden)!.classification).toEqual(personal);
+    expect(phone.now.drives).toHaveLength(1_052);
+  } while (restarts < 5);
+  expect(await totals()).toMatchObject({ drives: 1, value: "7.00" });
+  expect(await phone.log.countUnsent()).toBe(0);
+});
