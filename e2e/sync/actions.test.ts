@@ -1,5 +1,5 @@
 import { createClient } from "@team-mileage/client";
-import { cents, NO_WORK_HOURS } from "@team-mileage/domain";
+import { cents, favoriteFields, NO_WORK_HOURS, vehicleFields } from "@team-mileage/domain";
 import { miles, timesAt } from "@team-mileage/domain/testing";
 import { describe, expect, test } from "vitest";
 import { newDrive, personal, recorded, signedIn, typed, useServer } from "./device.ts";
@@ -178,20 +178,26 @@ describe("the working copy", () => {
 });
 
 describe("an import", () => {
+  const vehicles = [vehicleFields({ name: "Van" })];
+  const favorites = [favoriteFields({ name: "Home", private: true })];
   const rows = (count: number) => Array.from({ length: count }, () => newDrive());
 
   test("is saved whole or not at all", async () => {
     const { phone } = await signedIn(server);
-    const spoilt = [...rows(450), { ...newDrive(typed(0)), newVehicle: "Van" }];
-    await expect(phone.log.importDrives(spoilt)).rejects.toThrow("Drive 451: Distance must be more than 0");
-    await expect(phone.log.importDrives(Array(100_001))).rejects.toThrow("at most 100,000 drives");
+    const spoilt = [...rows(450), { ...newDrive(typed(0)), newVehicle: 0 }];
+    await expect(phone.log.importDrives({ drives: spoilt, vehicles })).rejects.toThrow(
+      "Drive 451: Distance must be more than 0",
+    );
+    await expect(phone.log.importDrives({ drives: Array(100_001) })).rejects.toThrow(
+      "at most 100,000 drives",
+    );
     expect(await phone.log.countUnsent()).toBe(0);
   });
 
   test("syncs behind ordinary edits, can be edited before it is sent, and can be undone", async () => {
     const { phone, totals } = await signedIn(server);
-    const last = { ...newDrive({ notes: "Last", classification: phone.business }), newVehicle: "Van" };
-    const { importId } = await phone.log.importDrives([...rows(600), last]);
+    const last = { ...newDrive({ notes: "Last", classification: phone.business }), newVehicle: 0 };
+    const { importId } = await phone.log.importDrives({ drives: [...rows(600), last], vehicles, favorites });
     const imported = phone.now.drives.find(({ notes }) => notes === "Last")!;
     const manual = await phone.add({ classification: phone.business });
     await phone.log.editDrive(imported.id, typed(5));
@@ -202,8 +208,14 @@ describe("an import", () => {
       return fetch(url, init);
     };
     await phone.sync();
-    expect(batches[0]!.slice(0, 4)).toEqual([imported.vehicleId, imported.id, manual, imported.id]);
-    expect(batches.map((batch) => batch.length)).toEqual([500, 104]);
+    expect(batches[0]!.slice(0, 5)).toEqual([
+      imported.vehicleId,
+      phone.now.favorites[0]!.id,
+      imported.id,
+      manual,
+      imported.id,
+    ]);
+    expect(batches.map((batch) => batch.length)).toEqual([500, 105]);
     expect(phone.log.drive(imported.id)).toMatchObject({ distance: { metres: miles(5) }, problem: null });
 
     expect(await phone.log.undoImport(importId)).toBe(601);

@@ -95,6 +95,7 @@ async function threeDevices(skews: number[]) {
         expect(refusal.problem.code).toBe("conflict");
         await device.log.discard(refusal);
       }
+      await device.log.dismissRepriced([...device.now.drives, ...device.now.deleted].map(({ id }) => id));
       expect([device.now.drives, device.now.deleted]).toEqual([fresh.now.drives, fresh.now.deleted]);
     }
     return fresh;

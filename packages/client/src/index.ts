@@ -1,5 +1,5 @@
 export type { DriveEdit, NewDrive } from "./actions/drives.ts";
-export type { ImportedDrive } from "./actions/imports.ts";
+export type { ImportBatch, ImportedDrive } from "./actions/imports.ts";
 export type { Undo, Undoable } from "./actions/write.ts";
 export type { Api, Download } from "./api/api.ts";
 export { ApiError } from "./api/api-error.ts";

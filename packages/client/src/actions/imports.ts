@@ -1,26 +1,58 @@
-import { LIMITS, Problem, vehicleFields } from "@team-mileage/domain";
+import {
+  type FavoriteFields,
+  LIMITS,
+  PREFERENCES_ID,
+  Problem,
+  type VehicleFields,
+  type WorkDay,
+} from "@team-mileage/domain";
+import type { Ledger } from "../logbook/ledger.ts";
 import { LANES } from "../logbook/row.ts";
 import type { Snapshot } from "../logbook/snapshot.ts";
 import { driveCompleter, driveEdit, type NewDrive } from "./drives.ts";
 import { checkRoom } from "./settings.ts";
-import { type Transact, type Undoable, writeChange, writeEach } from "./write.ts";
+import { type Transact, type Undoable, type Write, writeChange, writeEach } from "./write.ts";
 
 export type ImportedDrive = Omit<NewDrive, "id"> & {
-  /** In place of `vehicleId`: the name of a vehicle to make. Drives that give the same name share it. */
-  newVehicle?: string;
+  /** In place of `vehicleId`: an index into the batch's `vehicles`. */
+  newVehicle?: number;
 };
 
+export interface ImportBatch {
+  drives: readonly ImportedDrive[];
+  vehicles?: readonly VehicleFields[];
+  favorites?: readonly FavoriteFields[];
+  workHours?: WorkDay[];
+}
+
 export interface ImportActions {
-  /** Saves all of the drives or none, under fresh ids. They sync behind ordinary edits. */
+  /** Saves all of the batch or none, under fresh ids. Its drives sync behind ordinary edits. */
   importDrives(
-    drives: readonly ImportedDrive[],
-    onProgress?: (done: number) => void,
+    batch: ImportBatch,
+    onProgress?: (drivesDone: number) => void,
   ): Promise<Undoable & { importId: string }>;
   /** Deletes the drives whose `origin.importId` this is, and says how many they were. */
   undoImport(importId: string): Promise<number>;
 }
 
 const DRIVES_PER_STEP = 200;
+
+/** These go ahead of the drives, since a private favorite hides their ends. Gives the vehicles' ids. */
+async function saveSettings(ledger: Ledger, { vehicles = [], favorites = [], workHours }: ImportBatch) {
+  const created = async (kind: "vehicle" | "favorite", all: readonly (VehicleFields | FavoriteFields)[]) => {
+    await checkRoom(ledger, kind, all.filter(({ deletedAt }) => deletedAt === null).length);
+    return all.map((fields) => ({ type: "create", kind, id: ledger.platform.newId(), fields }) as Write);
+  };
+  const newVehicles = await created("vehicle", vehicles);
+  const writes = [...newVehicles, ...(await created("favorite", favorites))];
+  if (workHours)
+    writes.push({ type: "edit", kind: "preferences", id: PREFERENCES_ID, fields: { workHours } });
+  await writeEach(
+    ledger,
+    writes.map((write) => [write]),
+  );
+  return newVehicles.map(({ id }) => id);
+}
 
 export function importActions(transact: Transact, loaded: () => Promise<Snapshot>): ImportActions {
   async function undoImport(importId: string) {
@@ -33,7 +65,8 @@ export function importActions(transact: Transact, loaded: () => Promise<Snapshot
     return drives.length;
   }
 
-  async function importDrives(drives: readonly ImportedDrive[], onProgress?: (done: number) => void) {
+  async function importDrives(batch: ImportBatch, onProgress?: (drivesDone: number) => void) {
+    const { drives } = batch;
     if (drives.length > LIMITS.importDrives) {
       const limit = LIMITS.importDrives.toLocaleString("en-US");
       throw new Problem("too-large", `An import can hold at most ${limit} drives.`);
@@ -41,15 +74,10 @@ export function importActions(transact: Transact, loaded: () => Promise<Snapshot
     const importId = await transact(async (ledger) => {
       const { newId } = ledger.platform;
       const importId = newId();
-      const names = new Set(drives.flatMap(({ newVehicle }) => newVehicle ?? []));
-      const vehicleIds = new Map([...names].map((name) => [name, newId()]));
-      await checkRoom(ledger, "vehicle", names.size);
-      for (const [name, id] of vehicleIds) {
-        writeChange(ledger, [{ type: "create", kind: "vehicle", id, fields: vehicleFields({ name }) }], {});
-      }
+      const vehicleIds = await saveSettings(ledger, batch);
       const complete = await driveCompleter(ledger);
       for (const [index, { newVehicle, ...drive }] of drives.entries()) {
-        const vehicleId = newVehicle === undefined ? drive.vehicleId : vehicleIds.get(newVehicle);
+        const vehicleId = newVehicle === undefined ? drive.vehicleId : vehicleIds[newVehicle];
         const origin = { ...drive.origin, source: "import", importId } as const;
         try {
           writeChange(ledger, [complete({ ...drive, id: newId(), vehicleId, origin })], { lane: LANES.bulk });
