@@ -104,7 +104,7 @@ describe("splitting", () => {
 
   test("conserves metres, whatever distance was typed over the recorded one", () => {
     const whole = merged(out, on);
-    fc.assert(
+    return fc.assert(
       fc.property(fc.integer({ min: 2, max: 3_000_000 }), (metres) => {
         const [first, second] = splitDrive({ ...whole, distance: editDistance(whole.distance, metres) }, 0);
         expect(first.distance.metres + second.distance.metres).toBe(metres);
