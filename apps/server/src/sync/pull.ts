@@ -1,6 +1,7 @@
 import { type OwnedRecord, Problem } from "@team-mileage/domain";
 import type { Context } from "../context.ts";
 import { DRIVE_RECORD_COLUMNS, toDriveRecord, toRecord } from "../records/rows.ts";
+import type { Installation } from "./installation.ts";
 
 const PAGE = 1_000;
 const NEWEST_DRIVES = 200;
@@ -11,7 +12,7 @@ export async function pull(
   userId: string,
   cursor: Cursor | null,
 ) {
-  const restored = cursor !== null && cursor.epoch !== installation.epoch;
+  const restored = isFromBeforeRestore(cursor, installation);
   const since = cursor && !restored ? cursor.version : 0;
   // The counter commits with the rows that it numbers, so nothing at or below it can still appear.
   const { syncCounter } = await db
@@ -56,6 +57,9 @@ interface Cursor {
   epoch: string;
   version: number;
 }
+
+export const isFromBeforeRestore = (cursor: Cursor | null, { epoch }: Installation) =>
+  cursor !== null && cursor.epoch !== epoch;
 
 export function parseCursor(cursor: string | null): Cursor | null {
   if (cursor === null) return null;

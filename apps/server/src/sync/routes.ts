@@ -4,7 +4,7 @@ import type { Api } from "../http/api.ts";
 import { loadMemberBooks, visibleBook } from "../rates/rate-books.ts";
 import { recordKey } from "../records/user-records.ts";
 import { countMembers } from "../teams/membership.ts";
-import { parseCursor, pull } from "./pull.ts";
+import { isFromBeforeRestore, parseCursor, pull } from "./pull.ts";
 import { push } from "./push.ts";
 import { sealOf } from "./seal.ts";
 
@@ -19,7 +19,9 @@ export function syncRoutes(app: Api, context: Context) {
     async ({ actor, body }): Promise<SyncReply> => {
       const userId = actor.user.id;
       const cursor = parseCursor(body.cursor);
-      const { answers, touched } = await push(context, actor, body);
+      // Changes made against data that a restore took away wait, unanswered, until the device has resent it.
+      const changes = isFromBeforeRestore(cursor, installation) ? [] : body.changes;
+      const { answers, touched } = await push(context, actor, { ...body, changes });
       const pulled = await pull(context, userId, cursor);
 
       // What was pulled was read last, so it replaces a touched copy.

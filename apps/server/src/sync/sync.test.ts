@@ -100,17 +100,21 @@ describe("merging", () => {
     expect((await drive()).status).toBe("personal");
   });
 
-  test("a request that was slow on its way does not uncover a drive", async () => {
-    const { phone, tablet, id, drive, business } = await twoDevices();
-    tablet.edit(id, business);
-    const slow = tablet.request();
-    server.clock.advance(10_000);
-    phone.edit(id, personal);
-    await phone.sync();
-    server.clock.advance(20_000);
-    await tablet.sync(slow);
-    expect((await drive()).status).toBe("personal");
-  });
+  test.each(["before", "after"])(
+    "a slow request that arrives %s a switch to personal does not undo it",
+    async (order) => {
+      const { phone, tablet, id, drive, business } = await twoDevices();
+      tablet.edit(id, business);
+      const slow = tablet.request();
+      server.clock.advance(10_000);
+      phone.edit(id, personal);
+      if (order === "after") await phone.sync();
+      server.clock.advance(20_000);
+      await tablet.sync(slow);
+      await phone.sync();
+      expect((await drive()).status).toBe("personal");
+    },
+  );
 
   test("an edit made after seeing a value beats it, even in the same millisecond", async () => {
     const { phone, tablet, id, drive, business } = await twoDevices();
@@ -280,7 +284,8 @@ describe("after a backup is restored", () => {
     server.clock.advance(HOUR_MS);
     await restore();
     await admin.patch(`/purposes/${purposeId}`, { ratePerUnit: "0.80" });
-    expect((await phone.sync()).restored).toBe(true);
+    phone.edit(honest, { notes: "Too early" });
+    expect(await phone.sync()).toMatchObject({ restored: true, answers: [] });
     for (const record of copies) phone.change([{ type: "resend", record }]);
     expect((await phone.sync()).restored).toBe(false);
 

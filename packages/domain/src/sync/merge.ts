@@ -5,7 +5,7 @@ import type { Change } from "./protocol.ts";
 
 /**
  * Correcting a clock also adds the time that the request was under way, so an edit can look newer than
- * it is. No request lives this long, and an edit that would uncover a drive must be newer by this much.
+ * it is. No request lives this long, and between two edits closer than this, the one that hides a drive wins.
  */
 export const REQUEST_DELAY_MS = 2 * MINUTE_MS;
 
@@ -33,11 +33,11 @@ export function knewOf(stamp: Stamp, deviceId: string, seenAt: number | undefine
   return stamp.by === deviceId || seenAt === stamp.at;
 }
 
-function uncovers(field: string, from: unknown, to: unknown): boolean {
-  if (field === "deletedAt") return to === null;
-  if (field === "private") return to === false;
-  const isBusiness = (value: unknown) => (value as Classification).status === "business";
-  return field === "classification" && isBusiness(to) && !isBusiness(from);
+/** 1 if a field's value lets others see more of a drive, else 0. */
+function exposure(field: string, value: unknown): number {
+  if (field === "deletedAt") return Number(value === null);
+  if (field === "private") return Number(value === false);
+  return Number(field === "classification" && (value as Classification).status === "business");
 }
 
 interface Stamped<Fields> {
@@ -59,8 +59,8 @@ export function mergeEdit<Fields extends object>(
   for (const field of Object.keys(edit.fields) as (keyof Fields & string)[]) {
     const held = stamps[field];
     if (held && !knewOf(held, stamp.by, edit.seen[field])) {
-      const margin = uncovers(field, record.fields[field], edit.fields[field]) ? REQUEST_DELAY_MS : 0;
-      if (stamp.at <= held.at + margin) continue;
+      const uncovering = exposure(field, edit.fields[field]) - exposure(field, record.fields[field]);
+      if (stamp.at <= held.at + uncovering * REQUEST_DELAY_MS) continue;
     }
     won[field] = edit.fields[field];
     stamps[field] = held && held.at >= stamp.at ? { at: held.at + 1, by: stamp.by } : stamp;

@@ -83,7 +83,7 @@ export interface SyncReply {
   cursor: string;
   /** More records wait behind the cursor. */
   more: boolean;
-  /** The cursor is from before a backup was restored. Pulling starts over, and the device resends what is lacking. */
+  /** The cursor is from before a backup was restored. No change was applied, pulling starts over, and the device resends what is lacking. */
   restored: boolean;
   account: Account;
 }
