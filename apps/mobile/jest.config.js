@@ -10,6 +10,8 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/src"],
     resolver: "react-native-reanimated/jest/resolver",
+    // Phones run the sheet from its source. The worklets of its CommonJS build capture all of React Native.
+    moduleNameMapper: { "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src" },
     transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace("(?!(", `(?!(${TRANSFORMED}|`),

@@ -13,7 +13,9 @@
       html, body, #root { height: 100%; }
       body { overflow: hidden; }
       #root { display: flex; }
-      #root :focus-visible, [role="dialog"] :focus-visible { outline: 2px solid var(--focus); outline-offset: -2px; }
+      body :focus-visible { outline: 2px solid var(--focus); outline-offset: -2px; }
+      /* A text field draws its own ring, around its suffix too. */
+      body input:not([type="date"], [type="time"]):focus-visible, body textarea:focus-visible { outline: none; }
     </style>
   </head>
   <body>

@@ -80,7 +80,7 @@ const useStyles = themedStyles((colors) => ({
     borderTopWidth: 3,
   },
   rail: { width: 216, backgroundColor: colors.surface, borderRightColor: colors.rule, borderRightWidth: 1 },
-  brand: { justifyContent: "center", height: 96, paddingHorizontal: space.xl },
+  brand: { justifyContent: "center", height: 64, marginVertical: space.lg, paddingHorizontal: space.xl },
   railTab: {
     flexDirection: "row",
     alignItems: "center",

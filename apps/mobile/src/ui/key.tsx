@@ -6,14 +6,18 @@ import { radius, space, TONES, type Tone, useColors } from "./theme";
 export function Key({ label, tone = "neutral" }: { label: string; tone?: Tone }) {
   const { ink, tint } = TONES[tone];
   return (
-    <View style={[styles.key, { backgroundColor: useColors()[tint] }]}>
-      <Text variant="caption" strong color={ink}>
-        {label}
-      </Text>
+    <View style={styles.hug}>
+      <View style={[styles.key, { backgroundColor: useColors()[tint] }]}>
+        <Text variant="caption" strong color={ink}>
+          {label}
+        </Text>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  key: { alignSelf: "flex-start", paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: radius.key },
+  // As wide as its word in a column, and still centred in a row.
+  hug: { flexDirection: "row" },
+  key: { flexShrink: 1, paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: radius.key },
 });

@@ -75,6 +75,7 @@ const useStyles = themedStyles((colors) => ({
   header: {
     flexDirection: "row",
     flexWrap: "wrap",
+    alignContent: "center",
     alignItems: "center",
     gap: space.xs,
     minHeight: 64,

@@ -71,6 +71,7 @@ export function Sheet({ title, onClose, dirty, children }: SheetProps) {
                 style={styles.sheet}
                 topInset={insets.top + space.xl}
                 animationConfigs={{ duration: 180 }}
+                overDragResistanceFactor={0}
                 enablePanDownToClose={!dirty}
                 onClose={onClose}
               >

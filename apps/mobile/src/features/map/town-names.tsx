@@ -4,8 +4,8 @@ import { Circle, G, Text } from "react-native-svg";
 import { fonts, useColors } from "../../ui";
 import type { MapView, Pixel } from "./projection";
 
-const CANDIDATES = 24;
-const MOST_NAMES = 6;
+const CANDIDATES = 120;
+const PIXELS_PER_NAME = 70;
 const FONT_SIZE = 12;
 const LETTER_WIDTH = 6.2;
 const EDGE = 8;
@@ -19,6 +19,7 @@ interface Name extends Pixel {
 function placeNames(towns: Town[], view: MapView, route: Pixel[]): Name[] {
   const names: Name[] = [];
   for (const town of towns) {
+    if (names.length >= view.width / PIXELS_PER_NAME) break;
     const { x, y } = view.project(town.point);
     const half = (town.name.length * LETTER_WIDTH) / 2;
     const covers = (other: Pixel, reach: number) =>
@@ -29,7 +30,7 @@ function placeNames(towns: Town[], view: MapView, route: Pixel[]): Name[] {
     if (inside && !crowded && !route.some((pixel) => covers(pixel, EDGE)))
       names.push({ x, y, half, text: town.name });
   }
-  return names.slice(0, MOST_NAMES);
+  return names;
 }
 
 export function TownNames({ view, route }: { view: MapView; route: Pixel[] }) {

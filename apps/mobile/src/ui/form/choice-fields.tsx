@@ -1,6 +1,6 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useState } from "react";
-import { StyleSheet, Switch, View } from "react-native";
+import { Platform, StyleSheet, Switch, View } from "react-native";
 import { type ChoiceProps, Segmented } from "../choice";
 import { OptionSheet } from "../option-sheet";
 import { Stack } from "../stack";
@@ -36,6 +36,9 @@ export function SegmentedField<Value extends string>({ hint, error, ...choice }:
   );
 }
 
+// A phone keeps its own thumb. A browser's would be teal.
+const WEB_THUMB = Platform.select({ web: { thumbColor: "white", activeThumbColor: "white" } });
+
 export type SwitchFieldProps = ValueProps<boolean> & { disabled?: boolean };
 
 export function SwitchField({ label, hint, error, value, onChange, disabled }: SwitchFieldProps) {
@@ -57,8 +60,7 @@ export function SwitchField({ label, hint, error, value, onChange, disabled }: S
         onValueChange={onChange}
         disabled={disabled}
         trackColor={{ false: colors.outline, true: colors.business }}
-        thumbColor={colors.text}
-        {...{ activeThumbColor: colors.text }}
+        {...WEB_THUMB}
       />
     </Stack>
   );

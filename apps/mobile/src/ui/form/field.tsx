@@ -82,7 +82,7 @@ export const useFieldStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
   },
   invalid: { borderColor: colors.danger },
-  focused: { borderColor: colors.route },
+  focused: { borderColor: colors.route, boxShadow: `0 0 0 1px ${colors.route}` },
   picker: { gap: space.sm, paddingHorizontal: space.md },
   shown: { flex: 1, paddingVertical: space.sm },
 }));
