@@ -16,17 +16,24 @@ export function finish<Result>(work: Work<Result>): Result {
   }
 }
 
-/** Runs a job in slices, letting the screen draw between them. */
-export async function paced<Result>(work: Work<Result>, { onProgress, signal }: Pacing): Promise<Result> {
+/** Call it between steps. When a slice is used up, it gives a pause in which the screen can draw. */
+export function pacer({ onProgress, signal }: Pacing): (fraction: number) => Promise<void> | null {
   let pauseAt = Date.now() + SLICE_MS;
-  for (;;) {
-    const step = work.next();
-    if (step.done) return step.value;
-    if (Date.now() < pauseAt) continue;
-    onProgress?.(step.value);
+  async function pause(fraction: number) {
+    onProgress?.(fraction);
     await new Promise((resume) => setTimeout(resume));
     if (signal?.aborted) throw new Error("The import was cancelled.");
     pauseAt = Date.now() + SLICE_MS;
+  }
+  return (fraction) => (Date.now() < pauseAt ? null : pause(fraction));
+}
+
+export async function paced<Result>(work: Work<Result>, pacing: Pacing): Promise<Result> {
+  const pauseIfDue = pacer(pacing);
+  for (;;) {
+    const step = work.next();
+    if (step.done) return step.value;
+    await pauseIfDue(step.value);
   }
 }
 

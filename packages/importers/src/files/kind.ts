@@ -1,5 +1,6 @@
-import { LIMITS, Problem } from "@team-mileage/domain";
+import { Problem } from "@team-mileage/domain";
 import { Gunzip } from "fflate";
+import { checkSize } from "../check-size.ts";
 import { invalid } from "../line-note.ts";
 import { finish, type Work } from "../work.ts";
 import { readText } from "./text.ts";
@@ -7,16 +8,6 @@ import { readText } from "./text.ts";
 export type FileKind = "xlsx" | "xml" | "json" | "csv";
 
 const startsWith = (bytes: Uint8Array, ...magic: number[]) => magic.every((byte, at) => bytes[at] === byte);
-
-export function checkSize(size: number, what: "table" | "location history"): void {
-  const limit = what === "table" ? LIMITS.importTableBytes : LIMITS.importHistoryBytes;
-  if (size > limit) {
-    throw new Problem(
-      "too-large",
-      `A ${what} can be at most ${limit / 1e6} MB. Split the file, by year for example.`,
-    );
-  }
-}
 
 /** The first lines of a text file. */
 export function openingOf(bytes: Uint8Array): string {

@@ -1,0 +1,122 @@
+import {
+  checkDrive,
+  type DriveFields,
+  type FavoriteFields,
+  foldText,
+  HOUR_MS,
+  LIMITS,
+  type Purpose,
+  type Unit,
+  type VehicleFields,
+  type WorkDay,
+} from "@team-mileage/domain";
+import { checkDriveCount } from "../check-size.ts";
+import type { Answers, Draft, ImportFile, Reading } from "../draft.ts";
+import { type LineNote, noteAt, refusalOf } from "../line-note.ts";
+import { each, type Pacing, paced, stretch, type Work } from "../work.ts";
+import { compare, type LoggedDrive, type Standing } from "./compare.ts";
+import { matchPurposes, matchVehicles, type PurposeMatch, type VehicleMatch } from "./match-names.ts";
+
+/** The account that a file is imported into. */
+export interface Destination {
+  now: number;
+  unit: Unit;
+  /** Without deleted ones, so that an import that was undone can be repeated. */
+  drives: readonly LoggedDrive[];
+  vehicles: readonly (VehicleFields & { id: string })[];
+  defaultVehicleId: string;
+  /** With deleted ones. */
+  favorites: readonly FavoriteFields[];
+  workHours: WorkDay[];
+  /** Those on offer, the default first. */
+  purposes: Purpose[];
+  mayCreatePurposes: boolean;
+}
+
+/** An account with nothing in it, for looking at a file on its own. */
+export const emptyDestination = (now: number): Destination => ({
+  now,
+  unit: "mi",
+  drives: [],
+  vehicles: [],
+  defaultVehicleId: "",
+  favorites: [],
+  workHours: [],
+  purposes: [],
+  mayCreatePurposes: true,
+});
+
+export interface Entry {
+  draft: Draft;
+  standing: Standing;
+  /** The earlier row that a repeat repeats. */
+  repeats?: Draft;
+}
+
+/** What an import would do. Each row of the file is an entry, a problem or skipped. */
+export interface Plan extends Omit<Reading, "drafts" | "belongings"> {
+  entries: Entry[];
+  /** By each spelling in the file. Spellings of one name share a match. */
+  purposes: Map<string, PurposeMatch>;
+  vehicles: VehicleMatch[];
+  /** The favorites that the account lacks. */
+  favorites: FavoriteFields[];
+  /** The file's, where the account has set none. */
+  workHours?: WorkDay[];
+}
+
+const HALF_DAY_MS = 12 * HOUR_MS;
+const byLine = (a: LineNote, b: LineNote) =>
+  a.sheet === b.sheet ? a.line - b.line : (a.sheet ?? "") < (b.sheet ?? "") ? -1 : 1;
+const isSet = (workHours: WorkDay[]) => workHours.some(({ enabled }) => enabled);
+
+function newFavorites(given: FavoriteFields[], own: readonly FavoriteFields[]): FavoriteFields[] {
+  const key = ({ name, address, point, private: hidden }: FavoriteFields) =>
+    [foldText(name), foldText(address), point?.lat.toFixed(4), point?.lng.toFixed(4), hidden].join();
+  const known = new Set(own.map(key));
+  return given.filter((favorite) => !known.has(key(favorite))).slice(0, LIMITS.favorites);
+}
+
+function* plan(file: ImportFile, answers: Answers, into: Destination): Work<Plan> {
+  const { drafts: read, belongings, ...reading } = yield* stretch(file.read(answers), 0, 0.7);
+  checkDriveCount(read.length);
+
+  const drafts: Draft[] = [];
+  const problems = [...reading.problems];
+  const imported = { origin: { source: "import" } } as DriveFields;
+  const check = each(read, (draft) => {
+    const { times, distance, route } = draft;
+    // A drive with only today's date is put at noon, which may not have come yet.
+    if (draft.clock === "date" && times.startAt > into.now && times.startAt - into.now <= HALF_DAY_MS) {
+      draft.times = { ...times, startAt: times.startAt - HALF_DAY_MS, endAt: times.startAt - HALF_DAY_MS };
+    }
+    const reason = refusalOf(() =>
+      checkDrive({ times: draft.times, distance, route }, imported, into.unit, into.now),
+    );
+    if (reason) problems.push(noteAt(draft, reason));
+    else drafts.push(draft);
+  });
+  yield* stretch(check, 0.7, 0.75);
+
+  const compared = yield* stretch(compare(drafts, into.drives), 0.75, 1);
+  const entries = drafts.map((draft, index): Entry => {
+    const { standing = "new", repeats = -1 } = compared[index] ?? {};
+    return { draft, standing, repeats: repeats < 0 ? undefined : drafts[repeats] };
+  });
+  const absent = entries.filter(({ standing }) => standing !== "present").map(({ draft }) => draft);
+  const workHours = belongings?.workHours ?? [];
+  return {
+    ...reading,
+    problems: problems.sort(byLine),
+    entries,
+    purposes: matchPurposes(absent, into.purposes, into.mayCreatePurposes),
+    vehicles: matchVehicles(absent, belongings?.vehicles ?? [], into.vehicles, into.defaultVehicleId),
+    favorites: newFavorites(belongings?.favorites ?? [], into.favorites),
+    workHours: isSet(workHours) && !isSet(into.workHours) ? workHours : undefined,
+  };
+}
+
+/** Reads a file's drives and sets them against an account. Nothing is saved. */
+export function planImport(file: ImportFile, answers: Answers, into: Destination, pacing: Pacing = {}) {
+  return paced(plan(file, answers, into), pacing);
+}
