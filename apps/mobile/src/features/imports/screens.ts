@@ -7,4 +7,12 @@ declare module "../../navigation/screen-entry" {
   }
 }
 
-export const screens: ScreenEntry[] = [];
+export const screens: ScreenEntry[] = [
+  {
+    name: "AddTrace",
+    path: "add-trace",
+    title: "Add from a trace file",
+    tab: "Drives",
+    load: () => import("./add-trace-screen"),
+  },
+];

@@ -1,0 +1,23 @@
+import { pickFile } from "../../platform/files";
+
+/**
+ * The readers are large and seldom used. Import only types from the package elsewhere: a second way in
+ * would move it into the code that every visit downloads.
+ */
+export const loadImporters = () => import("@team-mileage/importers");
+export type Importers = Awaited<ReturnType<typeof loadImporters>>;
+
+/** Null when the person backs out. `read` refuses a file past the limit without reading it. */
+export async function chooseFile() {
+  const file = await pickFile();
+  return (
+    file && {
+      name: file.name,
+      async read() {
+        const importers = await loadImporters();
+        importers.checkSize(file.size, "location history");
+        return { importers, bytes: new Uint8Array(await file.arrayBuffer()) };
+      },
+    }
+  );
+}
