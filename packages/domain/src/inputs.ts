@@ -4,6 +4,7 @@ import { LIMITS } from "./limits.ts";
 import { parseDecimal } from "./money/decimal.ts";
 import { isSupportedCurrency, parseMoney, parseRate } from "./money/money.ts";
 import { Problem } from "./problem.ts";
+import { quickCheck } from "./quick-check.ts";
 import { fitsLength } from "./text.ts";
 import { isLocalDate, parseInstant } from "./time/calendar.ts";
 import { isTimeZone } from "./time/zones.ts";
@@ -128,6 +129,7 @@ export const exactObject = <Shape extends ObjectShape>(shape: Shape) =>
 
 /** Checks input as it is, with no casting, and throws a Problem that names the first field at fault. */
 export function parseInput<Schema extends AnySchema>(schema: Schema, input: unknown): Schema["__outputType"] {
+  if (quickCheck(schema)(input)) return input;
   try {
     return schema.validateSync(input, { strict: true, disableStackTrace: true });
   } catch (error) {

@@ -7,6 +7,7 @@ import type {
   RecordOf,
 } from "@team-mileage/domain";
 import { inBatches } from "../database/batches.ts";
+import { insertRows } from "../database/insert-rows.ts";
 import type { Database, DriveHistoryRow, DriveRow, RecordRow } from "../database/tables.ts";
 import { snapshotOf } from "../drives/snapshot.ts";
 import { relabelDrives } from "./relabel.ts";
@@ -18,7 +19,6 @@ import {
   toRecord,
   toRecordRow,
 } from "./rows.ts";
-import { upsertDrives, upsertRecords } from "./upsert.ts";
 
 export const recordKey = ({ kind, id }: { kind: Kind; id: string }) => `${kind} ${id}`;
 
@@ -130,9 +130,9 @@ export class UserRecords {
   async save(): Promise<string[]> {
     const { trx, userId } = this;
     if (this.recordRows.size + this.driveRows.size === 0) return [];
-    await upsertRecords(trx, [...this.recordRows.values()]);
-    await upsertDrives(trx, [...this.driveRows.values()]);
-    for (const rows of inBatches(this.history)) await trx.insertInto("driveHistory").values(rows).execute();
+    await insertRows(trx, "records", [...this.recordRows.values()], ["userId", "kind", "id"]);
+    await insertRows(trx, "drives", [...this.driveRows.values()], ["id", "userId"]);
+    await insertRows(trx, "driveHistory", this.history);
     await trx.updateTable("users").set({ syncCounter: this.counter }).where("id", "=", userId).execute();
     const relabelled = this.favoritesChanged ? await relabelDrives(trx, userId, this.favorites) : [];
     return [...new Set([...this.changedTeams, ...relabelled])];

@@ -1,5 +1,6 @@
 import { indexPurposes, type PurposeEntry } from "@team-mileage/domain";
 import type { Actor } from "../accounts/actor.ts";
+import { signInAgain } from "../accounts/sessions.ts";
 import type { Context } from "../context.ts";
 import type { Database } from "../database/tables.ts";
 import { loadMemberBooks } from "../rates/rate-books.ts";
@@ -31,6 +32,8 @@ export async function write<Result>(
   const { result, teams } = await db.transaction().execute(async (trx) => {
     const records = await UserRecords.lock(trx, userId);
     const books = await loadMemberBooks(trx, userId);
+    // The account was deleted while this request waited for the lock.
+    if (books[0]?.leftAt !== null) throw signInAgain();
     const purposes = indexPurposes(books.map(({ book }) => book));
     const leftAt = new Map(books.map(({ book, leftAt }) => [book.teamId, leftAt]));
     const writer = { trx, actor, now: now(), installation, records, purposes, leftAt };

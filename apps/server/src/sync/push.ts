@@ -8,6 +8,7 @@ import {
 } from "@team-mileage/domain";
 import type { Actor } from "../accounts/actor.ts";
 import type { Context } from "../context.ts";
+import { insertRows } from "../database/insert-rows.ts";
 import type { Database, ReceiptRow } from "../database/tables.ts";
 import { applyChange } from "../records/apply-change.ts";
 import { write } from "../records/write.ts";
@@ -74,7 +75,7 @@ export async function push(context: Context, actor: Actor, { deviceId, clock, ch
       return refusal ? { id: change.id, refused: JSON.parse(refusal) } : { id: change.id };
     });
 
-    if (receipts.length > 0) await trx.insertInto("receipts").values(receipts).execute();
+    await insertRows(trx, "receipts", receipts);
     const touched = targets.flatMap(({ kind, id }): OwnedRecord | [] => records.get(kind, id) ?? []);
     return { answers, touched };
   });

@@ -1,5 +1,6 @@
 export { freePort } from "./free-port.ts";
 export { type MailCatcher, startMailCatcher } from "./mail-catcher.ts";
 export { createDatabase, findPostgres, startPostgres } from "./postgres.ts";
+export { seedDrives } from "./seed-drives.ts";
 export { startTestServer, type TestServer } from "./test-server.ts";
 export { TestUser } from "./test-user.ts";

@@ -1,4 +1,4 @@
-import polyline from "@googlemaps/polyline-codec";
+import polyline from "@mapbox/polyline";
 
 export interface Point {
   lat: number;
@@ -27,7 +27,7 @@ export function estimateRoadMetres(a: Point, b: Point): number {
 
 /** Google's polyline format, to five decimals. */
 export function encodePolyline(points: Point[]): string {
-  return polyline.encode(points);
+  return polyline.encode(points.map(({ lat, lng }) => [lat, lng]));
 }
 
 export function decodePolyline(encoded: string, precision = 5): Point[] {

@@ -176,7 +176,7 @@ const OP_SCHEMAS = new Map<string, Schema>(
 );
 const unknownOp = mixed().test("op", "This server does not know that kind of change.", () => false);
 
-const changeSchema = exactObject({
+export const changeSchema = exactObject({
   id: idInput().required(),
   at: instant().required(),
   after: instant().required(),

@@ -1,0 +1,19 @@
+import { randomUUID } from "node:crypto";
+import { type DriveFields, indexPurposes, NOT_VALUED, valueDrive } from "@team-mileage/domain";
+import type { Context } from "../context.ts";
+import { loadRateBook } from "../rates/rate-books.ts";
+import { UserRecords } from "../records/user-records.ts";
+
+/** Stores many drives for a user, priced and with history, without the round trips of HTTP. */
+export async function seedDrives({ db }: Pick<Context, "db">, userId: string, drives: Iterable<DriveFields>) {
+  await db.transaction().execute(async (trx) => {
+    const records = await UserRecords.lock(trx, userId);
+    const purposes = indexPurposes([await loadRateBook(trx, userId)]);
+    for (const fields of drives) {
+      const valuation = valueDrive(fields, NOT_VALUED, purposes);
+      const cause = { at: fields.times.endAt, actorId: userId, action: "created" } as const;
+      records.put({ kind: "drive", id: randomUUID(), fields, stamps: {}, valuation }, cause);
+    }
+    await records.save();
+  });
+}
