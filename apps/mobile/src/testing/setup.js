@@ -4,6 +4,12 @@ jest.mock("react-native-worklets", () => ({
   getUIRuntimeHolder: () => ({}),
 }));
 
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 jest.mock("../platform/store", () => ({ store: require("@team-mileage/client/testing").nodeStore() }));
 
 // The bottom sheet passes dependency lists that only the web needs, and Reanimated says so each time.
