@@ -113,6 +113,20 @@ describe("a phone that wakes late", () => {
     expectWithin(drives[0]!.metres - drives[0]!.bridgedM, 9_000 - 2_170, 100);
   });
 
+  test("waking at a red light still starts the drive at the parking place", () => {
+    const { fixes, truth } = trace().park(1).silence(600).drive(450).park(1.5).drive(4_000).park(6);
+    const { drives } = feed([...between(fixes, 0, truth[2]!.startAt), ...between(fixes, truth[3]!.startAt)]);
+    expectAt(drives[0]!.start, truth[2]!.start);
+    expectWithin(drives[0]!.bridgedM, 450 * 1.3, 20);
+  });
+
+  test("after a short rest the start is dated from the way covered, not from the last fix at rest", () => {
+    const { fixes, truth } = trace().park(1).silence(8).drive(9_000, { kmh: 60 }).park(6);
+    const { startAt } = truth[2]!;
+    const { drives } = feed([...between(fixes, 0, startAt), ...between(fixes, startAt + 3 * MINUTE)]);
+    expectWithin(drives[0]!.startAt, startAt, 3 * MINUTE);
+  });
+
   test("a short drive is recorded from its last half minute", () => {
     const { resting, seen } = wakeAfter(55, 1_100);
     expect(feed([...resting, ...seen]).drives).toHaveLength(1);
@@ -243,12 +257,24 @@ describe("Start and Stop", () => {
   });
 
   test("Start during a detected drive keeps its beginning", () => {
-    const { fixes, now } = trace().drive(6_000);
-    const detector = feed(fixes.slice(0, 40));
-    detector.handle({ type: "start", now: fixes[40]!.ts });
-    feed(fixes.slice(40), detector).handle({ type: "stop", now });
+    const { fixes, truth, now } = trace().park(1).silence(600).drive(6_000);
+    const detector = feed(fixes.slice(0, 50));
+    detector.handle({ type: "start", now: fixes[50]!.ts });
+    feed(fixes.slice(50), detector).handle({ type: "stop", now });
     expect(detector.drives).toHaveLength(1);
     expectWithin(detector.drives[0]!.metres, 6_000, 60);
+    expectWithin(detector.drives[0]!.startAt, truth[2]!.startAt, 10_000);
+  });
+
+  test("nothing is drawn from where the phone was last seen before Start", () => {
+    const yesterday = trace().park(1);
+    const from = offset(yesterday.position, 30_000, 0);
+    const { fixes, now } = trace({ from, startAt: yesterday.now + 900 * MINUTE }).drive(2_000);
+    const detector = feed(yesterday.fixes);
+    detector.handle({ type: "start", now: fixes[0]!.ts });
+    expectWithin(statusOf(feed(fixes, detector).state).recording!.metres, 2_000, 60);
+    detector.handle({ type: "stop", now });
+    expectWithin(detector.drives[0]!.metres, 2_000, 40);
   });
 
   test("with no movement between them there is no drive", () => {

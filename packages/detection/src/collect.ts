@@ -1,7 +1,7 @@
 import { type Doubt, estimateRoadMetres, metresBetween, type Point, type Route } from "@team-mileage/domain";
 import { cleanTrack } from "./clean-track.ts";
 import type { Fix } from "./fix.ts";
-import { type Journey, measureJourney, unseenDeparture } from "./journey.ts";
+import { beginningOf, type Journey, measureJourney } from "./journey.ts";
 import { coverAll, findLegs, joinLegs, type Leg } from "./legs.ts";
 import { certainMetres, isHole, pointOf } from "./movement.ts";
 import { isOvernightPlace } from "./nights.ts";
@@ -58,8 +58,10 @@ export function collectDrives(state: DetectorState, track: readonly Fix[]): Coll
   const collected: Collected = { state: { ...state, ended: [] }, drives: [], missed: [] };
   for (const outing of state.ended) {
     const own = track.filter(({ ts }) => ts >= outing.from && ts <= outing.to);
-    for (const piece of cleanTrack(outing.origin ? [outing.origin, ...own] : own))
-      collectOuting(collected, outing, piece);
+    const pieces = cleanTrack(outing.origin ? [outing.origin, ...own] : own);
+    for (const piece of pieces) {
+      collectOuting(collected, piece === pieces.at(-1) ? outing : { ...outing, glimpse: null }, piece);
+    }
   }
   return collected;
 }
@@ -69,16 +71,15 @@ function collectOuting(collected: Collected, outing: EndedOuting, track: Fix[]):
   const journeys = journeysOf(outing, track);
   let accountedTo = 0;
   for (const legs of journeys) {
-    const [{ first }, { last }] = [legs[0] as Leg, legs.at(-1) as Leg];
-    const journey = legs.map((leg) => track.slice(leg.first, leg.last + 1));
-    const rest = first > accountedTo && !outing.manual ? track[first - 1] : undefined;
-    const departure = unseenDeparture(rest, track[first] as Fix, state.car);
+    const [opening, { last }] = [legs[0] as Leg, legs.at(-1) as Leg];
+    const { first, departure } = beginningOf(track, opening.first, accountedTo, state.car);
+    const journey = legs.map((leg) => track.slice(leg === opening ? first : leg.first, leg.last + 1));
     offerMissed(collected, track.slice(accountedTo, departure ? first : first + 1));
     accountedTo = last;
 
     const interrupted = outing.interrupted && legs === journeys.at(-1);
     if (interrupted && outing.glimpse) journey.at(-1)?.push(outing.glimpse);
-    const drive = driveOf(state, journey, departure, outing.manual);
+    const drive = driveOf(state, journey, departure, outing.pressedAt !== null);
     if (!drive) continue;
     collected.drives.push({ ...drive, interrupted });
     if (drive.doubt !== "transit") state.car = { ...pointOf(drive.end), seenAt: (track[last] as Fix).ts };
@@ -87,10 +88,10 @@ function collectOuting(collected: Collected, outing: EndedOuting, track: Fix[]):
   offerMissed(collected, track.slice(accountedTo));
 }
 
-function journeysOf({ manual, driving }: EndedOuting, track: Fix[]): Leg[][] {
+function journeysOf({ pressedAt, driving }: EndedOuting, track: Fix[]): Leg[][] {
   if (!driving || track.length < 2) return [];
   const legs = findLegs(track);
-  if (manual) return [coverAll(track, legs)].filter((journey) => journey.length > 0);
+  if (pressedAt !== null) return [coverAll(track, legs, pressedAt)].filter((journey) => journey.length > 0);
   // A ride to the car, or on from it, is no part of the drive.
   return joinLegs(
     track,

@@ -1,21 +1,39 @@
 import { estimateRoadMetres, metresBetween, type Point, type Stop } from "@team-mileage/domain";
 import type { Fix } from "./fix.ts";
 import { type Length, measureLength } from "./length.ts";
+import { certainMetres, isHole, isOnFoot, pointOf } from "./movement.ts";
 import { THRESHOLDS } from "./thresholds.ts";
 
 /** The fixes of each leg of one journey. None is empty. */
 export type Journey = Fix[][];
 
-/** Where and when a journey began, if the phone woke only afterwards: at the parked car, else where the phone lay. */
-export function unseenDeparture(rest: Fix | undefined, woke: Fix, car: Point | null): Fix | null {
-  if (!rest || woke.ts - rest.ts <= THRESHOLDS.holeMs) return null;
-  if (metresBetween(rest, woke) > THRESHOLDS.longestUnseenM) return null;
-  // The drive cannot have come from the car if the phone was first seen moving right where it had been lying.
-  const fromCar =
-    car && metresBetween(car, rest) <= Math.min(THRESHOLDS.walkToCarM, metresBetween(rest, woke));
-  const { lat, lng } = fromCar ? car : rest;
-  const travelMs = Math.ceil((estimateRoadMetres({ lat, lng }, woke) / THRESHOLDS.townSpeed) * 1000);
-  return { ...rest, lat, lng, ts: Math.max(rest.ts, woke.ts - travelMs) };
+/** The first fix after the silence before a leg. A phone may wake while the car waits at a light. */
+function wakeBefore(track: Fix[], first: number, earliest: number): number | null {
+  const setOff = track[first] as Fix;
+  for (let i = first; i > earliest; i -= 1) {
+    const [before, fix] = [track[i - 1] as Fix, track[i] as Fix];
+    if (i === first ? fix.ts - before.ts > THRESHOLDS.holeMs : isHole(before, fix)) return i;
+    const waiting =
+      setOff.ts - before.ts < THRESHOLDS.checkMs && certainMetres(before, setOff) < THRESHOLDS.restM;
+    if (!waiting || isOnFoot(before)) break;
+  }
+  return null;
+}
+
+/**
+ * A journey's first fix and, if the phone woke only after it began, its unseen departure:
+ * from the parked car, else from where the phone lay. Nothing before `earliest` is looked at.
+ */
+export function beginningOf(track: Fix[], first: number, earliest: number, car: Point | null) {
+  const index = wakeBefore(track, first, earliest);
+  if (index === null) return { first, departure: null };
+  const [rest, woke] = [track[index - 1] as Fix, track[index] as Fix];
+  if (metresBetween(rest, woke) > THRESHOLDS.longestUnseenM) return { first: index, departure: null };
+  // A phone that was first seen moving right where it had been lying did not come from a car further off.
+  const fromCar = car && metresBetween(car, rest) <= THRESHOLDS.walkToCarM && isHole(rest, woke);
+  const point = pointOf(fromCar ? car : rest);
+  const travelMs = Math.ceil((estimateRoadMetres(point, woke) / THRESHOLDS.townSpeed) * 1000);
+  return { first: index, departure: { ...rest, ...point, ts: Math.max(rest.ts, woke.ts - travelMs) } };
 }
 
 /** Adds up the legs. What the phone did during a stop counts only as the way from its start to its end. */

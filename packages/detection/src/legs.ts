@@ -53,9 +53,10 @@ function withoutDrift(track: Fix[], end: number, otherEnd: number): number {
 }
 
 /** From first movement to arrival. */
-function legOf(track: Fix[], run: Step[]): Leg {
+function legOf(track: Fix[], run: Step[], isFirst: boolean): Leg {
   const opening = run[0] as Step;
-  const first = standstill(track, opening.hole ? opening.fromIndex : opening.toIndex, -1);
+  // A hole that opens the first leg holds the rest before the drive as well, so it is left to `beginningOf`.
+  const first = standstill(track, opening.hole && !isFirst ? opening.fromIndex : opening.toIndex, -1);
   const last = standstill(track, (run.at(-1) as Step).toIndex, 1);
   // Some phones report a speed of 0 whenever they have none.
   const knowsSpeed = run.filter(({ to }) => (to.speed ?? 0) > 0).length > 0.8 * run.length;
@@ -97,7 +98,7 @@ function drivenRuns(track: Fix[]): Step[][] {
 export function findLegs(track: Fix[]): Leg[] {
   const legs: Leg[] = [];
   for (const run of drivenRuns(track).filter((steps) => pairs(steps).some(goesOnward))) {
-    const { first, last } = legOf(track, run);
+    const { first, last } = legOf(track, run, legs.length === 0);
     const before = legs.at(-1);
     const stopped =
       !before ||
@@ -121,14 +122,15 @@ export function joinLegs(track: Fix[], legs: Leg[]): Leg[][] {
   return journeys;
 }
 
-/** For a recording made by hand: stretches the legs over all movement at either end, however slow. */
-export function coverAll(track: Fix[], legs: Leg[]): Leg[] {
-  const end = track.length - 1;
+/** For a recording made by hand: stretches the legs over all movement since Start, however slow. */
+export function coverAll(track: Fix[], legs: Leg[], pressedAt: number): Leg[] {
+  const start = track.findLastIndex(({ ts }) => ts < pressedAt) + 1;
+  const end = stepsOf(track).at(-1)?.toIndex ?? 0;
   const moves = (first: number, last: number) =>
     track.slice(first, last + 1).some((fix) => certainMetres(track[first] as Fix, fix) > THRESHOLDS.restM);
-  if (legs.length === 0) return moves(0, end) ? [{ first: 0, last: end }] : [];
+  if (legs.length === 0) return moves(start, end) ? [{ first: start, last: standstill(track, end, 1) }] : [];
   return legs.map(({ first, last }, i) => ({
-    first: i === 0 && moves(0, first) ? 0 : first,
-    last: i === legs.length - 1 && moves(last, end) ? (stepsOf(track).at(-1) as Step).toIndex : last,
+    first: i === 0 && moves(start, first) ? start : first,
+    last: i === legs.length - 1 && moves(last, end) ? end : last,
   }));
 }

@@ -23,8 +23,8 @@ export interface Outing {
   fastMs: number;
   /** The start rule was met. */
   driving: boolean;
-  /** The driver pressed Start. */
-  manual: boolean;
+  /** When the driver pressed Start, if they did. */
+  pressedAt: number | null;
   /** The last movement that was surely no drift, and its time. */
   mark: Fix | null;
   movedAt: number;

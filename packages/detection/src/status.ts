@@ -18,7 +18,7 @@ export interface DetectorStatus {
 
 /** When an outing's stillness has lasted long enough for GPS to go off. */
 export function restsAt({ checkUntil, last }: DetectorState, outing: Outing): number {
-  if (outing.manual) return outing.movedAt + THRESHOLDS.forgottenMs;
+  if (outing.pressedAt !== null) return outing.movedAt + THRESHOLDS.forgottenMs;
   if (!outing.driving) return Math.max(checkUntil, outing.drivenAt + THRESHOLDS.checkMs);
   const walking = last?.activity === "walking";
   return Math.min(
@@ -55,7 +55,7 @@ export function statusOf(state: DetectorState): DetectorStatus {
       ? {
           startAt: outing.openedAt - clockShiftMs,
           metres: Math.round(outing.metres),
-          manual: outing.manual,
+          manual: outing.pressedAt !== null,
         }
       : null,
   };
