@@ -117,17 +117,6 @@ export class Ledger {
     this.progress.waiting += 1;
   }
 
-  /** Gives a queued change another id, keeping its place, so that the server judges it afresh. */
-  rename(change: Queued): void {
-    const renamed = { ...change, id: this.platform.newId() };
-    for (const key of change.records) {
-      const row = this.row(key);
-      for (const pending of row.pending) if (pending.change.id === change.id) pending.change = renamed;
-      this.touch(row);
-    }
-    this.#outbox.set(this.layout.queued(change), renamed);
-  }
-
   dequeue(change: Queued): void {
     this.#outbox.set(this.layout.queued(change), null);
     this.progress.waiting -= 1;

@@ -54,16 +54,14 @@ async function refuse(ledger: Ledger, change: Queued, problem: ProblemDetail): P
 }
 
 /** Takes answered changes out of the outbox. The ops of a refused one stay in their rows. */
-export async function saveAnswers(ledger: Ledger, sent: Change[], answers: ChangeAnswer[], restored = false) {
+export async function saveAnswers(ledger: Ledger, sent: Change[], answers: ChangeAnswer[]) {
   await ledger.load(recordsOf(sent));
   const byId = new Map(answers.map((answer) => [answer.id, answer]));
   for (const { id, ops } of sent) {
     const answer = byId.get(id);
     const change = ops[0] && partIn(ledger.row(targetOf(ops[0])), id)?.change;
     if (!answer || !change) continue;
-    if (!answer.refused) accept(ledger, change);
-    // It may build on a record that the backup lacks, and gets another try once that is resent.
-    else if (restored) ledger.rename(change);
-    else await refuse(ledger, change, answer.refused);
+    if (answer.refused) await refuse(ledger, change, answer.refused);
+    else accept(ledger, change);
   }
 }

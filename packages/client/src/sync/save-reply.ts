@@ -41,7 +41,7 @@ export async function saveReply(ledger: Ledger, sent: Change[], reply: SyncReply
   }
   ledger.useAccount(reply.account);
   await ledger.writer.put([{ key: layout.account, value: reply.account }]);
-  await saveAnswers(ledger, sent, reply.answers, reply.restored);
+  await saveAnswers(ledger, sent, reply.answers);
   for (const record of reply.records) confirm(ledger, record, reply.clock - progress.lastSyncAt);
 
   for (const { row, cents } of shown) {
