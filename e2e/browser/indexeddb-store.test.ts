@@ -50,7 +50,7 @@ test("two tabs that write and sync at once lose nothing, and each shows the othe
       return drives.length === 60 && drives.every((drive) => !drive.waiting);
     });
   }
-  expect((await user.get("/drives")).items).toHaveLength(60);
+  expect((await user.get("/drives?limit=100")).items).toHaveLength(60);
 });
 
 test("when the browser's quota is spent it says 'not saved' and shows nothing new", async () => {

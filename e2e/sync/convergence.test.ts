@@ -44,6 +44,7 @@ async function threeDevices(skews: number[]) {
   for (const [index, device] of devices.entries()) device.skewMs = skews[index]!;
   const underWay: { since: number; send: () => Promise<unknown> }[] = [];
   const delivered: (() => Promise<unknown>)[] = [];
+  let restoreBackup: (() => Promise<void>) | undefined;
   const sender = (url: string, init: RequestInit) => async () =>
     (await fetch(url, { ...init, signal: null })).text();
   const networks: Record<(typeof FAULTS)[number], Network> = {
@@ -73,6 +74,10 @@ async function threeDevices(skews: number[]) {
     if (act === "deliver") await underWay.splice(pick % (underWay.length || 1), 1)[0]?.send();
     if (act === "replay" && delivered.length > 0) await picked(delivered, pick)();
     if (act === "restart") await device.restart();
+    if (act === "backup") {
+      await restoreBackup?.();
+      restoreBackup = restoreBackup ? undefined : await server.backUpRecords();
+    }
     if (act === "jump") device.skewMs = picked(SKEWS, pick);
     if (act === "wait") await pass(picked([10 * MINUTE_MS, DAY_MS], pick));
     if (act === "sync") {
@@ -115,7 +120,7 @@ interface Edit {
 
 test("three devices converge, lose nothing, and let no stale edit undo a delete or a switch to personal", async () => {
   const acts = ["add", "note", "toll", "business", "business", "personal", "personal", "delete", "restore"];
-  const property = fc.asyncProperty(scripts(acts), async ([skews, steps]) => {
+  const property = fc.asyncProperty(scripts([...acts, "backup"]), async ([skews, steps]) => {
     const { devices, trouble, settle } = await threeDevices(skews);
     const added = [await devices[0]!.add({ id: "a" }), await devices[0]!.add({ id: "b" })];
     await settle();

@@ -105,6 +105,8 @@ export function writeChange(
     return { op, rate: after?.kind === "drive" ? checkedRate(ledger, op, after, intent) : undefined };
   });
   ledger.enqueue(parts, lane, { intent });
+  // The driver has now seen the server's value, and this change may move it again.
+  for (const { op } of steps) ledger.row(keyOf(op)).shownCents = undefined;
   return steps.map(({ op, before }) => inverseOf(op, before, ledger.platform.now()));
 }
 
