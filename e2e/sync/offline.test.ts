@@ -119,3 +119,20 @@ test("when the phone's storage is full it says 'not saved', shows nothing new, a
   await phone.add();
   expect(phone.now.drives).toHaveLength(1);
 });
+
+test("a slow request does not let an earlier swipe beat a switch to personal", async () => {
+  const { user, phone } = await signedIn(server);
+  const id = await phone.add();
+  await phone.sync();
+  const tablet = await Device.of(server, user);
+  await tablet.log.classify(id, tablet.business);
+  tablet.network = async (url, init) => {
+    server.clock.advance(10_000);
+    await phone.log.classify(id, personal);
+    server.clock.advance(15_000);
+    return fetch(url, init);
+  };
+  await tablet.sync();
+  await phone.sync();
+  expect(phone.log.drive(id)).toMatchObject({ classification: personal, waiting: false });
+});

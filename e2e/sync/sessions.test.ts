@@ -119,3 +119,19 @@ test("two tabs that write, refresh and sync at once lose nothing and stay signed
   await phone.client.signOut();
   await expect.poll(() => other.snapshot().logbook).toBeNull();
 });
+
+test("a reply that another tab's has overtaken does not bring an older copy back", async () => {
+  const { phone } = await signedIn(server);
+  const id = await phone.add({ notes: "Old" });
+  const otherTab = (await createClient({ ...phone.platform, fetch }, server.url).open())!;
+  phone.network = async (url, init) => {
+    phone.network = offline;
+    const reply = await fetch(url, init);
+    await otherTab.editDrive(id, { notes: "New" });
+    await otherTab.sync.syncNow();
+    return reply;
+  };
+  await phone.sync();
+  expect(phone.log.drive(id)).toMatchObject({ notes: "New", waiting: false });
+  expect(await phone.log.countUnsent()).toBe(0);
+});
