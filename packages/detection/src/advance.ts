@@ -22,7 +22,7 @@ export type DetectorEvent = {
   | { type: "stop" }
 );
 
-export interface Advance {
+interface Advance {
   state: DetectorState;
   /** To add to the stored track, in one transaction with the state. Of two with one `ts`, keep the first. */
   track: Fix[];

@@ -44,7 +44,7 @@ export interface DetectedDrive {
   route: Route;
 }
 
-export interface Collected {
+interface Collected {
   state: DetectorState;
   drives: DetectedDrive[];
   missed: MissedDrive[];

@@ -272,3 +272,9 @@ test("a detected drive's fields are a recorded drive that began at a private pla
   expect(fields.distance).toMatchObject({ metres: drive.metres, basis: "recorded" });
   expect([fields.start.private, fields.end.private]).toEqual([true, false]);
 });
+
+test("a slow car with a fix every 30 s is not dropped as a ride", () => {
+  const town = trace({ everyS: 1 });
+  for (let block = 0; block < 12; block += 1) town.drive(150, { kmh: 35 }).park(0.2);
+  expectWithin(onlyDrive(town.fixes.filter((_, i) => i % 30 === 10)).metres, 1_700, 120);
+});

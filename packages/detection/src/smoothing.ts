@@ -1,5 +1,5 @@
 /** A position along one axis, in metres, and how far it may be off, as a variance. */
-export interface Reading {
+interface Reading {
   /** Since the reading before. */
   seconds: number;
   position: number;

@@ -1,6 +1,6 @@
 const MINUTE = 60_000;
 
-/** Every number by which the detector decides. docs/detection.md gives the reasoning. Speeds are in m/s. */
+/** The numbers by which the detector decides. docs/detection.md gives the reasoning. Speeds are in m/s. */
 export const THRESHOLDS = {
   /** A drive starts after a minute above 15 km/h, and ends after five minutes at rest. */
   drivingSpeed: 15 / 3.6,

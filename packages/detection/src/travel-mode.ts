@@ -4,7 +4,7 @@ import { pairs, quantile } from "./series.ts";
 import { THRESHOLDS } from "./thresholds.ts";
 
 /** "human" is a walk, a run or a ride for certain; "cycling" is perhaps a fast ride. */
-export type TravelMode = "human" | "cycling" | "motor";
+type TravelMode = "human" | "cycling" | "motor";
 
 /** Long enough to even out the jitter of positions, short enough to show a car pulling away. */
 const SAMPLE_MS = 10_000;
@@ -49,7 +49,12 @@ export function travelMode(fixes: Fix[]): TravelMode {
     .filter((pair) => pair.some(isMoving))
     .map(([a, b]) => Math.abs(b.speed - a.speed) / ((a.seconds + b.seconds) / 2));
   if (quantile(accelerations, 0.9) > THRESHOLDS.engineAcceleration) return "motor";
-  return topSpeed < THRESHOLDS.easyRideSpeed ? "human" : "cycling";
+  // Sparse fixes flatten the peaks of speed, so the receiver's own readings get a say before anything is dropped.
+  const reportedTop = quantile(
+    fixes.map(({ speed }) => speed ?? 0),
+    0.95,
+  );
+  return Math.max(topSpeed, reportedTop) < THRESHOLDS.easyRideSpeed ? "human" : "cycling";
 }
 
 /** Whether a pedometer's count over a drive, or a missed one, shows that it was walked or run. */
