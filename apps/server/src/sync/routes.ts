@@ -22,10 +22,10 @@ export function syncRoutes(app: Api, context: Context) {
       // Changes made against data that a restore took away wait, unanswered, until the device has resent it.
       const changes = isFromBeforeRestore(cursor, installation) ? [] : body.changes;
       const { answers, touched } = await push(context, actor, { ...body, changes });
-      const pulled = await pull(context, userId, cursor);
+      const { records, ...position } = await pull(context, userId, cursor);
 
       // What was pulled was read last, so it replaces a touched copy.
-      const latest = new Map([...touched, ...pulled.records].map((record) => [recordKey(record), record]));
+      const latest = new Map([...touched, ...records].map((record) => [recordKey(record), record]));
       const sealed = (record: OwnedRecord) =>
         record.kind === "drive" && record.valuation.teamId
           ? { ...record, seal: sealOf(installation, userId, record) }
@@ -35,7 +35,7 @@ export function syncRoutes(app: Api, context: Context) {
         team: { ...actor.team, solo: (await countMembers(db, actor.team.id)) === 1 },
         rateBooks: (await loadMemberBooks(db, userId)).map(visibleBook),
       };
-      return { ...pulled, records: [...latest.values()].map(sealed), answers, account, clock: now() };
+      return { ...position, clock: now(), answers, account, records: [...latest.values()].map(sealed) };
     },
   );
 }
