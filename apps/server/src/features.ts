@@ -6,6 +6,7 @@ import type { Api } from "./http/api.ts";
 import { openApiRoutes } from "./http/openapi.ts";
 import { statusRoutes } from "./http/status-routes.ts";
 import { webAppRoutes } from "./http/web-app.ts";
+import { liveRoutes } from "./live/routes.ts";
 import { preferenceRoutes } from "./preferences/routes.ts";
 import { purposeRoutes } from "./rates/purpose-routes.ts";
 import { reportRoutes } from "./reports/routes.ts";
@@ -28,5 +29,6 @@ export const FEATURES: ((app: Api, context: Context) => void | Promise<void>)[] 
   favoriteRoutes,
   preferenceRoutes,
   reportRoutes,
+  liveRoutes,
   routingRoutes,
 ];

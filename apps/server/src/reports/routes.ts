@@ -1,12 +1,20 @@
-import { type Report, reportFilterSchema } from "@team-mileage/domain";
+import { Readable } from "node:stream";
+import { localDate, type Report, reportExportSchema, reportFilterSchema } from "@team-mileage/domain";
 import type { Context } from "../context.ts";
+import { CSV_TYPE } from "../csv/csv.ts";
 import { listSharedDrives } from "../drives/shared-drives.ts";
-import { visibleDrives } from "../drives/visibility.ts";
 import type { Api } from "../http/api.ts";
 import { pageSize, pagingQuery } from "../http/paging.ts";
+import { PDF_TYPE } from "../pdf/render.ts";
+import { asAttachment } from "./attachment.ts";
+import { reportChoices } from "./choices.ts";
+import { reportCsv } from "./report-csv.ts";
+import { reportFileName, reportPdf } from "./report-pdf.ts";
+import { scopeOf } from "./scope.ts";
+import { reportSeries } from "./series.ts";
 import { summarize } from "./totals.ts";
 
-export function reportRoutes(app: Api, { db }: Context) {
+export function reportRoutes(app: Api, { db, now }: Context) {
   app.get(
     "/reports",
     {
@@ -15,14 +23,44 @@ export function reportRoutes(app: Api, { db }: Context) {
         querystring: reportFilterSchema.shape(pagingQuery),
       },
     },
-    async ({ actor: { user, team }, query: { limit, cursor, ...filter } }): Promise<Report> => {
-      const drives = visibleDrives(db, user, filter);
+    async ({ actor, query: { limit, cursor, ...filter } }): Promise<Report> => {
+      const { drives, team } = await scopeOf(db, actor, filter);
       return {
         unit: team.unit,
         currency: team.currency,
         ...(await summarize(db, drives, team)),
         ...(await listSharedDrives(drives, { size: pageSize(limit), cursor, order: "desc" }, team)),
       };
+    },
+  );
+
+  app.get(
+    "/reports/series",
+    { schema: { summary: "Totals by day, week, month or year", querystring: reportFilterSchema } },
+    async ({ actor, query }) => reportSeries(await scopeOf(db, actor, query)),
+  );
+
+  app.get(
+    "/reports/choices",
+    {
+      schema: { summary: "The members, vehicles and purposes in a report", querystring: reportFilterSchema },
+    },
+    async ({ actor, query }) => reportChoices(db, actor.user.id, await scopeOf(db, actor, query)),
+  );
+
+  app.get(
+    "/reports/export",
+    { schema: { summary: "The report as CSV or PDF", querystring: reportExportSchema } },
+    async ({ actor, query }, reply) => {
+      const scope = await scopeOf(db, actor, query);
+      const name = reportFileName(scope, query.format);
+      if (query.format === "csv") {
+        return asAttachment(reply, CSV_TYPE, name).send(
+          Readable.from(reportCsv(scope), { objectMode: false }),
+        );
+      }
+      const pdf = await reportPdf(db, scope, query, localDate(now(), actor.team.timeZone));
+      return asAttachment(reply, PDF_TYPE, name).send(pdf);
     },
   );
 }

@@ -1,42 +1,56 @@
-import { cents, formatDecimal, formatMoney, type Report, type ReportTotals } from "@team-mileage/domain";
+import type { Report } from "@team-mileage/domain";
 import { sql } from "kysely";
 import type { Database } from "../database/tables.ts";
 import type { Units } from "../drives/shared-drives.ts";
 import type { VisibleDrives } from "../drives/visibility.ts";
+import { addUp, type Sums, sumColumns, sumOf } from "./sums.ts";
 
-interface Sums {
-  drives: number;
-  hundredths: number;
-  feeCents: number;
-  valueCents: number;
+export type Summary = Pick<Report, "totals" | "unsettled" | "byMember" | "byVehicle">;
+
+/** Some of the drives of one vehicle: all of them, or a single one. */
+export interface VehicleSums extends Sums {
+  userId: string;
+  vehicleId: string;
+  member: string | null;
+  vehicle: string | null;
+  provisional: number;
+  unrated: number;
 }
 
-function addUp(groups: Sums[], currency: string): ReportTotals {
-  const sum = (figure: keyof Sums) => groups.reduce((total, group) => total + group[figure], 0);
+export const alphabetically = new Intl.Collator("en").compare;
+
+/** By name, with ids to settle the order of namesakes. */
+export const byName = (a: { id: string; name: string }, b: { id: string; name: string }) =>
+  alphabetically(a.name, b.name) || alphabetically(a.id, b.id);
+
+export function toSummary(parts: VehicleSums[], currency: string): Summary {
+  const members = [...Map.groupBy(parts, ({ userId }) => userId)]
+    .map(([id, own]) => ({ id, name: own[0]?.member ?? "", own }))
+    .sort(byName);
   return {
-    drives: sum("drives"),
-    distance: formatDecimal(sum("hundredths"), 2),
-    fees: formatMoney(cents(sum("feeCents")), currency),
-    value: formatMoney(cents(sum("valueCents")), currency),
+    totals: addUp(parts, currency),
+    unsettled: { provisional: sumOf(parts, "provisional"), unrated: sumOf(parts, "unrated") },
+    byMember: members.map(({ id, name, own }) => ({ id, name, ...addUp(own, currency) })),
+    byVehicle: members.flatMap(({ id: userId, own }) =>
+      [...Map.groupBy(own, ({ vehicleId }) => vehicleId)]
+        .map(([id, sums]) => ({ id, userId, name: sums[0]?.vehicle ?? "", ...addUp(sums, currency) }))
+        .sort(byName),
+    ),
   };
 }
-
-const byName = new Intl.Collator("en").compare;
 
 /** Totals and breakdowns from one pass over the drives, so that they always agree. */
 export async function summarize(
   db: Database,
   drives: VisibleDrives,
   { unit, currency }: Units,
-): Promise<Pick<Report, "totals" | "byMember" | "byVehicle">> {
+): Promise<Summary> {
   const perVehicle = drives
-    .select((eb) => [
-      "drives.userId",
-      "vehicleId",
-      eb.fn.countAll<number>().as("drives"),
-      eb.fn.sum<number>(unit === "mi" ? "hundredthsMi" : "hundredthsKm").as("hundredths"),
-      sql<number>`sum("parkingCents" + "tollCents")`.as("feeCents"),
-      sql<number>`coalesce(sum("valueCents"), 0)`.as("valueCents"),
+    .select(["drives.userId", "vehicleId", ...sumColumns(unit)])
+    .select([
+      sql<number>`sum(provisional)`.as("provisional"),
+      // Only a business drive has a purpose, and only one with a rate has a value.
+      sql<number>`count("purposeId") - count("valueCents")`.as("unrated"),
     ])
     .groupBy(["drives.userId", "vehicleId"]);
   const groups = await db
@@ -51,26 +65,5 @@ export async function summarize(
     .selectAll("sums")
     .select(["displayName as member", "records.name as vehicle"])
     .execute();
-  groups.sort(
-    (a, b) =>
-      byName(a.member, b.member) ||
-      byName(a.userId, b.userId) ||
-      byName(a.vehicle ?? "", b.vehicle ?? "") ||
-      byName(a.vehicleId, b.vehicleId),
-  );
-
-  return {
-    totals: addUp(groups, currency),
-    byMember: [...Map.groupBy(groups, ({ userId }) => userId)].map(([id, vehicles]) => {
-      return { id, name: vehicles[0]?.member ?? "", ...addUp(vehicles, currency) };
-    }),
-    byVehicle: groups.map((group) => {
-      return {
-        id: group.vehicleId,
-        userId: group.userId,
-        name: group.vehicle ?? "",
-        ...addUp([group], currency),
-      };
-    }),
-  };
+  return toSummary(groups, currency);
 }

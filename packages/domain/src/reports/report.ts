@@ -70,6 +70,14 @@ export interface ReportGroup extends ReportTotals {
   name: string;
 }
 
+/** How many business drives have a value that may yet change. */
+export interface Unsettled {
+  /** Valued at the last known rate, until the year's own is published. */
+  provisional: number;
+  /** Their purpose has no rate, so they add distance and fees but no value. */
+  unrated: number;
+}
+
 export interface Page<Item> {
   items: Item[];
   /** Pass as `cursor` for the next page. */
@@ -80,6 +88,21 @@ export interface Report extends Page<SharedDrive> {
   unit: Unit;
   currency: string;
   totals: ReportTotals;
+  unsettled: Unsettled;
   byMember: ReportGroup[];
   byVehicle: (ReportGroup & { userId: string })[];
+}
+
+export interface Named {
+  id: string;
+  name: string;
+}
+
+/** What a report can be narrowed to: only what appears on drives that the viewer may see. */
+export interface ReportChoices {
+  members: Named[];
+  vehicles: (Named & { userId: string })[];
+  purposes: Named[];
+  /** Teams that the viewer has left, and claimed drives from. */
+  formerTeams: Named[];
 }

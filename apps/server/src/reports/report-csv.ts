@@ -1,0 +1,46 @@
+import { cents, formatDistance, formatMoney, formatRate, type Unit } from "@team-mileage/domain";
+import { type Cell, csvLines } from "../csv/csv.ts";
+import type { SharedRow, Units } from "../drives/shared-drives.ts";
+import { drivePages } from "./pages.ts";
+import type { Scope } from "./scope.ts";
+
+const HEADER =
+  "date,member,vehicle,purpose,distance,rate,fees,value,from,to,unit,currency,parking,tolls,basis,notes,id\r\n";
+
+/** A plain number, unless the rate is per another unit than the distance beside it: "0.70/mi". */
+export function rateCell({ rateE4, rateUnit }: SharedRow, unit: Unit): string {
+  if (rateE4 === null) return "";
+  return rateUnit === unit ? formatRate(rateE4) : `${formatRate(rateE4)}/${rateUnit}`;
+}
+
+function cellsOf(row: SharedRow, { unit, currency }: Units): Cell[] {
+  return [
+    row.date,
+    row.member,
+    row.vehicle,
+    row.purpose,
+    formatDistance(row.metres, unit),
+    rateCell(row, unit),
+    formatMoney(cents(row.parkingCents + row.tollCents), currency),
+    row.valueCents === null ? null : formatMoney(row.valueCents, currency),
+    row.startLabel,
+    row.endLabel,
+    unit,
+    currency,
+    formatMoney(row.parkingCents, currency),
+    formatMoney(row.tollCents, currency),
+    // Here the mark leaves the rate a number and the driver's notes untouched.
+    row.provisional ? `${row.basis} (provisional rate)` : row.basis,
+    row.notes,
+    row.id,
+  ];
+}
+
+/** The file in pieces. The header comes with the first rows, so a failed query is still an error reply. */
+export async function* reportCsv({ drives, team }: Scope): AsyncGenerator<string> {
+  let start = HEADER;
+  for await (const rows of drivePages(drives)) {
+    yield start + csvLines(rows.map((row) => cellsOf(row, team)));
+    start = "";
+  }
+}

@@ -1,0 +1,166 @@
+import {
+  type DateRange,
+  LIMITS,
+  localDate,
+  type PdfOptions,
+  Problem,
+  type ReportTotals,
+  USUAL_PDF_COLUMNS,
+} from "@team-mileage/domain";
+import type { Context } from "../context.ts";
+import type { Database } from "../database/tables.ts";
+import { type SharedRow, selectShared } from "../drives/shared-drives.ts";
+import { visibleDrives } from "../drives/visibility.ts";
+import { type PdfDocument, type PdfTable, paperFor } from "../pdf/document.ts";
+import { renderPdf } from "../pdf/render.ts";
+import { driveCount, grouped, longDate, periodName } from "../pdf/wording.ts";
+import { fileName } from "./attachment.ts";
+import { drivePages } from "./pages.ts";
+import { logTable, PROVISIONAL_MARK, sumsOf } from "./pdf-log.ts";
+import type { Scope } from "./scope.ts";
+import { type Summary, summarize, toSummary } from "./totals.ts";
+
+const BASES =
+  "Basis says where a distance came from. Recorded: the phone's GPS track. Routed: a road route. " +
+  "Estimated: the straight line times a road factor. Typed: entered by the driver. " +
+  "Edited: changed by the driver. Imported: from another log.";
+const METHOD =
+  "Value is distance times rate, rounded for each drive, plus fees (parking and tolls). " +
+  "Every total is the sum of its drives. A drive's date is the local date on which it began.";
+
+export const reportFileName = ({ filter, team }: Scope, extension: string) =>
+  fileName(["mileage", team.name, filter.from, filter.to], extension);
+
+async function isTooLong({ drives }: Scope): Promise<boolean> {
+  return (await drives.select("drives.id").limit(1).offset(LIMITS.pdfRows).execute()).length > 0;
+}
+
+async function allRows({ drives }: Scope): Promise<SharedRow[]> {
+  // A drive whose date is edited between two pages can be in both.
+  const rows = new Map<string, SharedRow>();
+  for await (const page of drivePages(drives))
+    for (const row of page) rows.set(`${row.userId} ${row.id}`, row);
+  return [...rows.values()];
+}
+
+/** Filters are named from a drive that they let through, so an id alone never reveals a name. */
+async function filterFacts({ drives, filter }: Scope): Promise<PdfDocument["facts"]> {
+  const drive = await selectShared(drives).limit(1).executeTakeFirst();
+  const named = (label: string, name: "member" | "vehicle" | "purpose"): PdfDocument["facts"] =>
+    filter[name] ? [[label, drive?.[name] ?? "One, with no drives here"]] : [];
+  return [
+    [
+      "Classification",
+      { business: "Business", personal: "Personal", unclassified: "Unclassified" }[
+        filter.status ?? "business"
+      ],
+    ],
+    ...named("Member", "member"),
+    ...named("Vehicle", "vehicle"),
+    ...named("Purpose", "purpose"),
+  ];
+}
+
+function breakdowns({ byMember, byVehicle, totals }: Summary, { unit }: Scope["team"]): PdfTable[] {
+  const members = new Map(byMember.map(({ id, name }) => [id, name]));
+  const figures = ({ drives, distance, fees, value }: ReportTotals) =>
+    [drives, distance, fees, value].map(grouped);
+  const table = (heading: string, names: string[], rows: string[][]): PdfTable => ({
+    heading,
+    columns: [
+      ...names.map((label) => ({ label, width: 1 })),
+      ...["Drives", `Distance (${unit})`, "Fees", "Value"].map((label) => ({
+        label,
+        align: "right" as const,
+      })),
+    ],
+    rows: [...rows, { total: [...names.map(() => "").with(0, "Total"), ...figures(totals)] }],
+  });
+  return [
+    table(
+      "By member",
+      ["Member"],
+      byMember.map((member) => [member.name, ...figures(member)]),
+    ),
+    table(
+      "By vehicle",
+      ["Vehicle", "Member"],
+      byVehicle.map((vehicle) => [vehicle.name, members.get(vehicle.userId) ?? "", ...figures(vehicle)]),
+    ),
+  ];
+}
+
+function warnings({ totals, unsettled: { provisional, unrated } }: Summary): string[] {
+  return [
+    totals.drives === 0 && "No drives match this period and these filters.",
+    provisional > 0 &&
+      `${PROVISIONAL_MARK} Provisional: ${driveCount(provisional)} valued at the last known rate, as the year's own has not been entered yet.`,
+    unrated > 0 && `No rate yet: ${driveCount(unrated)} counted in distance and fees, but not in value.`,
+  ].filter((warning) => warning !== false);
+}
+
+async function reportDocument(db: Database, scope: Scope, options: PdfOptions, today: string) {
+  const { team, filter } = scope;
+  const { title = "Mileage report", group = "none", paper = paperFor(team.currency) } = options;
+  const columns = options.columns?.split(",") ?? USUAL_PDF_COLUMNS;
+  const rows = options.detail === "summary" ? null : await allRows(scope);
+  // With rows, the totals are theirs: a drive that changes meanwhile can't make the page disagree with itself.
+  const summary = rows
+    ? toSummary(
+        rows.map((row) => sumsOf(row, team.unit)),
+        team.currency,
+      )
+    : await summarize(db, scope.drives, team);
+  const { totals } = summary;
+  const log = rows ? [logTable(rows, columns, group, team)] : [];
+  const document: PdfDocument = {
+    title,
+    subtitle: team.name,
+    paper,
+    landscape: rows !== null && columns.length > 7,
+    footer: `${periodName(filter)} · ${title} · ${team.name}`,
+    facts: [["Period", periodName(filter)], ...(await filterFacts(scope)), ["Prepared", longDate(today)]],
+    figures: [
+      { label: `Value (${team.currency})`, value: grouped(totals.value) },
+      { label: `Distance (${team.unit})`, value: grouped(totals.distance) },
+      { label: `Fees, in the value (${team.currency})`, value: grouped(totals.fees) },
+      { label: "Drives", value: grouped(totals.drives) },
+    ],
+    warnings: warnings(summary),
+    tables: totals.drives === 0 ? [] : [...breakdowns(summary, team), ...log],
+    notes: rows && columns.includes("basis") ? [METHOD, BASES] : [METHOD],
+  };
+  return { document, summary };
+}
+
+export async function reportPdf(
+  db: Database,
+  scope: Scope,
+  options: PdfOptions,
+  today: string,
+): Promise<Buffer> {
+  if (options.detail !== "summary" && (await isTooLong(scope))) {
+    const message = `An itemised PDF holds at most ${driveCount(LIMITS.pdfRows)}. Export a summary or a CSV, or narrow the filters.`;
+    throw new Problem("too-large", message, "detail");
+  }
+  return renderPdf(async () => (await reportDocument(db, scope, options, today)).document);
+}
+
+/** A team's business drives of a period, for mail: itemised where the limit allows, with the totals that it prints. */
+export async function teamReportPdf(
+  { db, now }: Pick<Context, "db" | "now">,
+  teamId: string,
+  period: DateRange,
+  title: string,
+): Promise<{ pdf: Buffer; fileName: string; summary: Summary }> {
+  const team = await db.selectFrom("teams").selectAll().where("id", "=", teamId).executeTakeFirstOrThrow();
+  const filter = { from: period.from, to: period.to };
+  const scope = { team, filter, drives: visibleDrives(db, { id: null, teamId, role: "admin" }, filter) };
+  const options: PdfOptions = {
+    title,
+    group: "member",
+    detail: (await isTooLong(scope)) ? "summary" : "itemised",
+  };
+  const { document, summary } = await reportDocument(db, scope, options, localDate(now(), team.timeZone));
+  return { pdf: await renderPdf(document), fileName: reportFileName(scope, "pdf"), summary };
+}

@@ -1,0 +1,52 @@
+import { string } from "yup";
+import { nameInput } from "../inputs.ts";
+import { reportFilterSchema } from "./report.ts";
+
+/** What an itemised PDF can show of a drive, in the order in which it is printed. */
+export const PDF_COLUMNS = {
+  date: "Date",
+  member: "Member",
+  vehicle: "Vehicle",
+  purpose: "Purpose",
+  from: "From",
+  to: "To",
+  basis: "Basis",
+  distance: "Distance",
+  rate: "Rate",
+  parking: "Parking",
+  tolls: "Tolls",
+  fees: "Fees",
+  value: "Value",
+  notes: "Notes",
+} as const;
+export type PdfColumnName = keyof typeof PDF_COLUMNS;
+
+export const PDF_COLUMN_NAMES = Object.keys(PDF_COLUMNS) as PdfColumnName[];
+export const USUAL_PDF_COLUMNS = PDF_COLUMN_NAMES.filter((name) => name !== "parking" && name !== "tolls");
+export const PDF_GROUPINGS = ["none", "member", "vehicle", "purpose", "month"] as const;
+export type PdfGrouping = (typeof PDF_GROUPINGS)[number];
+
+const anyColumn = `(${PDF_COLUMN_NAMES.join("|")})`;
+
+/** How a PDF is laid out. Each may be left out. */
+export const pdfOptionInputs = {
+  title: nameInput("Title"),
+  columns: string().matches(
+    new RegExp(`^${anyColumn}(,${anyColumn})*$`),
+    `Columns must be some of these, joined by commas: ${PDF_COLUMN_NAMES.join(", ")}.`,
+  ),
+  group: string().oneOf(PDF_GROUPINGS),
+  paper: string().oneOf(["letter", "a4"] as const),
+  detail: string().oneOf(["itemised", "summary"] as const),
+};
+
+export type PdfOptions = {
+  [Option in keyof typeof pdfOptionInputs]?: (typeof pdfOptionInputs)[Option]["__outputType"];
+};
+
+export const reportExportSchema = reportFilterSchema.shape({
+  format: string()
+    .oneOf(["csv", "pdf"] as const)
+    .required(),
+  ...pdfOptionInputs,
+});

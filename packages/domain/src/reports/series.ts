@@ -1,0 +1,31 @@
+import { addDays, type DateRange, daysBetween, type LocalDate, monthOf, weekOf } from "../time/calendar.ts";
+import type { ReportTotals } from "./report.ts";
+
+/** From the finest: the longest range, in days, that each step is used for, and the period that holds a date. */
+const STEPS = [
+  { step: "day", longest: 35, around: (date: LocalDate) => ({ from: date, to: date }) },
+  { step: "week", longest: 125, around: weekOf },
+  { step: "month", longest: 3 * 366, around: (date: LocalDate) => monthOf(date) },
+] as const;
+const YEARS = {
+  step: "year",
+  around: (date: LocalDate) => ({ from: `${date.slice(0, 4)}-01-01`, to: `${date.slice(0, 4)}-12-31` }),
+} as const;
+
+export interface ReportSeries {
+  step: "day" | "week" | "month" | "year";
+  /** Oldest first, empty periods included. */
+  periods: (DateRange & ReportTotals)[];
+}
+
+/** Cuts a range into calendar periods, few enough for a chart. The first and last stop at the range's ends. */
+export function chartPeriods(range: DateRange): { step: ReportSeries["step"]; periods: DateRange[] } {
+  const { step, around } = STEPS.find(({ longest }) => daysBetween(range.from, range.to) < longest) ?? YEARS;
+  const periods: DateRange[] = [];
+  for (let from = range.from; ; ) {
+    const { to } = around(from);
+    if (daysBetween(to, range.to) <= 0) return { step, periods: [...periods, { from, to: range.to }] };
+    periods.push({ from, to });
+    from = addDays(to, 1);
+  }
+}
