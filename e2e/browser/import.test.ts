@@ -41,3 +41,102 @@ test("a trace's drives are added once, named and unclassified, and a malformed t
   await choose(page, "Choose a trace file", "copy.csv", csv);
   await page.getByText("Your log already has the 2 drives in copy.csv.").waitFor();
 });
+
+const MILEIQ = `START_DATE*,END_DATE*,CATEGORY*,START*,STOP*,MILES*,PARKING,TOLLS,VEHICLE,PURPOSE*
+3/14/16 08:00,3/14/16 08:20,Business,Golden,Denver,10,5,0,Van,Delivery
+3/14/16 08:00,3/14/16 08:20,Business,Golden,Denver,10,5,0,Van,Delivery
+6/30/2026 22:30,6/30/2026 23:55,Business,Denver,Pueblo,100,0,0,Van,
+7/1/2026 18:00,7/1/2026 18:10,Personal,Denver,Denver,2,0,0,Van,
+7/2/2026 18:00,7/2/2026 18:10,Business,Denver,Denver,far,0,0,Van,
+Totals,,,,,122,,,,`;
+
+const totalsOf = (user: { get(path: string): Promise<any> }) =>
+  expect.poll(async () => (await user.get("/reports")).totals, { timeout: 20_000 });
+
+test("a MileIQ log is previewed, valued by each drive's date, never added twice, undone and repeated", async () => {
+  const solo = await server.signUp();
+  const page = await open("import", { as: solo });
+  const previewLog = async () => {
+    await choose(page, "Choose a file", "mileiq.csv", MILEIQ);
+    await press(page, "Preview");
+  };
+
+  await previewLog();
+  await page.getByText("Line 3 repeats line 2").waitFor();
+  await page.getByText('The distance "far" is not a number of 0 or more.').waitFor();
+  await expectAccessible(page);
+  await screenshot(page, "import-preview");
+  await press(page, "Import 4 drives");
+  await page.getByText("Imported 4 drives.").waitFor();
+  // Twice 10 mi at 2016's 0.54 with 5.00 parking, and 100 mi at June 2026's 0.725.
+  await totalsOf(solo).toEqual({ drives: 3, distance: "120.00", fees: "10.00", value: "93.30" });
+  await screenshot(page, "import-start");
+
+  await previewLog();
+  await page.getByRole("heading", { name: "No new drives" }).waitFor();
+  await press(page, "Done");
+
+  await press(page, "Undo mileiq.csv");
+  await press(page, "Remove the drives");
+  await totalsOf(solo).toMatchObject({ drives: 0 });
+
+  await previewLog();
+  await page.getByRole("checkbox", { name: "Keep 1 repeated row" }).click();
+  await press(page, "Import 3 drives");
+  await totalsOf(solo).toMatchObject({ drives: 2, value: "82.90" });
+  const names = async (path: string) => (await solo.get(path)).items.map(({ name }: any) => name);
+  expect((await names("/purposes")).sort()).toEqual(["Business", "Client visit", "Delivery"]);
+  expect((await names("/vehicles")).filter((name: string) => name === "Van")).toHaveLength(1);
+});
+
+test("a driver maps a spreadsheet's columns, is asked what it leaves open, and is told what is shared", async () => {
+  const admin = await server.signUp();
+  const driver = await admin.invite();
+  const page = await open("import", { as: driver, size: "desktop" });
+  await choose(
+    page,
+    "Choose a file",
+    "log.csv",
+    "Log for spring\n\nDate;From;To;How far;Reason\n03/04/2026;Depot;Mill;16,09;Audit",
+  );
+
+  await page.getByText("Pick the column with the distance").waitFor();
+  await press(page, "Distance: Not in this file");
+  await page.getByRole("radio", { name: "How far" }).click();
+  await press(page, "Preview");
+  await page.getByRole("radio", { name: "Day first" }).waitFor();
+  await expectAccessible(page);
+  await screenshot(page, "import-questions");
+  for (const name of ["Day first", "Kilometres", "Business"]) await page.getByRole("radio", { name }).click();
+  await press(page, "Preview");
+
+  await page.getByRole("radio", { name: "Share as already reimbursed", checked: true }).waitFor();
+  await screenshot(page, "import-sharing");
+  expect((await admin.get("/reports")).totals.drives).toBe(0);
+  await press(page, "Import 1 drive");
+  await totalsOf(admin).toMatchObject({ drives: 1, distance: "10.00", value: "7.25" });
+  expect((await admin.get("/reports")).items).toMatchObject([
+    { date: "2026-04-03", purpose: "Business", notes: "Purpose: Audit", basis: "imported" },
+  ]);
+});
+
+test("a Timeline's drives come in unclassified, with their ends named by town", async () => {
+  const driver = await server.signUp();
+  const page = await open("import", { as: driver });
+  const activity = {
+    start: "geo:39.7392,-104.9903",
+    end: "geo:40.015,-105.2705",
+    distanceMeters: "46000.0",
+    topCandidate: { type: "in passenger vehicle" },
+  };
+  const timeline = [
+    { startTime: "2026-03-09T08:00:00-06:00", endTime: "2026-03-09T08:40:00-06:00", activity },
+  ];
+  await choose(page, "Choose a file", "Timeline.json", JSON.stringify(timeline));
+  await press(page, "Preview");
+  await page.getByText(/Denver.* to .*Boulder/).waitFor();
+  await press(page, "Import 1 drive");
+  await expect
+    .poll(async () => (await driver.get("/drives")).items, { timeout: 20_000 })
+    .toMatchObject([{ status: "unclassified", source: "import", distance: "28.58" }]);
+});

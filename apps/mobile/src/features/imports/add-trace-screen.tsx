@@ -4,6 +4,7 @@ import { useState } from "react";
 import { useLogbook, usePlaces } from "../../data";
 import { navigate } from "../../navigation/navigate";
 import { Banner, Button, countText, deviceTimeZone, EmptyState, Screen, toast } from "../../ui";
+import { wholeLog } from "./destination";
 import { chooseFile } from "./importers";
 import { JobProgress, type Stage, useJob } from "./job";
 import { ZoneField } from "./zone-field";
@@ -20,8 +21,8 @@ export default function AddTraceScreen() {
     if (!file) return;
     setNothingNew(null);
     const pacing = stage(`Finding the drives in ${file.name}`);
-    const [{ importers, bytes }] = await Promise.all([file.read(), logbook.load()]);
-    const { fresh, known } = await importers.newDrivesInTrace(bytes, logbook.snapshot().drives, pacing);
+    const [{ importers, bytes }, log] = await Promise.all([file.read(), wholeLog(logbook)]);
+    const { fresh, known } = await importers.newDrivesInTrace(bytes, log.drives, pacing);
     if (fresh.length === 0) {
       return setNothingNew(
         known > 0

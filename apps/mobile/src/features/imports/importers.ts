@@ -1,3 +1,4 @@
+import type { ImportFile } from "@team-mileage/importers";
 import { pickFile } from "../../platform/files";
 
 /**
@@ -5,7 +6,11 @@ import { pickFile } from "../../platform/files";
  * would move it into the code that every visit downloads.
  */
 export const loadImporters = () => import("@team-mileage/importers");
-export type Importers = Awaited<ReturnType<typeof loadImporters>>;
+
+export interface OpenedFile extends ImportFile {
+  name: string;
+  importers: Awaited<ReturnType<typeof loadImporters>>;
+}
 
 /** Null when the person backs out. `read` refuses a file past the limit without reading it. */
 export async function chooseFile() {

@@ -9,6 +9,13 @@ declare module "../../navigation/screen-entry" {
 
 export const screens: ScreenEntry[] = [
   {
+    name: "Import",
+    path: "import",
+    title: "Import drives",
+    tab: "Drives",
+    load: () => import("./import-screen"),
+  },
+  {
     name: "AddTrace",
     path: "add-trace",
     title: "Add from a trace file",

@@ -1,0 +1,44 @@
+import type { Logbook } from "@team-mileage/client";
+import { formatRate, offeredPurposes, type Purpose } from "@team-mileage/domain";
+import type { Destination } from "@team-mileage/importers";
+
+export function purposesOnOffer(logbook: Logbook): Purpose[] {
+  const book = logbook.snapshot().account?.rateBooks[0];
+  return book ? offeredPurposes(book) : [];
+}
+
+/**
+ * A new purpose pays what the default one does: the program's table, or its one rate.
+ * Null where the default has a history of rates, which a new purpose would lack.
+ */
+export function rateForNewPurposes(logbook: Logbook): { ratePerUnit?: string } | null {
+  const [first, ...later] = purposesOnOffer(logbook)[0]?.rates ?? [];
+  if (later.length > 0) return null;
+  if (!first?.rate) return {};
+  return first.rate.unit === logbook.snapshot().account?.team.unit
+    ? { ratePerUnit: formatRate(first.rate.e4) }
+    : null;
+}
+
+/** Waits for every drive, also those still on their way to a new device: one that is missed comes in twice. */
+export async function wholeLog(logbook: Logbook) {
+  if (logbook.sync.snapshot().pulling) await logbook.sync.syncNow();
+  await logbook.load();
+  return logbook.snapshot();
+}
+
+/** The account as an import is planned against it. */
+export async function destinationOf(logbook: Logbook): Promise<Destination> {
+  const { account, drives, vehicles, defaultVehicle, allFavorites, preferences } = await wholeLog(logbook);
+  return {
+    now: Date.now(),
+    unit: account?.team.unit ?? "mi",
+    drives,
+    vehicles,
+    defaultVehicleId: defaultVehicle?.id ?? "",
+    favorites: allFavorites,
+    workHours: preferences.workHours,
+    purposes: purposesOnOffer(logbook),
+    mayCreatePurposes: account?.user.role === "admin" && rateForNewPurposes(logbook) !== null,
+  };
+}

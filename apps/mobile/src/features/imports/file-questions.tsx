@@ -1,0 +1,113 @@
+import type { Answers, Question } from "@team-mileage/importers";
+import { Card, Field, type Option, RadioList, Section, SegmentedField, SelectField } from "../../ui";
+import { ColumnMapping } from "./column-mapping";
+import type { OpenedFile } from "./importers";
+import { ZoneField } from "./zone-field";
+
+const ASKED: Record<Question["about"], { label: string; options: Option[] }> = {
+  dateOrder: {
+    label: "Order of the dates",
+    options: [
+      { value: "mdy", label: "Month first", detail: "03/04 is March 4" },
+      { value: "dmy", label: "Day first", detail: "03/04 is 3 April" },
+    ],
+  },
+  unit: {
+    label: "Distances are in",
+    options: [
+      { value: "mi", label: "Miles" },
+      { value: "km", label: "Kilometres" },
+    ],
+  },
+  decimalMark: {
+    label: "Decimal mark",
+    options: [
+      { value: "point", label: "A point", detail: "1,234.5" },
+      { value: "comma", label: "A comma", detail: "1.234,5" },
+    ],
+  },
+};
+const STATUSES = [
+  { value: "unclassified", label: "Unclassified" },
+  { value: "business", label: "Business" },
+  { value: "personal", label: "Personal" },
+] as const;
+
+/** Whether the user has still to say whose drives to take from a team's report. */
+const lacksMember = ({ table }: OpenedFile, answers: Answers) =>
+  (table?.members.length ?? 0) > 1 && !answers.member;
+const lackingColumn = ({ importers }: OpenedFile, { columns }: Answers) =>
+  columns ? importers.lackingColumn(columns) : null;
+
+export const canBeRead = (file: OpenedFile, answers: Answers) => !lackingColumn(file, answers);
+export const isAnswered = (file: OpenedFile, answers: Answers, questions: Question[]) =>
+  canBeRead(file, answers) && !lacksMember(file, answers) && questions.every(({ about }) => answers[about]);
+
+interface FileQuestionsProps {
+  file: OpenedFile;
+  questions: Question[];
+  answers: Answers;
+  /** The user has tried to go on, so what is missing is marked. */
+  tried: boolean;
+  onChange(answers: Answers): void;
+}
+
+export function FileQuestions({ file, questions, answers, tried, onChange }: FileQuestionsProps) {
+  const { table, importers } = file;
+  const answer = (given: Partial<Answers>) => onChange({ ...answers, ...given });
+  const unknownLayout = file.format === "spreadsheet";
+  const lacking = lackingColumn(file, answers);
+  return (
+    <>
+      <Section title="About the file">
+        <Card>
+          {questions.map(({ about, ...note }) => (
+            <Field
+              key={about}
+              label={ASKED[about].label}
+              hint={`${importers.describePosition(note)}: ${note.message}`}
+              error={tried && !answers[about] ? "The file doesn't say, so pick one." : undefined}
+            >
+              <RadioList
+                {...ASKED[about]}
+                value={answers[about] ?? null}
+                onChange={(value) => answer({ [about]: value })}
+              />
+            </Field>
+          ))}
+          {table && table.members.length > 1 && (
+            <SelectField
+              label="Whose drives"
+              hint="The file holds several people's drives. Only yours belong in your log."
+              error={tried && !answers.member ? "Pick your name." : undefined}
+              options={table.members.map((name) => ({ value: name, label: name }))}
+              value={answers.member ?? null}
+              onChange={(member) => answer({ member })}
+            />
+          )}
+          <ZoneField
+            value={answers.timeZone}
+            onChange={(timeZone) => answer({ timeZone })}
+            hint="Where you drove. Used wherever the file names no zone."
+          />
+          {unknownLayout && (
+            <SegmentedField
+              label="Drives not marked business or personal are"
+              options={STATUSES}
+              value={answers.status ?? "unclassified"}
+              onChange={(status) => answer({ status })}
+            />
+          )}
+        </Card>
+      </Section>
+      {table && (unknownLayout || importers.lackingColumn(table.columns)) && (
+        <ColumnMapping
+          headings={table.headings}
+          columns={answers.columns ?? {}}
+          lacking={lacking}
+          onChange={(columns) => answer({ columns })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import FileUp from "lucide-react-native/icons/file-up";
+import { useMemo } from "react";
+import { Banner, Button, countText, Row, Screen, Section, Stack, Text } from "../../ui";
+import { FileQuestions } from "./file-questions";
+import { JobProgress } from "./job";
+import { PastImports } from "./past-imports";
+import { Preview } from "./preview";
+import { useImport } from "./use-import";
+
+const SOURCES = [
+  ["MileIQ or Everlance", "A mileage report or trip export, as CSV or XLSX"],
+  ["Google Timeline", "The JSON export from your phone, or a month from Takeout"],
+  ["A spreadsheet", "Any CSV or XLSX with a date and a distance for each drive"],
+  ["A GPS track", "GPX, recorded with times"],
+  ["Team Mileage", "A CSV report, or the file from Export my data"],
+] as const;
+
+export default function ImportScreen() {
+  const flow = useImport();
+  const { step, job } = flow;
+  const [file, preview] = [step?.file, step?.preview];
+  const drafts = useMemo(
+    () => (file && preview ? file.importers.chosenDrafts(preview.plan, preview.choices) : []),
+    [file, preview],
+  );
+
+  function mainAction() {
+    if (job.progress) return <JobProgress {...job.progress} />;
+    if (!step) return <Button kind="primary" icon={FileUp} label="Choose a file" onPress={flow.open} />;
+    if (!preview) return <Button kind="primary" label="Preview" onPress={flow.preview} />;
+    if (drafts.length > 0)
+      return (
+        <Button kind="primary" label={`Import ${countText(drafts.length, "drive")}`} onPress={flow.save} />
+      );
+    const hasMore = preview.plan.favorites.length > 0 || preview.plan.workHours;
+    return hasMore ? (
+      <Button kind="primary" label="Import" onPress={flow.save} />
+    ) : (
+      <Button label="Done" onPress={flow.startOver} />
+    );
+  }
+
+  const footer = (
+    <>
+      {job.failure && <Banner tone="danger" title="Nothing was imported" message={job.failure} />}
+      {mainAction()}
+    </>
+  );
+  return (
+    // Each step starts at the top of the page.
+    <Screen key={preview ? "preview" : step ? "questions" : "start"} title="Import drives" footer={footer}>
+      {!step && (
+        <>
+          <Text>
+            Bring your drives from another app. The file is read on this device, and you see a preview before
+            anything is saved.
+          </Text>
+          <PastImports />
+          <Section title="What can be imported">
+            {SOURCES.map(([title, detail]) => (
+              <Row key={title} title={title} detail={detail} />
+            ))}
+          </Section>
+        </>
+      )}
+      {step && (
+        <Stack row>
+          <Stack fill gap="none">
+            <Text strong>{step.file.name}</Text>
+            <Text variant="caption" color="textMuted">
+              {step.file.importers.FORMAT_NAMES[step.file.format]}
+            </Text>
+          </Stack>
+          {preview && step.file.format !== "team-mileage-data" ? (
+            <Button label="Adjust" disabled={!!job.progress} onPress={() => flow.answer(step.answers)} />
+          ) : (
+            <Button label="Other file" disabled={!!job.progress} onPress={flow.startOver} />
+          )}
+        </Stack>
+      )}
+      {step && !preview && <FileQuestions {...step} onChange={flow.answer} />}
+      {file && preview && <Preview file={file} {...preview} drafts={drafts} onChange={flow.choose} />}
+    </Screen>
+  );
+}

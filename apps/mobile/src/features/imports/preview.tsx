@@ -1,0 +1,113 @@
+import { formatDecimal } from "@team-mileage/domain";
+import type { Choices, Draft } from "@team-mileage/importers";
+import { useMemo } from "react";
+import { useAccount } from "../../data";
+import {
+  Banner,
+  Card,
+  countText,
+  distanceText,
+  RadioList,
+  Row,
+  rangeText,
+  Section,
+  Stack,
+  Text,
+} from "../../ui";
+import { DraftRow } from "./draft-row";
+import { LongList } from "./long-list";
+import { type ChoosingProps, Matches } from "./matches";
+import { RowAccount } from "./row-account";
+
+const STATUS_NAMES = { business: "Business", personal: "Personal", unclassified: "Unclassified" } as const;
+const SHARING: { value: Choices["business"]; label: string; detail: string }[] = [
+  {
+    value: "reimbursed",
+    label: "Share as already reimbursed",
+    detail: "They show in reports, and no statement pays them again.",
+  },
+  {
+    value: "claim",
+    label: "Share and claim them",
+    detail: "They have not been paid, and go on your next statement.",
+  },
+  { value: "unshared", label: "Don't share", detail: "They come in unclassified, for you to go through." },
+];
+
+/** What an import would add. `drafts` are the drives that the choices leave in. */
+export function Preview({ drafts, ...props }: ChoosingProps & { drafts: Draft[] }) {
+  const { file, plan, choices, onChange } = props;
+  const { team } = useAccount();
+  const totals = useMemo(() => file.importers.summarize(drafts, team.unit), [file, drafts, team.unit]);
+  const distance = ({ hundredths }: { hundredths: number }) =>
+    distanceText(formatDecimal(hundredths, 2), team.unit);
+  const otherCurrency = plan.currency && plan.currency !== team.currency;
+  const besides = [
+    plan.favorites.length > 0 && countText(plan.favorites.length, "favorite"),
+    plan.workHours && "your work hours",
+  ].filter(Boolean);
+  return (
+    <>
+      <Stack gap="xs">
+        <Text variant="figure" level={2}>
+          {drafts.length > 0 ? countText(drafts.length, "drive") : "No new drives"}
+        </Text>
+        {totals.dates && <Text>{`${distance(totals.all)} · ${rangeText(totals.dates)}`}</Text>}
+        {besides.length > 0 && <Text>{`Also ${besides.join(" and ")}.`}</Text>}
+        <Text color="textMuted">Nothing has been saved yet.</Text>
+      </Stack>
+      {plan.problems.length > 0 && (
+        <Banner
+          message={`${countText(plan.problems.length, "row")} can't be read and will be left out. The reasons are below.`}
+        />
+      )}
+      {otherCurrency && (
+        <Banner
+          message={`This file's fees are in ${plan.currency}. They are not converted, and would count as ${team.currency}.`}
+        />
+      )}
+      {drafts.length > 0 && (
+        <Section title="By classification">
+          {(["business", "personal", "unclassified"] as const).map(
+            (status) =>
+              totals[status].drives > 0 && (
+                <Row
+                  key={status}
+                  title={STATUS_NAMES[status]}
+                  detail={countText(totals[status].drives, "drive")}
+                  value={distance(totals[status])}
+                />
+              ),
+          )}
+        </Section>
+      )}
+      {!team.solo && totals.business.drives > 0 && (
+        <Section title="Sharing">
+          <Card>
+            <Text>
+              {`The admins of ${team.name} see the business drives that you share, with their dates, places, distances and notes. They never see the others.`}
+            </Text>
+            <RadioList
+              label="Business drives"
+              options={SHARING}
+              value={choices.business}
+              onChange={(business) => onChange({ ...choices, business })}
+            />
+          </Card>
+        </Section>
+      )}
+      <RowAccount {...props} />
+      <Matches {...props} />
+      {drafts.length > 0 && (
+        <Section title="The drives">
+          <LongList
+            items={drafts}
+            first={5}
+            what="drives"
+            row={(draft, index) => <DraftRow key={index} draft={draft} />}
+          />
+        </Section>
+      )}
+    </>
+  );
+}
