@@ -35,6 +35,7 @@ export interface ImportActions {
   undoImport(importId: string): Promise<number>;
 }
 
+/** Each step waits for the store, which lets the screen draw and keeps memory small. */
 const DRIVES_PER_STEP = 200;
 
 /** These go ahead of the drives, since a private favorite hides their ends. Gives the vehicles' ids. */
@@ -57,10 +58,15 @@ async function saveSettings(ledger: Ledger, { vehicles = [], favorites = [], wor
 export function importActions(transact: Transact, loaded: () => Promise<Snapshot>): ImportActions {
   async function undoImport(importId: string) {
     const drives = (await loaded()).drives.filter(({ origin }) => origin.importId === importId);
-    await transact((ledger) => {
+    await transact(async (ledger) => {
       const deletedAt = ledger.platform.now();
-      const changes = drives.map(({ id }) => [driveEdit(id, { deletedAt })]);
-      return writeEach(ledger, changes, { lane: LANES.bulk });
+      for (let done = 0; done < drives.length; done += DRIVES_PER_STEP) {
+        const changes = drives
+          .slice(done, done + DRIVES_PER_STEP)
+          .map(({ id }) => [driveEdit(id, { deletedAt })]);
+        await writeEach(ledger, changes, { lane: LANES.bulk });
+        await ledger.flush();
+      }
     });
     return drives.length;
   }
@@ -86,7 +92,6 @@ export function importActions(transact: Transact, loaded: () => Promise<Snapshot
           throw new Problem(error.code, `Drive ${index + 1}: ${error.message}`, error.field);
         }
         if ((index + 1) % DRIVES_PER_STEP !== 0) continue;
-        // Waiting for the store also lets the screen draw.
         await ledger.flush();
         onProgress?.(index + 1);
       }
