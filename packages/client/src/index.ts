@@ -7,7 +7,7 @@ export { type Client, type ClientState, createClient } from "./client.ts";
 export type { Logbook, Recording } from "./logbook/logbook.ts";
 export type { Snapshot } from "./logbook/snapshot.ts";
 export type { Drive, Favorite, Preferences, Refusal, Vehicle } from "./logbook/views.ts";
-export type { Observable } from "./observable.ts";
+export { Cell, type Observable } from "./observable.ts";
 export type { Platform, TokenStore } from "./platform.ts";
 export { indexedDbStore } from "./store/indexeddb-store.ts";
 export { deviceData, type LocalData } from "./store/local-data.ts";
