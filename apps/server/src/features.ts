@@ -8,7 +8,9 @@ import { statusRoutes } from "./http/status-routes.ts";
 import { webAppRoutes } from "./http/web-app.ts";
 import { liveRoutes } from "./live/routes.ts";
 import { preferenceRoutes } from "./preferences/routes.ts";
+import { programRoutes } from "./rates/program-routes.ts";
 import { purposeRoutes } from "./rates/purpose-routes.ts";
+import { repricingRoutes } from "./rates/repricing-routes.ts";
 import { reportRoutes } from "./reports/routes.ts";
 import { routingRoutes } from "./routing/routes.ts";
 import { syncRoutes } from "./sync/routes.ts";
@@ -22,7 +24,9 @@ export const FEATURES: ((app: Api, context: Context) => void | Promise<void>)[] 
   webAppRoutes,
   accountRoutes,
   teamRoutes,
+  programRoutes,
   purposeRoutes,
+  repricingRoutes,
   syncRoutes,
   driveRoutes,
   vehicleRoutes,

@@ -1,35 +1,43 @@
-import { exactObject, Problem, signInSchema, signUpSchema } from "@team-mileage/domain";
+import { exactObject, normalizeEmail, Problem, signInSchema, signUpSchema } from "@team-mileage/domain";
 import { string } from "yup";
 import type { Context } from "../context.ts";
 import { type Api, PUBLIC } from "../http/api.ts";
-import { verifyPassword } from "./passwords.ts";
+import { checkPassword } from "./check-password.ts";
+import { magicLinkRoutes } from "./magic-link-routes.ts";
+import { hashPassword } from "./passwords.ts";
+import { profileRoutes } from "./profile-routes.ts";
+import { limitRequests } from "./request-limit.ts";
+import { resetRoutes } from "./reset-routes.ts";
 import { createSessions } from "./sessions.ts";
-import { normalizeEmail, signUp } from "./sign-up.ts";
+import { signUp } from "./sign-up.ts";
 import { createTokens } from "./tokens.ts";
 
 const refreshSchema = exactObject({ refreshToken: string().max(200).required() });
 
 export async function accountRoutes(app: Api, context: Context) {
   const sessions = createSessions(context, await createTokens(context));
+  await limitRequests(app, context);
+  magicLinkRoutes(app, context, sessions);
+  resetRoutes(app, context, sessions);
+  profileRoutes(app, context);
 
   app.post(
     "/auth/sign-up",
     { config: PUBLIC, schema: { summary: "Make an account, and create or join a team", body: signUpSchema } },
-    async ({ body }, reply) => reply.code(201).send(await sessions.start(await signUp(context, body))),
+    async ({ body: { email, password, ...newcomer }, ip }, reply) => {
+      const passwordHash = await hashPassword(password);
+      const login = { email: normalizeEmail(email), passwordHash, emailProvenAt: null };
+      return reply.code(201).send(await sessions.start(await signUp(context, newcomer, login, ip)));
+    },
   );
 
   app.post(
     "/auth/sign-in",
     { config: PUBLIC, schema: { summary: "Sign in with a password", body: signInSchema } },
-    async ({ body }) => {
-      const user = await context.db
-        .selectFrom("users")
-        .select(["id", "passwordHash"])
-        .where("email", "=", normalizeEmail(body.email))
-        .executeTakeFirst();
-      const matches = await verifyPassword(body.password, user?.passwordHash ?? null);
-      if (!user || !matches) throw new Problem("unauthenticated", "Wrong e-mail or password.", "password");
-      return sessions.start(user.id);
+    async ({ body, ip }) => {
+      const userId = await checkPassword(context, normalizeEmail(body.email), body.password, ip);
+      if (!userId) throw new Problem("unauthenticated", "Wrong e-mail or password.", "password");
+      return sessions.start(userId);
     },
   );
 

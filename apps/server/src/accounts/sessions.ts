@@ -8,6 +8,8 @@ const IDLE_MS = 180 * DAY_MS;
 
 export const signInAgain = () => new Problem("unauthenticated", "Sign in again.");
 
+export type Sessions = ReturnType<typeof createSessions>;
+
 export function createSessions({ db, now }: Pick<Context, "db" | "now">, tokens: Tokens) {
   async function issue(sessionId: string, generation: number): Promise<Session> {
     const actor = await findActor(db, sessionId);

@@ -1,32 +1,39 @@
 import { randomUUID } from "node:crypto";
-import {
-  NO_WORK_HOURS,
-  PREFERENCES_ID,
-  Problem,
-  type signUpSchema,
-  vehicleFields,
-} from "@team-mileage/domain";
-import type { InferType } from "yup";
+import { type Newcomer, NO_WORK_HOURS, PREFERENCES_ID, Problem, vehicleFields } from "@team-mileage/domain";
 import type { Context } from "../context.ts";
+import type { Database, UserRow } from "../database/tables.ts";
 import { UserRecords } from "../records/user-records.ts";
 import { createTeam } from "../teams/create-team.ts";
-import { addMember, findInvitingTeam } from "../teams/membership.ts";
-import { hashPassword } from "./passwords.ts";
+import { findInvitingTeam } from "../teams/invites.ts";
+import { addAdmin, addInvitedDriver } from "../teams/membership.ts";
 
-export const normalizeEmail = (email: string) => email.trim().toLowerCase();
+/** A server closed to new teams still lets its operator make the first. */
+async function checkFirstTeam(trx: Database): Promise<void> {
+  // The lock on this row makes two first sign-ups take turns.
+  await trx.updateTable("installation").set({ id: 1 }).execute();
+  if (await trx.selectFrom("teams").select("id").limit(1).executeTakeFirst()) {
+    throw new Problem("conflict", "This server takes no new teams. Join one with its invite code.", "team");
+  }
+}
 
 /** Makes a user with a vehicle, as the admin of a new team or a driver in an inviting one. Gives the user's id. */
-export async function signUp({ db, now }: Pick<Context, "db" | "now">, form: InferType<typeof signUpSchema>) {
-  const passwordHash = await hashPassword(form.password);
+export async function signUp(
+  context: Pick<Context, "db" | "now" | "config">,
+  form: Newcomer,
+  login: Pick<UserRow, "email" | "passwordHash" | "emailProvenAt">,
+  ip: string,
+) {
+  const { db, now, config } = context;
+  const team = form.team ?? (await findInvitingTeam(context, form.inviteCode ?? "", { ip }));
   const id = randomUUID();
   await db.transaction().execute(async (trx) => {
+    if (form.team && !config.newTeams) await checkFirstTeam(trx);
     const created = await trx
       .insertInto("users")
       .values({
         id,
-        email: normalizeEmail(form.email),
+        ...login,
         displayName: form.displayName.trim(),
-        passwordHash,
         syncCounter: 0,
         createdAt: now(),
       })
@@ -36,10 +43,8 @@ export async function signUp({ db, now }: Pick<Context, "db" | "now">, form: Inf
     if (!created)
       throw new Problem("conflict", "That address has an account already. Sign in instead.", "email");
 
-    const teamId = form.team
-      ? await createTeam(trx, form.team, now())
-      : await findInvitingTeam(trx, form.inviteCode ?? "");
-    await addMember(trx, { userId: id, teamId, role: form.team ? "admin" : "driver", joinedAt: now() });
+    if ("inviteCode" in team) await addInvitedDriver(trx, id, team, now());
+    else await addAdmin(trx, id, await createTeam(trx, team, now()), now());
 
     const records = await UserRecords.lock(trx, id);
     const vehicleId = randomUUID();

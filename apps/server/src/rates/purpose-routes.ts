@@ -1,77 +1,110 @@
-import { randomUUID } from "node:crypto";
 import {
+  describeRate,
   EARLIEST_DATE,
   editCurrentRate,
   exactObject,
   formatRate,
+  idInput,
   indexPurposes,
   localDate,
   nameInput,
+  Problem,
   type PurposeEntry,
-  parseRate,
-  type Rate,
-  type RateE4,
   rateInput,
   rateOn,
+  scheduleRate,
+  withoutPeriod,
 } from "@team-mileage/domain";
+import { boolean } from "yup";
 import type { Actor } from "../accounts/actor.ts";
 import type { Context } from "../context.ts";
 import { ADMIN, type Api, idParams } from "../http/api.ts";
 import { notFound } from "../http/problems.ts";
+import type { TeamChange } from "../teams/change-team.ts";
+import { changeRates, periodParams, periodsJson } from "./change-rates.ts";
+import { insertPurposes, rateFrom } from "./programs.ts";
+import { findPurpose, makeDefault, renamePurpose, savePeriods, setArchived } from "./purposes.ts";
 import { loadRateBook } from "./rate-books.ts";
 
-const purposeSchema = exactObject({ name: nameInput(), ratePerUnit: rateInput() });
+const newPurposeSchema = exactObject({
+  name: nameInput().required(),
+  ratePerUnit: rateInput(),
+  isDefault: boolean(),
+  programId: idInput("Program"),
+});
+const purposeSchema = exactObject({
+  name: nameInput(),
+  ratePerUnit: rateInput(),
+  isDefault: boolean().isTrue("A purpose stops being the default when another is made the default."),
+  archived: boolean(),
+}).test(
+  "default",
+  "An archived purpose can't be the default.",
+  (body) => !(body?.isDefault && body.archived),
+);
 
-export function purposeRoutes(app: Api, { db, now }: Context) {
-  const today = (actor: Actor) => localDate(now(), actor.team.timeZone);
-  const purposesOf = async (actor: Actor) => indexPurposes([await loadRateBook(db, actor.user.id)]);
-  const toRate = (actor: Actor, input: string | number): Rate => ({
-    e4: parseRate(input) as RateE4,
-    unit: actor.team.unit,
-  });
-
-  async function findPurpose(actor: Actor, id: string) {
-    const entry = (await purposesOf(actor)).get(id);
-    if (!entry) throw notFound("purpose");
-    return entry;
-  }
+export function purposeRoutes(app: Api, context: Context) {
+  const today = (actor: Actor) => localDate(context.now(), actor.team.timeZone);
 
   function toJson(actor: Actor, { purpose, program }: PurposeEntry) {
-    const { rates: _, ...fields } = purpose;
     const rate = rateOn(purpose, program, today(actor));
-    return { ...fields, ratePerUnit: rate && formatRate(rate.e4), provisional: rate?.provisional ?? false };
+    return {
+      ...purpose,
+      ratePerUnit: rate && formatRate(rate.e4),
+      rateUnit: rate?.unit ?? null,
+      provisional: rate?.provisional ?? false,
+      rates: periodsJson(purpose.rates),
+    };
   }
 
-  app.get("/purposes", { schema: { summary: "The active program's purposes" } }, async ({ actor }) => ({
-    items: [...(await purposesOf(actor)).values()]
-      .filter(({ program }) => program.id === actor.team.activeProgramId)
-      .map((entry) => toJson(actor, entry)),
-    next: null,
-  }));
+  async function changePurpose(
+    actor: Actor,
+    id: string,
+    edit: (change: TeamChange, entry: PurposeEntry) => Promise<void>,
+  ) {
+    const book = await changeRates(context, actor, (change, before) => edit(change, findPurpose(before, id)));
+    return toJson(actor, findPurpose(book, id));
+  }
+
+  app.get(
+    "/purposes",
+    {
+      schema: {
+        summary: "A program's purposes, by default the active one's",
+        querystring: exactObject({ program: idInput("Program") }),
+      },
+    },
+    async ({ actor, query }) => ({
+      items: [...indexPurposes([await loadRateBook(context.db, actor.user.id)]).values()]
+        .filter(({ program }) => program.id === (query.program ?? actor.team.activeProgramId))
+        .map((entry) => toJson(actor, entry)),
+      next: null,
+    }),
+  );
 
   app.post(
     "/purposes",
     {
       config: ADMIN,
-      schema: { summary: "Add a purpose", body: purposeSchema.shape({ name: nameInput().required() }) },
+      schema: { summary: "Add a purpose, by default to the active program", body: newPurposeSchema },
     },
     async ({ actor, body }, reply) => {
-      const id = randomUUID();
-      const rates = body.ratePerUnit ? [{ from: EARLIEST_DATE, rate: toRate(actor, body.ratePerUnit) }] : [];
-      await db
-        .insertInto("purposes")
-        .values({
-          id,
-          teamId: actor.team.id,
-          programId: actor.team.activeProgramId,
-          name: body.name.trim(),
-          isDefault: 0,
-          archived: 0,
-          rates: JSON.stringify(rates),
-          createdAt: now(),
-        })
-        .execute();
-      return reply.code(201).send(toJson(actor, await findPurpose(actor, id)));
+      let id = "";
+      const book = await changeRates(context, actor, async (change, before) => {
+        const { trx, team, at, record } = change;
+        const { programId = team.activeProgramId } = body;
+        if (!before.programs.some((program) => program.id === programId)) throw notFound("program");
+        const purpose = { programId, name: body.name.trim(), isDefault: false };
+        const rate = body.ratePerUnit === undefined ? null : rateFrom(body.ratePerUnit, team.unit);
+        [id = ""] = await insertPurposes(trx, team.id, [{ ...purpose, createdAt: at }], rate);
+        await record(
+          "purpose",
+          "added",
+          `${purpose.name} was added${rate ? ` at ${describeRate(rate)}` : ""}.`,
+        );
+        if (body.isDefault) await makeDefault(change, { ...purpose, id });
+      });
+      return reply.code(201).send(toJson(actor, findPurpose(book, id)));
     },
   );
 
@@ -79,19 +112,67 @@ export function purposeRoutes(app: Api, { db, now }: Context) {
     "/purposes/:id",
     {
       config: ADMIN,
-      schema: { summary: "Rename a purpose or edit its current rate", params: idParams, body: purposeSchema },
+      schema: {
+        summary: "Change a purpose; `ratePerUnit` edits its current rate",
+        params: idParams,
+        body: purposeSchema,
+      },
     },
-    async ({ actor, params, body }) => {
-      const { purpose, program } = await findPurpose(actor, params.id);
-      const rates = body.ratePerUnit
-        ? editCurrentRate(purpose, program, today(actor), toRate(actor, body.ratePerUnit))
-        : purpose.rates;
-      await db
-        .updateTable("purposes")
-        .set({ name: body.name?.trim(), rates: JSON.stringify(rates) })
-        .where("id", "=", purpose.id)
-        .execute();
-      return toJson(actor, await findPurpose(actor, params.id));
+    ({ actor, params, body }) =>
+      changePurpose(actor, params.id, async (change, entry) => {
+        const { purpose, program } = entry;
+        if (body.ratePerUnit !== undefined) {
+          const rate = rateFrom(body.ratePerUnit, change.team.unit);
+          await savePeriods(change, purpose, editCurrentRate(purpose, program, today(actor), rate));
+        }
+        if (body.archived !== undefined) await setArchived(change, entry, body.archived);
+        if (body.isDefault) await makeDefault(change, purpose);
+        if (body.name !== undefined) await renamePurpose(change, purpose, body.name.trim());
+      }),
+  );
+
+  app.delete(
+    "/purposes/:id",
+    { config: ADMIN, schema: { summary: "Archive a purpose", params: idParams } },
+    async ({ actor, params }, reply) => {
+      await changePurpose(actor, params.id, (change, entry) => setArchived(change, entry, true));
+      return reply.code(204).send();
     },
+  );
+
+  app.put(
+    "/purposes/:id/rates/:from",
+    {
+      config: ADMIN,
+      schema: {
+        summary: "Set a purpose's rate from a date; null follows the IRS table from then",
+        params: periodParams,
+        body: exactObject({ ratePerUnit: rateInput().nullable().defined() }),
+      },
+    },
+    ({ actor, params, body: { ratePerUnit } }) =>
+      changePurpose(actor, params.id, async (change, { purpose, program }) => {
+        if (ratePerUnit === null && program.rateSource !== "irs") {
+          throw new Problem(
+            "invalid",
+            "A custom program has no table to follow. Give a rate.",
+            "ratePerUnit",
+          );
+        }
+        const rate = ratePerUnit === null ? null : rateFrom(ratePerUnit, change.team.unit);
+        await savePeriods(change, purpose, scheduleRate(purpose, program, params.from, rate));
+      }),
+  );
+
+  app.delete(
+    "/purposes/:id/rates/:from",
+    { config: ADMIN, schema: { summary: "Remove one of a purpose's dated rates", params: periodParams } },
+    ({ actor, params: { id, from } }) =>
+      changePurpose(actor, id, async (change, { purpose }) => {
+        if (!purpose.rates.some((period) => period.from === from)) throw notFound("period");
+        if (from === EARLIEST_DATE)
+          throw new Problem("conflict", "A purpose's first rate can be changed but not removed.");
+        await savePeriods(change, purpose, withoutPeriod(purpose.rates, from));
+      }),
   );
 }

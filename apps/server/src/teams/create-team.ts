@@ -1,20 +1,9 @@
-import { randomInt, randomUUID } from "node:crypto";
-import {
-  EARLIEST_DATE,
-  IRS_RATES,
-  type newTeamSchema,
-  type PurposePeriod,
-  parseRate,
-  teamDefaults,
-} from "@team-mileage/domain";
+import { randomUUID } from "node:crypto";
+import { type newTeamSchema, teamDefaults } from "@team-mileage/domain";
 import type { InferType } from "yup";
-import { type Database, flag } from "../database/tables.ts";
-
-// No I, L, O, 0 or 1: the code is read aloud and typed from paper.
-const CODE_LETTERS = "ABCDEFGHJKMNPQRSTUVWXYZ23456789";
-
-export const newInviteCode = () =>
-  Array.from({ length: 8 }, () => CODE_LETTERS[randomInt(CODE_LETTERS.length)]).join("");
+import type { Database } from "../database/tables.ts";
+import { insertProgram, PROGRAM_NAMES, rateFrom } from "../rates/programs.ts";
+import { newInviteCode } from "./invites.ts";
 
 /**
  * Makes a team with a program and two purposes. The IRS table is in dollars and holds in the US only,
@@ -23,9 +12,8 @@ export const newInviteCode = () =>
 export async function createTeam(trx: Database, form: InferType<typeof newTeamSchema>, createdAt: number) {
   const defaults = teamDefaults(form.timeZone);
   const { unit = defaults.unit, currency = defaults.currency, timeZone } = form;
-  const e4 = form.ratePerUnit === undefined ? null : parseRate(form.ratePerUnit);
-  const irs = e4 === null && defaults.inUnitedStates && currency === "USD";
-  const rates: PurposePeriod[] = e4 === null ? [] : [{ from: EARLIEST_DATE, rate: { e4, unit } }];
+  const rate = form.ratePerUnit === undefined ? null : rateFrom(form.ratePerUnit, unit);
+  const rateSource = !rate && defaults.inUnitedStates && currency === "USD" ? "irs" : "custom";
   const [teamId, programId] = [randomUUID(), randomUUID()];
 
   await trx
@@ -41,31 +29,7 @@ export async function createTeam(trx: Database, form: InferType<typeof newTeamSc
       createdAt,
     })
     .execute();
-  await trx
-    .insertInto("programs")
-    .values({
-      id: programId,
-      teamId,
-      name: irs ? "IRS standard rate" : "Team rates",
-      rateSource: irs ? "irs" : "custom",
-      rates: JSON.stringify(irs ? IRS_RATES.business : []),
-      createdAt,
-    })
-    .execute();
-  await trx
-    .insertInto("purposes")
-    .values(
-      ["Business", "Client visit"].map((name, index) => ({
-        id: randomUUID(),
-        teamId,
-        programId,
-        name,
-        isDefault: flag(index === 0),
-        archived: flag(false),
-        rates: JSON.stringify(rates),
-        createdAt,
-      })),
-    )
-    .execute();
+  const program = { id: programId, teamId, name: PROGRAM_NAMES[rateSource], rateSource, createdAt } as const;
+  await insertProgram(trx, program, ["Business", "Client visit"], rate);
   return teamId;
 }

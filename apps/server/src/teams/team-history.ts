@@ -7,7 +7,7 @@ export interface TeamHistoryRow {
   position: number;
   at: number;
   actorId: string;
-  subject: "team" | "member" | "program" | "purpose" | "drives";
+  subject: "team" | "member" | "program" | "purpose" | "drives" | "statement";
   /** A few words in lower case: "promoted", "rate changed", "repriced". */
   action: string;
   /** A sentence to show as it is, with names and rates as they were at the time. */

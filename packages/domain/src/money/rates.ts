@@ -1,5 +1,5 @@
 import { EARLIEST_DATE, type LocalDate, yearOf } from "../time/calendar.ts";
-import type { Rate } from "./money.ts";
+import { formatRate, type Rate } from "./money.ts";
 
 /** A rate that holds from a date until the next period. The first period reaches back indefinitely. */
 export interface RatePeriod {
@@ -36,6 +36,9 @@ export interface RateInForce extends Rate {
   provisional: boolean;
 }
 
+/** "0.725/mi" */
+export const describeRate = ({ e4, unit }: Rate) => `${formatRate(e4)}/${unit}`;
+
 function periodOn<Period extends { from: LocalDate }>(
   periods: Period[],
   date: LocalDate,
@@ -55,15 +58,25 @@ export function rateOn(purpose: Purpose, program: Program, date: LocalDate): Rat
   return own ? { ...own, provisional: false } : publishedRateOn(program.rates, date);
 }
 
-/** Adds a period, or replaces the one that starts on the same date. */
-export function withPeriod<Period extends { from: LocalDate }>(periods: Period[], period: Period): Period[] {
-  return [...periods.filter(({ from }) => from !== period.from), period].sort((a, b) =>
-    a.from < b.from ? -1 : 1,
-  );
+/** The periods less the one that starts on a date, whose days go to the period before it. */
+export function withoutPeriod<Period extends { from: LocalDate }>(
+  periods: Period[],
+  date: LocalDate,
+): Period[] {
+  return periods.filter(({ from }) => from !== date);
 }
 
-/** A purpose's periods with a rate that starts on a date. Earlier dates keep the rate they had. */
-export function scheduleRate(purpose: Purpose, from: LocalDate, rate: Rate): PurposePeriod[] {
+/** Adds a period, or replaces the one that starts on the same date. */
+export function withPeriod<Period extends { from: LocalDate }>(periods: Period[], period: Period): Period[] {
+  return [...withoutPeriod(periods, period.from), period].sort((a, b) => (a.from < b.from ? -1 : 1));
+}
+
+/**
+ * A purpose's periods with a rate that starts on a date. Earlier dates keep the rate they had.
+ * Where they had none, this first rate reaches back to them.
+ */
+export function scheduleRate(purpose: Purpose, program: Program, from: LocalDate, rate: Rate | null) {
+  if (purpose.rates.length + program.rates.length === 0) return [{ from: EARLIEST_DATE, rate }];
   const periods = purpose.rates.length > 0 ? purpose.rates : [{ from: EARLIEST_DATE, rate: null }];
   return withPeriod(periods, { from, rate });
 }
@@ -84,7 +97,7 @@ export function editCurrentRate(purpose: Purpose, program: Program, today: Local
     .sort();
   const from = boundaries.findLast((date) => date <= today) ?? today;
   const until = boundaries.find((date) => date > today) ?? nextYear;
-  const periods = scheduleRate(purpose, from, rate);
+  const periods = scheduleRate(purpose, program, from, rate);
   return periods.some((period) => period.from === until)
     ? periods
     : withPeriod(periods, { from: until, rate: null });

@@ -27,6 +27,29 @@ export interface Team {
   solo: boolean;
 }
 
+/** What an admin knows of their team. */
+export interface AdminTeam extends Team {
+  inviteCode: string;
+  weeklyReport: boolean;
+  monthlyReport: boolean;
+  reportRecipients: string[];
+}
+
+export interface Member {
+  id: string;
+  displayName: string;
+  /** Null for a former member. */
+  email: string | null;
+  role: Role;
+  joinedAt: string;
+  leftAt: string | null;
+}
+
+export interface Profile extends User {
+  /** False for someone who has only ever signed in by link. */
+  hasPassword: boolean;
+}
+
 export interface Session {
   accessToken: string;
   refreshToken: string;
@@ -43,3 +66,6 @@ export function teamDefaults(timeZone: string): { inUnitedStates: boolean; unit:
     currency: isSupportedCurrency(currency) ? currency : "USD",
   };
 }
+
+/** An address as it is stored and compared. */
+export const normalizeEmail = (email: string) => email.trim().toLowerCase();

@@ -1,0 +1,58 @@
+import {
+  dateInput,
+  EARLIEST_DATE,
+  formatRate,
+  Problem,
+  type PurposePeriod,
+  type RateBook,
+} from "@team-mileage/domain";
+import type { Actor } from "../accounts/actor.ts";
+import type { Context } from "../context.ts";
+import { idParams } from "../http/api.ts";
+import { changeTeam, type TeamChange } from "../teams/change-team.ts";
+import { lockMembers } from "../teams/lock-team.ts";
+import { loadRateBook } from "./rate-books.ts";
+import { applyRepricing, findRepriced, teamDrives } from "./repricing.ts";
+
+const MOST_PERIODS = 200;
+
+export const periodParams = idParams.shape({
+  from: dateInput("From")
+    .required()
+    .test("earliest", `From can't be before ${EARLIEST_DATE}.`, (date) => date >= EARLIEST_DATE),
+});
+
+export const periodsJson = (periods: PurposePeriod[]) =>
+  periods.map(({ from, rate }) => ({
+    from,
+    ratePerUnit: rate && formatRate(rate.e4),
+    unit: rate?.unit ?? null,
+  }));
+
+/** Periods as they are stored. Every device gets them with each sync, so their number is bounded. */
+export function storedPeriods(periods: PurposePeriod[]): string {
+  if (periods.length > MOST_PERIODS) {
+    throw new Problem("conflict", `A program or purpose can have at most ${MOST_PERIODS} dated rates.`);
+  }
+  return JSON.stringify(periods);
+}
+
+/**
+ * Runs an admin's change to programs or purposes, and gives the rate book after it.
+ * Valued drives keep their value. Business drives that were waiting for a rate get one if there now is one.
+ */
+export function changeRates(
+  context: Pick<Context, "db" | "now" | "events">,
+  actor: Actor,
+  edit: (change: TeamChange, book: RateBook) => Promise<void>,
+): Promise<RateBook> {
+  return changeTeam(context, actor, async (change) => {
+    const { trx, team, actorId } = change;
+    await edit(change, await loadRateBook(trx, actorId));
+    const book = await loadRateBook(trx, actorId);
+    await lockMembers(trx, team.id);
+    const waiting = teamDrives(trx, team.id, {}).where("valueCents", "is", null);
+    await applyRepricing(change, book, await findRepriced(waiting, book));
+    return book;
+  });
+}

@@ -1,0 +1,121 @@
+import { createHash } from "node:crypto";
+import { setImmediate } from "node:timers/promises";
+import {
+  cents,
+  describeRate,
+  type FrozenRate,
+  formatMoney,
+  freezeRate,
+  indexPurposes,
+  mileageCents,
+  type RateBook,
+  type RepricingFilter,
+  type RepricingPreview,
+  type RepricingTotals,
+  sumCents,
+} from "@team-mileage/domain";
+import { inBatches } from "../database/batches.ts";
+import type { Database } from "../database/tables.ts";
+import { type VisibleDrives, visibleDrives } from "../drives/visibility.ts";
+import { UserRecords } from "../records/user-records.ts";
+import type { TeamChange } from "../teams/change-team.ts";
+
+/** The drives that repricing may touch are those that an admin may see. */
+export function teamDrives(
+  db: Database,
+  teamId: string,
+  { only, ...filter }: RepricingFilter,
+): VisibleDrives {
+  const drives = visibleDrives(db, { id: null, teamId, role: "admin" }, filter);
+  return only === "provisional" ? drives.where("provisional", "=", 1) : drives;
+}
+
+type Repriced = Awaited<ReturnType<typeof findRepriced>>;
+
+/** The drives whose frozen rate is not the one now in force on their date, with the rate and value they would get. */
+export async function findRepriced(drives: VisibleDrives, book: RateBook) {
+  const purposes = indexPurposes([book]);
+  const rows = await drives
+    .select(["id", "userId", "date", "purposeId", "metres", "parkingCents", "tollCents"])
+    .select(["rateE4", "rateUnit", "provisional", "valueCents"])
+    .orderBy("date")
+    .orderBy("startAt")
+    .orderBy("id")
+    .orderBy("userId")
+    .execute();
+  return rows.flatMap(({ id, userId, rateE4: e4, rateUnit: unit, ...row }) => {
+    const entry = purposes.get(row.purposeId ?? "");
+    const rate: FrozenRate | null = entry ? freezeRate(entry, row.date) : null;
+    if (!entry || !rate) return [];
+    if (rate.e4 === e4 && rate.unit === unit && rate.provisional === (row.provisional === 1)) return [];
+    return {
+      id,
+      userId,
+      purpose: entry.purpose.name,
+      fromRate: e4 === null || unit === null ? null : describeRate({ e4, unit }),
+      rate,
+      before: row.valueCents ?? cents(0),
+      after: sumCents([mileageCents(row.metres, rate, rate.currency), row.parkingCents, row.tollCents]),
+    };
+  });
+}
+
+function totalsOf(drives: Repriced, currency: string): RepricingTotals {
+  const before = sumCents(drives.map((drive) => drive.before));
+  const after = sumCents(drives.map((drive) => drive.after));
+  return {
+    drives: drives.length,
+    before: formatMoney(before, currency),
+    after: formatMoney(after, currency),
+    difference: formatMoney(cents(after - before), currency),
+  };
+}
+
+function groupBy(drives: Repriced, keyOf: (drive: Repriced[number]) => string) {
+  return Map.groupBy(drives, keyOf) as Map<string, [Repriced[number], ...Repriced]>;
+}
+
+export function previewOf(drives: Repriced, { currency }: RateBook): RepricingPreview {
+  const version = createHash("sha256");
+  for (const drive of drives) version.update(JSON.stringify(drive));
+  const groups = groupBy(
+    drives,
+    ({ fromRate, rate }) => `${rate.purposeId} ${fromRate} ${describeRate(rate)}`,
+  );
+  return {
+    version: version.digest("base64url"),
+    ...totalsOf(drives, currency),
+    changes: [...groups.values()].map((group) => {
+      const [{ purpose, fromRate, rate }] = group;
+      return { purpose, fromRate, toRate: describeRate(rate), ...totalsOf(group, currency) };
+    }),
+  };
+}
+
+/** Call with the team's members locked since before the drives were found. */
+export async function applyRepricing(
+  { trx, at, actorId, record }: TeamChange,
+  book: RateBook,
+  drives: Repriced,
+) {
+  if (drives.length === 0) return;
+  for (const [userId, own] of groupBy(drives, (drive) => drive.userId)) {
+    // A batch at a time, so that only one batch's routes are in memory.
+    for (const batch of inBatches(own)) {
+      const records = await UserRecords.lock(trx, userId);
+      await records.loadDrives(batch.map(({ id }) => id));
+      for (const { id, rate } of batch) {
+        const drive = records.get("drive", id);
+        if (!drive) throw new Error(`Drive ${id} went missing while it was locked`);
+        // With no previous rate, a later undo cannot bring back the one replaced here.
+        const valuation = { ...drive.valuation, rate, previousRate: null };
+        records.put({ ...drive, valuation }, { at, actorId, action: "repriced" });
+      }
+      await records.save();
+      await setImmediate();
+    }
+  }
+  const { before, after } = totalsOf(drives, book.currency);
+  const count = drives.length === 1 ? "1 drive" : `${drives.length.toLocaleString("en-US")} drives`;
+  await record("drives", "repriced", `${count} repriced from ${before} to ${after} ${book.currency}.`);
+}
