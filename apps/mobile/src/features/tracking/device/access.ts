@@ -1,0 +1,66 @@
+import * as BackgroundTask from "expo-background-task";
+import { isBatteryOptimizationEnabledAsync, isLowPowerModeEnabledAsync } from "expo-battery";
+import { ActivityAction, startActivityAsync } from "expo-intent-launcher";
+import * as Location from "expo-location";
+import * as Notifications from "expo-notifications";
+import { Linking, Platform } from "react-native";
+import type { Access, Setting } from "./contract";
+import { prepareNotifications } from "./notifications";
+
+const isRestricted = async () =>
+  Platform.OS === "android"
+    ? isBatteryOptimizationEnabledAsync()
+    : (await BackgroundTask.getStatusAsync()) === BackgroundTask.BackgroundTaskStatus.Restricted;
+
+export async function readAccess(): Promise<Access> {
+  const [foreground, background, locationOn, motion, notifications, lowPower, restricted] = await Promise.all([
+    Location.getForegroundPermissionsAsync(),
+    Location.getBackgroundPermissionsAsync(),
+    Location.hasServicesEnabledAsync(),
+    Location.getMotionActivityPermissionsAsync(),
+    Notifications.getPermissionsAsync(),
+    isLowPowerModeEnabledAsync(),
+    isRestricted(),
+  ]);
+  const allowed = background.granted ? "always" : "whileUsing";
+  return {
+    location: foreground.granted ? allowed : foreground.status === "denied" ? "refused" : "unasked",
+    precise: foreground.ios?.accuracy === "full" || foreground.android?.accuracy === "fine",
+    locationOn,
+    motion: motion.granted,
+    notifications: notifications.granted,
+    lowPower,
+    restricted,
+  };
+}
+
+type Permission = () => Promise<{ canAskAgain: boolean }>;
+
+/** A prompt that the system has stopped showing answers at once, so the button would seem dead. */
+async function ask(read: Permission, request: Permission) {
+  await ((await read()).canAskAgain ? request() : Linking.openSettings());
+}
+
+/** iOS lets an app open only its own page of Settings. */
+const openSystemPage = (page: ActivityAction) =>
+  Platform.OS === "android" ? startActivityAsync(page) : Linking.openSettings();
+
+const CHANGES: Record<Setting, () => Promise<unknown>> = {
+  locationOn: () => openSystemPage(ActivityAction.LOCATION_SOURCE_SETTINGS),
+  location: () => ask(Location.getForegroundPermissionsAsync, Location.requestForegroundPermissionsAsync),
+  precise: () => Linking.openSettings(),
+  // After "Allow Once" iOS shows nothing and refuses. The next press then opens Settings.
+  always: () => ask(Location.getBackgroundPermissionsAsync, Location.requestBackgroundPermissionsAsync),
+  motion: () => ask(Location.getMotionActivityPermissionsAsync, Location.requestMotionActivityPermissionsAsync),
+  async notifications() {
+    // Android prompts only for an app that has a channel.
+    await prepareNotifications();
+    await ask(Notifications.getPermissionsAsync, Notifications.requestPermissionsAsync);
+  },
+  restricted: () => openSystemPage(ActivityAction.IGNORE_BATTERY_OPTIMIZATION_SETTINGS),
+  lowPower: () => openSystemPage(ActivityAction.BATTERY_SAVER_SETTINGS),
+};
+
+export async function change(setting: Setting): Promise<void> {
+  await CHANGES[setting]();
+}

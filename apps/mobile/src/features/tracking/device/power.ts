@@ -1,0 +1,82 @@
+// Turns the detector's wish into the system's location tasks. GPS is on only while checking or recording.
+import { MINUTE_MS } from "@team-mileage/domain";
+import {
+  Accuracy,
+  ActivityType,
+  type LocationRegion,
+  type LocationTaskOptions,
+  startGeofencingAsync,
+  startLocationUpdatesAsync,
+} from "expo-location";
+import { getRegisteredTasksAsync, unregisterTaskAsync } from "expo-task-manager";
+import { AppState, Platform } from "react-native";
+import type { PowerPlan } from "./contract";
+import { wantTimers } from "./keep-alive";
+import { TASKS } from "./task-names";
+
+const FIX_EVERY_MS = 5_000;
+
+const service = (notificationTitle: string, notificationBody: string) => ({
+  foregroundService: { notificationTitle, notificationBody, killServiceOnDestroy: false },
+});
+
+/** iOS adds significant changes to any updates, and those relaunch an app that it has closed. */
+const IOS_PARKED = { accuracy: Accuracy.Low, distanceInterval: 500, pausesUpdatesAutomatically: false };
+/** No distance filter: the fixes of a car at rest are what ends its drive. */
+const IOS_GPS = {
+  accuracy: Accuracy.High,
+  activityType: ActivityType.AutomotiveNavigation,
+  pausesUpdatesAutomatically: false,
+  showsBackgroundLocationIndicator: true,
+  deferredUpdatesInterval: FIX_EVERY_MS,
+};
+/** Without a service Android gives a few fixes an hour, and only an app in front may start one. */
+const ANDROID_WATCH = {
+  accuracy: Accuracy.Balanced,
+  timeInterval: MINUTE_MS / 2,
+  distanceInterval: 100,
+  ...service("Ready for your next drive", "GPS stays off until you set off."),
+};
+/** Left unsaid, the distance would be 50 m. */
+const ANDROID_GPS = { accuracy: Accuracy.High, timeInterval: FIX_EVERY_MS, distanceInterval: 0 };
+const ANDROID_BY_HAND = { ...ANDROID_GPS, ...service("Recording a drive", "Open the app to stop.") };
+
+function trackOptions({ gps, automatic }: PowerPlan): LocationTaskOptions | null {
+  if (Platform.OS === "ios") return gps !== "parked" ? IOS_GPS : automatic ? IOS_PARKED : null;
+  return gps === "parked" ? null : automatic ? ANDROID_GPS : ANDROID_BY_HAND;
+}
+
+export async function setPower(plan: PowerPlan, restart: boolean): Promise<void> {
+  const { gps, fence, automatic } = plan;
+  wantTimers(gps !== "parked");
+  const running = new Map((await getRegisteredTasksAsync()).map((task) => [task.taskName, task.options]));
+  // Unlike the location module's own stop calls, this one works after permission is gone.
+  const stop = async (name: string) => running.has(name) && (await unregisterTaskAsync(name));
+
+  async function run(name: string, options: LocationTaskOptions | null) {
+    if (!options) return stop(name);
+    if (options.foregroundService && AppState.currentState !== "active") return;
+    if (restart || running.get(name)?.accuracy !== options.accuracy) await startLocationUpdatesAsync(name, options);
+  }
+
+  async function moveFence() {
+    if (!automatic) return stop(TASKS.fence);
+    // The last fence stays while driving: it can still relaunch an app that was closed on the way.
+    if (!fence || gps !== "parked") return;
+    const armed: LocationRegion | undefined = running.get(TASKS.fence)?.regions?.[0];
+    const identifier = `${fence.lat},${fence.lng}`;
+    if (!restart && armed?.identifier === identifier) return;
+    await startGeofencingAsync(TASKS.fence, [
+      { identifier, latitude: fence.lat, longitude: fence.lng, radius: fence.radiusM, notifyOnEnter: false },
+    ]);
+  }
+
+  // The fence comes first, so that a kill in between never leaves nothing to wake the app.
+  // If it fails, GPS must still go off.
+  try {
+    await moveFence();
+  } finally {
+    await run(TASKS.track, trackOptions(plan));
+    if (Platform.OS === "android") await run(TASKS.watch, automatic ? ANDROID_WATCH : null);
+  }
+}

@@ -1,0 +1,66 @@
+import { localDate, ownLabel, type Place } from "@team-mileage/domain";
+import { useState } from "react";
+import { useFavorites, useLogbook, usePlaces } from "../../data";
+import { navigate } from "../../navigation/navigate";
+import { Button, Card, dateText, deviceTimeZone, Stack, Text, timeText, toast, toastError } from "../../ui";
+import type { MissingLeg } from "./missing-legs";
+
+function whenText({ after, before }: MissingLeg): string {
+  const dayOf = (ms: number) => dateText(localDate(ms, deviceTimeZone()), "day");
+  const lastDay = dayOf(before) === dayOf(after) ? "" : `${dayOf(before)}, `;
+  return `Between ${dayOf(after)}, ${timeText(after)} and ${lastDay}${timeText(before)}`;
+}
+
+export function MissingLegOffer({ leg, onDecline }: { leg: MissingLeg; onDecline(): void }) {
+  const logbook = useLogbook();
+  const places = usePlaces();
+  const favorites = useFavorites();
+  const [busy, setBusy] = useState(false);
+  const labelOf = (place: Place) => ownLabel(place, favorites);
+
+  async function named(place: Place): Promise<Place> {
+    if (place.address || !place.point) return place;
+    const found = await places.reverse(place.point);
+    return { ...found, private: found.private || place.private };
+  }
+
+  /** The form takes its ends from other drives. With no drive at an end, the leg is added and then shown. */
+  async function add() {
+    const { from, to, startAt } = leg;
+    if (from && to) return navigate("AddDrive", { from: from.id, to: to.id, startAt: String(startAt) });
+    const [start, end] = await Promise.all([named(leg.start), named(leg.end)]);
+    const found = await places.route(start, end);
+    if (!found) return navigate("AddDrive", { from: from?.id, to: to?.id, startAt: String(startAt) });
+    const times = { startAt, endAt: startAt, timeZone: deviceTimeZone() };
+    const { drive } = await logbook.addDrive({ start, end, times, distance: found.distance, route: found.route });
+    navigate("DriveDetail", { id: drive.id });
+    toast("Added. Check its time and distance.");
+  }
+
+  async function press() {
+    setBusy(true);
+    await add().catch(toastError);
+    setBusy(false);
+  }
+
+  const known = leg.from && leg.to;
+  return (
+    <Card>
+      <Stack gap="xs">
+        <Text strong>A drive may be missing</Text>
+        <Text>
+          {known
+            ? `Nothing was recorded from ${labelOf(leg.start)} to ${labelOf(leg.end)}.`
+            : "The phone moved while nothing was recorded."}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {whenText(leg)}
+        </Text>
+      </Stack>
+      <Stack row wrap gap="sm">
+        <Button label="Add it" spokenLabel="Add the missing drive" busy={busy} onPress={press} />
+        <Button kind="plain" label="I didn't drive" onPress={onDecline} />
+      </Stack>
+    </Card>
+  );
+}

@@ -1,0 +1,80 @@
+// Journeys that the log seems to lack. They are only ever offered: the driver adds them or says no.
+import type { Drive } from "@team-mileage/client";
+import { type DriveEnd, type MissedDrive, THRESHOLDS } from "@team-mileage/detection";
+import { estimateRoadMetres, metresBetween, type Place, type Point, placeAt } from "@team-mileage/domain";
+
+/** Beyond this, a gap between two drives was more likely flown. */
+const LONGEST_GAP_M = 500_000;
+
+export interface MissingLeg {
+  /** It happened between these two. `after` also tells one leg from another. */
+  after: number;
+  before: number;
+  /** A guess, for the driver to correct. */
+  startAt: number;
+  start: Place;
+  end: Place;
+  /** A drive that ended where it starts, and one that started where it ends. */
+  from?: Drive;
+  to?: Drive;
+}
+
+const isAt = (place: Place, point: Point) =>
+  place.point !== null && metresBetween(place.point, point) <= THRESHOLDS.walkToCarM;
+const placeOf = ({ lat, lng, overnight }: DriveEnd) => ({ ...placeAt("", { lat, lng }), private: overnight });
+
+const wasDriven = ({ origin, classification }: Drive) =>
+  origin.source === "auto" &&
+  !origin.doubt &&
+  !(classification.status === "personal" && classification.kind === "notDriving");
+
+/** Where one recorded drive ended and the same vehicle's next began somewhere else. */
+function gapsBetween(drives: readonly Drive[]): MissedDrive[] {
+  return drives.flatMap((later, index) => {
+    const earlier = drives[index + 1];
+    if (!earlier || !wasDriven(earlier) || !wasDriven(later) || earlier.vehicleId !== later.vehicleId) return [];
+    const [start, end] = [earlier.end.point, later.start.point];
+    if (!start || !end || later.times.startAt <= earlier.times.endAt) return [];
+    const apart = metresBetween(start, end);
+    if (apart < THRESHOLDS.awayFromCarM || apart > LONGEST_GAP_M) return [];
+    return {
+      startAt: earlier.times.endAt,
+      endAt: later.times.startAt,
+      start: { ...start, overnight: false },
+      end: { ...end, overnight: false },
+      metres: estimateRoadMetres(start, end),
+    };
+  });
+}
+
+/** Newest first. `drives` are newest first too, `missed` is the detector's, and nothing before `since` is offered. */
+export function missingLegs(drives: readonly Drive[], missed: readonly MissedDrive[], since: number): MissingLeg[] {
+  const older = drives.findIndex(({ times }) => times.startAt < since);
+  const recent = older < 0 ? drives : drives.slice(0, older);
+  const gaps = gapsBetween(recent).filter(
+    (gap) => !missed.some(({ startAt, endAt }) => startAt < gap.endAt && endAt > gap.startAt),
+  );
+  const isInLog = ({ startAt, endAt, start, end }: MissedDrive) =>
+    recent.some((drive) => {
+      const sameDay = Math.abs(drive.times.startAt - endAt) < THRESHOLDS.awayFromCarMs;
+      const within = drive.times.startAt >= startAt && drive.times.startAt < endAt;
+      return (within || sameDay) && isAt(drive.start, start) && isAt(drive.end, end);
+    });
+
+  return [...missed, ...gaps]
+    .filter((leg) => leg.startAt >= since && !isInLog(leg))
+    .sort((a, b) => b.startAt - a.startAt)
+    .map(({ startAt, endAt, start, end, metres }) => {
+      const from = recent.find((drive) => isAt(drive.end, start));
+      const to = recent.find((drive) => isAt(drive.start, end));
+      return {
+        after: startAt,
+        before: endAt,
+        startAt: Math.max(startAt, Math.round(endAt - (metres / THRESHOLDS.townSpeed) * 1000)),
+        start: from?.end ?? placeOf(start),
+        end: to?.start ?? placeOf(end),
+        from,
+        to,
+      };
+    });
+}

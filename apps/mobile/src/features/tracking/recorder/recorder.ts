@@ -1,0 +1,144 @@
+// What the recorder does on each occasion. No React here or in what this imports, and no token is needed.
+import type { Logbook } from "@team-mileage/client";
+import { type DetectorEvent, type Fix, statusOf } from "@team-mileage/detection";
+import { MINUTE_MS, Problem } from "@team-mileage/domain";
+import { AppState } from "react-native";
+import { client } from "../../../data/client";
+import type { Listener } from "../device/contract";
+import { device } from "../device/device";
+import { blockerOf } from "../settings-check";
+import { classifyFromNotice, fileFinishedDrives } from "./after-drive";
+import { addToLog, kindOf } from "./event-log";
+import { type Journal, withEvent } from "./journal";
+import { IDLE, trackingStatus } from "./status";
+import { type Step, step, steps } from "./step";
+import { warnOfFault, withdrawWarnings } from "./warnings";
+
+/** Late fixes come batch after batch, and the clock must not end their drive in between. */
+const LEAST_WAIT_MS = 10_000;
+
+let timer: ReturnType<typeof setTimeout> | undefined;
+let motionReadAt = 0;
+
+async function switchOff() {
+  clearTimeout(timer);
+  trackingStatus.update(IDLE);
+  await device.setPower({ automatic: false, gps: "parked", fence: null }, false);
+  await device.setTurns(false);
+  await withdrawWarnings();
+}
+
+/** Runs `work` for whoever is signed in. Nobody is there to catch a failure, so it is shown and logged. */
+async function attend(work: (logbook: Logbook) => Promise<unknown>): Promise<void> {
+  let logbook: Logbook | null = null;
+  try {
+    logbook = client.snapshot().logbook ?? (await client.open());
+    await (logbook ? work(logbook) : steps.runExclusive(switchOff));
+    trackingStatus.update({ fault: null });
+  } catch (error) {
+    const fault = error instanceof Problem ? error.message : "The system refused to start location updates.";
+    if (fault === trackingStatus.snapshot().fault) return;
+    trackingStatus.update({ fault });
+    // With the storage full, these may fail too.
+    await Promise.allSettled([warnOfFault(fault), logbook && addToLog(logbook.local, [`Failed: ${kindOf(error)}`])]);
+  }
+}
+
+/** A step, then what follows from it: the next look at the clock, and drives to file. */
+async function run(logbook: Logbook, given: Step): Promise<Journal> {
+  const journal = await step(logbook, given);
+  const { settleAt } = statusOf(journal.detector);
+  clearTimeout(timer);
+  // Only a backup, for when no fix comes: timers stand still while the app is suspended.
+  if (settleAt !== null) timer = setTimeout(settle, Math.max(settleAt - Date.now(), LEAST_WAIT_MS));
+  if (journal.finished.length > 0 || journal.newNights.length > 0) await fileFinishedDrives(logbook);
+  return journal;
+}
+
+type Happening = DetectorEvent extends infer Event ? (Event extends unknown ? Omit<Event, "now"> : never) : never;
+
+const taking =
+  (happening: Happening): Step["change"] =>
+  (journal, local) =>
+    withEvent(local, journal, { ...happening, now: Date.now() });
+
+const settle = () => attend((logbook) => run(logbook, { change: taking({ type: "time" }) }));
+
+async function takeFixes(logbook: Logbook, fixes: Fix[]) {
+  const { detector } = await run(logbook, { change: taking({ type: "fixes", fixes }) });
+  const now = Date.now();
+  const fresh = fixes.some(({ ts }) => Math.abs(now - ts) < LEAST_WAIT_MS);
+  if (!fresh || statusOf(detector).gps === "parked" || Math.abs(now - motionReadAt) < MINUTE_MS) return;
+  motionReadAt = now;
+  const activity = await device.readMotion();
+  if (activity) await run(logbook, { change: taking({ type: "motion", activity }) });
+}
+
+/** The system sends no word of a changed setting, so each wake looks again. It also ends a drive that is over. */
+async function review(logbook: Logbook, { log, restart, look }: Omit<Step, "change"> & { look?: boolean }) {
+  const [access] = await Promise.all([device.readAccess(), logbook.loadRecent()]);
+  const wanted = device.background && logbook.snapshot().preferences.detectionEnabled;
+  const blocker = blockerOf(access);
+  // Location that is switched off may come back while the app is closed, and must find the tasks in place.
+  const automatic = wanted && blockerOf({ ...access, locationOn: true }) === null;
+  try {
+    await run(logbook, {
+      log: log && (wanted && blocker ? `${log}. Setting at fault: ${blocker}` : log),
+      restart: restart && access.locationOn,
+      async change(held, local) {
+        const quietSince = held.automatic ? held.quietSince : Date.now();
+        const journal = { ...held, automatic, quietSince };
+        const { outing, stay } = held.detector;
+        const goesOn = automatic || (outing?.manual && access.location !== "refused");
+        // With no resting place known there is no fence, so GPS finds one.
+        const type = !goesOn ? "stop" : automatic && (look || (restart && !stay)) ? "wake" : "time";
+        return taking({ type })(journal, local);
+      },
+    });
+  } finally {
+    trackingStatus.update({ access });
+  }
+  await device.setTurns(device.background);
+}
+
+export const listener: Listener = {
+  fixes: (fixes) => attend((logbook) => takeFixes(logbook, fixes)),
+  leftFence: () => attend((logbook) => review(logbook, { log: "Left the resting place", look: true })),
+  failed: (code) => attend((logbook) => review(logbook, { log: `Location error ${code}` })),
+  answered: (id, answer) => attend((logbook) => classifyFromNotice(logbook, id, answer)),
+  turn: () =>
+    attend(async (logbook) => {
+      await review(logbook, {});
+      if (logbook.sync.snapshot().waiting > 0) await logbook.sync.syncNow();
+    }),
+};
+
+/** For when the app comes to the front, or a setting may have changed. In front, it restarts silent tasks. */
+export const refreshTracking = (log?: string) =>
+  attend(async (logbook) => {
+    const restart = AppState.currentState === "active";
+    await review(logbook, { log, restart });
+    if (restart) await device.clearNotices();
+  });
+
+/** Start. It asks for location if need be, and throws a Problem if that is refused. */
+export async function startDrive(logbook: Logbook): Promise<void> {
+  if ((await device.readAccess()).location === "unasked") await device.change("location");
+  const access = await device.readAccess();
+  trackingStatus.update({ access });
+  if (blockerOf({ ...access, location: access.location === "refused" ? "refused" : "always" })) {
+    throw new Problem("forbidden", "Recording needs your precise location. You can add the drive manually.");
+  }
+  await run(logbook, { log: "Start pressed", change: taking({ type: "start" }), restart: true });
+}
+
+/** Stop. It resolves once the drive is safe, and says whether there was one. */
+export async function stopDrive(logbook: Logbook): Promise<boolean> {
+  const { finished } = await step(logbook, { log: "Stop pressed", change: taking({ type: "stop" }) });
+  void settle();
+  return finished.length > 0;
+}
+
+/** The driver says that the silence was real, so the workdays are counted afresh. */
+export const acceptSilence = (logbook: Logbook) =>
+  step(logbook, { change: (journal) => ({ ...journal, quietSince: Date.now() }) });
