@@ -1,8 +1,9 @@
+import "./src/features/tracking/recorder/start";
 import { registerRootComponent } from "expo";
 import { createElement } from "react";
 
-// The phone also starts this file, with no screen, to run background tasks. Define those above this
-// line. The UI's modules are evaluated only once a screen is wanted.
+// The phone also starts this file, with no screen, to run the tasks that the first import defines.
+// The UI's modules are evaluated only once a screen is wanted.
 registerRootComponent(function Root() {
   const { App } = require("./src/app.tsx") as typeof import("./src/app.tsx");
   return createElement(App);

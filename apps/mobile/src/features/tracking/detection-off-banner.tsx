@@ -13,7 +13,9 @@ export function DetectionOffBanner({ blocker, fixable }: { blocker: Setting; fix
     <Banner
       title={DETECTION_OFF}
       message={`${device.background ? fault : IN_BROWSER} You can still add drives manually.`}
-      action={fixable && device.background ? { label: button, onPress: () => changeSetting(blocker) } : undefined}
+      action={
+        fixable && device.background ? { label: button, onPress: () => changeSetting(blocker) } : undefined
+      }
     />
   );
 }

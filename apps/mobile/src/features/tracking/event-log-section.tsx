@@ -30,7 +30,9 @@ export function EventLog() {
   return (
     <Section
       title="Event log"
-      aside={<Button kind="link" icon={Share} label="Export" spokenLabel="Export the event log" onPress={save} />}
+      aside={
+        <Button kind="link" icon={Share} label="Export" spokenLabel="Export the event log" onPress={save} />
+      }
       note="The log says what tracking did and when. It holds no coordinates or addresses."
     >
       {entries

@@ -32,7 +32,13 @@ export function MissingLegOffer({ leg, onDecline }: { leg: MissingLeg; onDecline
     const found = await places.route(start, end);
     if (!found) return navigate("AddDrive", { from: from?.id, to: to?.id, startAt: String(startAt) });
     const times = { startAt, endAt: startAt, timeZone: deviceTimeZone() };
-    const { drive } = await logbook.addDrive({ start, end, times, distance: found.distance, route: found.route });
+    const { drive } = await logbook.addDrive({
+      start,
+      end,
+      times,
+      distance: found.distance,
+      route: found.route,
+    });
     navigate("DriveDetail", { id: drive.id });
     toast("Added. Check its time and distance.");
   }

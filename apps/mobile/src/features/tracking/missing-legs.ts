@@ -32,7 +32,8 @@ const wasDriven = ({ origin, classification }: Drive) =>
 function gapsBetween(drives: readonly Drive[]): MissedDrive[] {
   return drives.flatMap((later, index) => {
     const earlier = drives[index + 1];
-    if (!earlier || !wasDriven(earlier) || !wasDriven(later) || earlier.vehicleId !== later.vehicleId) return [];
+    if (!earlier || !wasDriven(earlier) || !wasDriven(later) || earlier.vehicleId !== later.vehicleId)
+      return [];
     const [start, end] = [earlier.end.point, later.start.point];
     if (!start || !end || later.times.startAt <= earlier.times.endAt) return [];
     const apart = metresBetween(start, end);
@@ -48,7 +49,11 @@ function gapsBetween(drives: readonly Drive[]): MissedDrive[] {
 }
 
 /** Newest first. `drives` are newest first too, `missed` is the detector's, and nothing before `since` is offered. */
-export function missingLegs(drives: readonly Drive[], missed: readonly MissedDrive[], since: number): MissingLeg[] {
+export function missingLegs(
+  drives: readonly Drive[],
+  missed: readonly MissedDrive[],
+  since: number,
+): MissingLeg[] {
   const older = drives.findIndex(({ times }) => times.startAt < since);
   const recent = older < 0 ? drives : drives.slice(0, older);
   const gaps = gapsBetween(recent).filter(

@@ -49,10 +49,12 @@ export default function PermissionsScreen() {
       {refused && <DetectionOffBanner blocker={refused} />}
       <Stack gap="sm">
         <Text>
-          Team Mileage uses your location to notice and measure drives, even when the app is closed or not in use.
-          GPS stays off while you are parked.
+          Team Mileage uses your location to notice and measure drives, even when the app is closed or not in
+          use. GPS stays off while you are parked.
         </Text>
-        <Text>Your team sees only the drives that you mark as business, and never a route or where you are.</Text>
+        <Text>
+          Your team sees only the drives that you mark as business, and never a route or where you are.
+        </Text>
       </Stack>
       {device.background && (
         <Section title="What it needs">

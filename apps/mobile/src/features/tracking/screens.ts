@@ -8,6 +8,18 @@ declare module "../../navigation/screen-entry" {
 }
 
 export const screens: ScreenEntry[] = [
-  { name: "Permissions", path: "permissions", title: "Permissions", tab: "Drives", load: () => import("./permissions-screen") },
-  { name: "TrackingHealth", path: "tracking", title: "Tracking health", tab: "Settings", load: () => import("./tracking-health-screen") },
+  {
+    name: "Permissions",
+    path: "permissions",
+    title: "Permissions",
+    tab: "Drives",
+    load: () => import("./permissions-screen"),
+  },
+  {
+    name: "TrackingHealth",
+    path: "tracking",
+    title: "Tracking health",
+    tab: "Settings",
+    load: () => import("./tracking-health-screen"),
+  },
 ];

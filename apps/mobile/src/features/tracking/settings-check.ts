@@ -85,4 +85,5 @@ export const SETTINGS = Object.keys(CHECKS) as Setting[];
 export const REQUIRED: Setting[] = ["locationOn", "location", "precise", "always"];
 
 /** The first setting that keeps automatic detection off. */
-export const blockerOf = (access: Access) => REQUIRED.find((setting) => !CHECKS[setting].isMet(access)) ?? null;
+export const blockerOf = (access: Access) =>
+  REQUIRED.find((setting) => !CHECKS[setting].isMet(access)) ?? null;

@@ -70,7 +70,10 @@ export default function TrackingHealthScreen() {
         <Row title="Last location" value={lastFixAt === null ? "None yet" : instantText(lastFixAt)} />
       </Section>
       {device.background && access && (
-        <Section title="Phone settings" note="Swiping the app away can stop tracking until you open it again.">
+        <Section
+          title="Phone settings"
+          note="Swiping the app away can stop tracking until you open it again."
+        >
           {SETTINGS.filter((setting) => !isMoot(setting)).map((setting) => (
             <SettingRow key={setting} setting={setting} access={access} />
           ))}

@@ -22,7 +22,9 @@ function InProgress() {
 }
 
 function useSilenceIsOdd(): boolean {
-  const quietSince = useTracking((status) => (status.automatic && !status.recording ? status.quietSince : null));
+  const quietSince = useTracking((status) =>
+    status.automatic && !status.recording ? status.quietSince : null,
+  );
   const { workHours } = usePreferences();
   return quietSince !== null && Date.now() >= silenceIsOddAt(quietSince, workHours, deviceTimeZone());
 }
@@ -71,7 +73,11 @@ export function TrackingNotices() {
       {off && <DetectionOffBanner blocker={off} fixable />}
       <InProgress />
       {silent && (
-        <Banner title={SILENCE.title} message={SILENCE.body} action={{ label: "Check", onPress: checkHealth }} />
+        <Banner
+          title={SILENCE.title}
+          message={SILENCE.body}
+          action={{ label: "Check", onPress: checkHealth }}
+        />
       )}
       {browserNote && (
         <Banner

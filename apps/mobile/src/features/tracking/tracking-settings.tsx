@@ -1,8 +1,8 @@
 import HeartPulse from "lucide-react-native/icons/heart-pulse";
 import { Platform } from "react-native";
 import { useLogbook, usePreferences } from "../../data";
-import { ADDRESS_LOOKUP } from "../../data/places";
 import { navigate } from "../../navigation/navigate";
+import { ADDRESS_LOOKUP } from "../../platform/address-lookup";
 import { Card, Key, Row, Section, SwitchField, toastError } from "../../ui";
 import { device } from "./device/device";
 import { useDetecting, useRemembered } from "./hooks";
@@ -31,7 +31,11 @@ export function TrackingSettings() {
       <Card>
         <SwitchField
           label="Automatic detection"
-          hint={device.background ? "Records drives while the app is closed." : "Applies to the app on your phone."}
+          hint={
+            device.background
+              ? "Records drives while the app is closed."
+              : "Applies to the app on your phone."
+          }
           value={detectionEnabled}
           onChange={(on) => logbook.setPreferences({ detectionEnabled: on }).catch(toastError)}
         />
@@ -40,7 +44,11 @@ export function TrackingSettings() {
       <Row
         title="Tracking health"
         icon={HeartPulse}
-        value={device.background && <Key label={detecting ? "On" : "Off"} tone={detecting ? "business" : "warning"} />}
+        value={
+          device.background && (
+            <Key label={detecting ? "On" : "Off"} tone={detecting ? "business" : "warning"} />
+          )
+        }
         onPress={() => navigate("TrackingHealth")}
       />
     </Section>

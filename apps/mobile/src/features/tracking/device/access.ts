@@ -13,15 +13,17 @@ const isRestricted = async () =>
     : (await BackgroundTask.getStatusAsync()) === BackgroundTask.BackgroundTaskStatus.Restricted;
 
 export async function readAccess(): Promise<Access> {
-  const [foreground, background, locationOn, motion, notifications, lowPower, restricted] = await Promise.all([
-    Location.getForegroundPermissionsAsync(),
-    Location.getBackgroundPermissionsAsync(),
-    Location.hasServicesEnabledAsync(),
-    Location.getMotionActivityPermissionsAsync(),
-    Notifications.getPermissionsAsync(),
-    isLowPowerModeEnabledAsync(),
-    isRestricted(),
-  ]);
+  const [foreground, background, locationOn, motion, notifications, lowPower, restricted] = await Promise.all(
+    [
+      Location.getForegroundPermissionsAsync(),
+      Location.getBackgroundPermissionsAsync(),
+      Location.hasServicesEnabledAsync(),
+      Location.getMotionActivityPermissionsAsync(),
+      Notifications.getPermissionsAsync(),
+      isLowPowerModeEnabledAsync(),
+      isRestricted(),
+    ],
+  );
   const allowed = background.granted ? "always" : "whileUsing";
   return {
     location: foreground.granted ? allowed : foreground.status === "denied" ? "refused" : "unasked",
@@ -51,7 +53,8 @@ const CHANGES: Record<Setting, () => Promise<unknown>> = {
   precise: () => Linking.openSettings(),
   // After "Allow Once" iOS shows nothing and refuses. The next press then opens Settings.
   always: () => ask(Location.getBackgroundPermissionsAsync, Location.requestBackgroundPermissionsAsync),
-  motion: () => ask(Location.getMotionActivityPermissionsAsync, Location.requestMotionActivityPermissionsAsync),
+  motion: () =>
+    ask(Location.getMotionActivityPermissionsAsync, Location.requestMotionActivityPermissionsAsync),
   async notifications() {
     // Android prompts only for an app that has a channel.
     await prepareNotifications();

@@ -17,14 +17,7 @@ export interface Access {
 
 /** Something that only the driver can change, in a system prompt or in the system's settings. */
 export type Setting =
-  | "locationOn"
-  | "location"
-  | "precise"
-  | "always"
-  | "motion"
-  | "notifications"
-  | "restricted"
-  | "lowPower";
+  "locationOn" | "location" | "precise" | "always" | "motion" | "notifications" | "restricted" | "lowPower";
 
 export interface PowerPlan extends Pick<DetectorStatus, "gps" | "fence"> {
   /** Whether to watch for the next drive. Without it, GPS runs only between Start and Stop. */

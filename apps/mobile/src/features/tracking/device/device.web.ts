@@ -10,7 +10,9 @@ let screenLock: Promise<WakeLockSentinel | null> | undefined;
 
 async function readAccess(): Promise<Access> {
   // On plain http a browser refuses positions, and some have no permissions to query.
-  const state = isSecureContext ? (await navigator.permissions.query({ name: "geolocation" })).state : "denied";
+  const state = isSecureContext
+    ? (await navigator.permissions.query({ name: "geolocation" })).state
+    : "denied";
   return {
     location: LOCATION[state],
     precise: true,

@@ -1,4 +1,8 @@
-import { getMotionActivityAsync, getMotionActivityPermissionsAsync, MotionActivityConfidence } from "expo-location";
+import {
+  getMotionActivityAsync,
+  getMotionActivityPermissionsAsync,
+  MotionActivityConfidence,
+} from "expo-location";
 import { Pedometer } from "expo-sensors";
 import { Platform } from "react-native";
 

@@ -56,7 +56,8 @@ export async function setPower(plan: PowerPlan, restart: boolean): Promise<void>
   async function run(name: string, options: LocationTaskOptions | null) {
     if (!options) return stop(name);
     if (options.foregroundService && AppState.currentState !== "active") return;
-    if (restart || running.get(name)?.accuracy !== options.accuracy) await startLocationUpdatesAsync(name, options);
+    if (restart || running.get(name)?.accuracy !== options.accuracy)
+      await startLocationUpdatesAsync(name, options);
   }
 
   async function moveFence() {

@@ -1,5 +1,10 @@
 import * as BackgroundTask from "expo-background-task";
-import { GeofencingEventType, GeofencingRegionState, type LocationObject, type LocationRegion } from "expo-location";
+import {
+  GeofencingEventType,
+  GeofencingRegionState,
+  type LocationObject,
+  type LocationRegion,
+} from "expo-location";
 import * as Notifications from "expo-notifications";
 import { defineTask, type TaskManagerTaskBody } from "expo-task-manager";
 import { Platform } from "react-native";

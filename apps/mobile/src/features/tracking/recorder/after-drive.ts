@@ -32,7 +32,9 @@ async function fileDrive(logbook: Logbook, { id, timeZone, drive }: FinishedDriv
 async function hideOvernightEnds(logbook: Logbook, nights: Point[]) {
   await logbook.load();
   const hidden = (place: Place) =>
-    place.point && !place.private && isOvernightPlace(nights, place.point) ? { ...place, private: true } : undefined;
+    place.point && !place.private && isOvernightPlace(nights, place.point)
+      ? { ...place, private: true }
+      : undefined;
   const edits = logbook
     .snapshot()
     .drives.filter(({ origin }) => origin.source === "auto")

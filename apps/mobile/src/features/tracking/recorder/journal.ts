@@ -94,7 +94,10 @@ async function collect(local: LocalData, journal: Journal, now: number): Promise
     ...journal,
     detector: state,
     quietSince: drives.length > 0 ? now : journal.quietSince,
-    finished: [...journal.finished, ...drives.map((drive) => ({ id: newId(), timeZone: deviceTimeZone(), drive }))],
+    finished: [
+      ...journal.finished,
+      ...drives.map((drive) => ({ id: newId(), timeZone: deviceTimeZone(), drive })),
+    ],
     missed: [...journal.missed, ...missed].filter(({ endAt }) => endAt > now - OFFER_MS),
   };
 }

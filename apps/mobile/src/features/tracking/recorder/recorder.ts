@@ -40,7 +40,10 @@ async function attend(work: (logbook: Logbook) => Promise<unknown>): Promise<voi
     if (fault === trackingStatus.snapshot().fault) return;
     trackingStatus.update({ fault });
     // With the storage full, these may fail too.
-    await Promise.allSettled([warnOfFault(fault), logbook && addToLog(logbook.local, [`Failed: ${kindOf(error)}`])]);
+    await Promise.allSettled([
+      warnOfFault(fault),
+      logbook && addToLog(logbook.local, [`Failed: ${kindOf(error)}`]),
+    ]);
   }
 }
 
@@ -55,7 +58,11 @@ async function run(logbook: Logbook, given: Step): Promise<Journal> {
   return journal;
 }
 
-type Happening = DetectorEvent extends infer Event ? (Event extends unknown ? Omit<Event, "now"> : never) : never;
+type Happening = DetectorEvent extends infer Event
+  ? Event extends unknown
+    ? Omit<Event, "now">
+    : never
+  : never;
 
 const taking =
   (happening: Happening): Step["change"] =>
@@ -88,10 +95,10 @@ async function review(logbook: Logbook, { log, restart, look }: Omit<Step, "chan
       async change(held, local) {
         const quietSince = held.automatic ? held.quietSince : Date.now();
         const journal = { ...held, automatic, quietSince };
-        const { outing, stay } = held.detector;
-        const goesOn = automatic || (outing?.manual && access.location !== "refused");
+        const { recording, fence } = statusOf(held.detector);
+        const goesOn = automatic || (recording?.manual && access.location !== "refused");
         // With no resting place known there is no fence, so GPS finds one.
-        const type = !goesOn ? "stop" : automatic && (look || (restart && !stay)) ? "wake" : "time";
+        const type = !goesOn ? "stop" : automatic && (look || (restart && !fence)) ? "wake" : "time";
         return taking({ type })(journal, local);
       },
     });

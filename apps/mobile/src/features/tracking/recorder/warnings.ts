@@ -4,8 +4,8 @@ import { statusOf, THRESHOLDS } from "@team-mileage/detection";
 import { Platform } from "react-native";
 import { deviceTimeZone } from "../../../ui/locale";
 import { device } from "../device/device";
-import { SILENCE, silenceIsOddAt } from "../silence";
 import { DETECTION_OFF } from "../settings-check";
+import { SILENCE, silenceIsOddAt } from "../silence";
 import type { Journal } from "./journal";
 
 const IDS = { off: "off", silence: "silence", starved: "starved", missed: "missed", fault: "fault" };
@@ -21,7 +21,11 @@ export async function warnAbout(logbook: Logbook, before: Journal, after: Journa
     if (after.automatic && at > Date.now()) await device.notify({ id: IDS.silence, ...SILENCE, at });
     else await device.withdraw(IDS.silence);
     if (before.automatic && !after.automatic && detectionEnabled) {
-      await device.notify({ id: IDS.off, title: DETECTION_OFF, body: "A setting changed. Open the app to fix it." });
+      await device.notify({
+        id: IDS.off,
+        title: DETECTION_OFF,
+        body: "A setting changed. Open the app to fix it.",
+      });
     }
   }
   if (after.missed.length > before.missed.length) {
