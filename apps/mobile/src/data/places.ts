@@ -1,6 +1,8 @@
 import type { Logbook } from "@team-mileage/client";
 import { createPlaceService, type PlaceService, type RoadRoute } from "@team-mileage/places";
 
+import { addressLookup } from "../platform/address-lookup";
+
 const RECENT_DRIVES = 500;
 const services = new WeakMap<Logbook, PlaceService>();
 
@@ -12,6 +14,7 @@ export function placesOf(logbook: Logbook): PlaceService {
     createPlaceService({
       favorites: async () => (await loaded()).favorites,
       recentDrives: async () => (await loaded()).drives.slice(0, RECENT_DRIVES),
+      geocoder: addressLookup(logbook.local),
       router: (from, to) => logbook.api.request<RoadRoute>("POST", "/routes", { body: { from, to } }),
     });
   services.set(logbook, service);

@@ -9,11 +9,11 @@ export interface Option<Value extends string = string> {
   value: Value;
   label: string;
   detail?: string;
+  /** On the right: a figure. */
+  aside?: string;
 }
 
-interface MarkProps {
-  label: string;
-  detail?: string;
+interface MarkProps extends Omit<Option, "value"> {
   checked: boolean;
   onChange(checked: boolean): void;
   /** Shows only the mark, as at the start of a row. */
@@ -25,6 +25,7 @@ function Marked({
   role,
   label,
   detail,
+  aside,
   checked,
   onChange,
   hideLabel,
@@ -54,6 +55,7 @@ function Marked({
           )}
         </View>
       )}
+      {aside && <Text strong={checked}>{aside}</Text>}
     </Touchable>
   );
 }
@@ -77,6 +79,7 @@ export function RadioList<Value extends string>({ label, options, value, onChang
           role="radio"
           label={option.label}
           detail={option.detail}
+          aside={option.aside}
           checked={option.value === value}
           onChange={() => onChange(option.value)}
         />

@@ -1,6 +1,9 @@
+import Pencil from "lucide-react-native/icons/pencil";
 import { View } from "react-native";
+import { Icon } from "./icon";
 import { Text } from "./text";
 import { space, themedStyles } from "./theme";
+import { Touchable } from "./touchable";
 
 interface EndsProps {
   from: string;
@@ -9,25 +12,40 @@ interface EndsProps {
   fromAside?: string;
   toAside?: string;
   strong?: boolean;
+  /** Makes each end a button that names its place. */
+  onName?(end: "start" | "end"): void;
 }
 
 /** A drive's two ends, behind the map's marks: a ring, a short line and a filled square. */
-export function Ends({ from, to, fromAside, toAside, strong }: EndsProps) {
+export function Ends({ from, to, fromAside, toAside, strong, onName }: EndsProps) {
   const styles = useStyles();
 
   function end(name: string, aside: string | undefined, first: boolean) {
-    return (
-      <View style={styles.end}>
+    const line = (
+      <>
         <View style={styles.marks}>
           <View style={[styles.link, !first && styles.drawn]} />
           <View style={first ? styles.ring : styles.square} />
           <View style={[styles.link, first && styles.drawn]} />
         </View>
-        <Text strong={strong} numberOfLines={2} style={styles.name}>
-          {name}
-        </Text>
+        <View style={styles.words}>
+          <Text strong={strong} numberOfLines={2} style={styles.name}>
+            {name}
+          </Text>
+          {onName && <Icon glyph={Pencil} color="textMuted" size={14} />}
+        </View>
         {aside && <Text color="textMuted">{aside}</Text>}
-      </View>
+      </>
+    );
+    if (!onName) return <View style={styles.end}>{line}</View>;
+    return (
+      <Touchable
+        aria-label={`${first ? "From" : "To"} ${name}${aside ? `, ${aside}` : ""}. Name this place`}
+        onPress={() => onName(first ? "start" : "end")}
+        style={styles.end}
+      >
+        {line}
+      </Touchable>
     );
   }
 
@@ -46,5 +64,6 @@ const useStyles = themedStyles((colors) => ({
   drawn: { backgroundColor: colors.route },
   ring: { width: 12, height: 12, borderRadius: 6, borderWidth: 2.5, borderColor: colors.route },
   square: { width: 10, height: 10, backgroundColor: colors.route },
-  name: { flex: 1, paddingVertical: 2 },
+  words: { flex: 1, flexDirection: "row", alignItems: "center", gap: space.sm },
+  name: { flexShrink: 1, paddingVertical: 2 },
 }));

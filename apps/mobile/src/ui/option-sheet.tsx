@@ -1,5 +1,5 @@
 import { foldText } from "@team-mileage/domain";
-import { useState } from "react";
+import { type ReactNode, useState } from "react";
 import { type ChoiceProps, RadioList } from "./choice";
 import { TextField } from "./form/text-field";
 import { Sheet } from "./sheet";
@@ -8,14 +8,22 @@ import { Text } from "./text";
 const SEARCH_FROM = 12;
 const MOST_SHOWN = 50;
 
+interface OptionSheetProps<Value extends string> extends ChoiceProps<Value> {
+  onClose(): void;
+  /** Above the options: what is being chosen for. */
+  header?: ReactNode;
+  footer?: ReactNode;
+}
+
 /** Picks one option and closes. A long list gets a search field. */
-export function OptionSheet<Value extends string>(props: ChoiceProps<Value> & { onClose(): void }) {
-  const { label, options, value, onChange, onClose } = props;
+export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>) {
+  const { label, options, value, onChange, onClose, header, footer } = props;
   const [search, setSearch] = useState("");
   const wanted = foldText(search);
   const matches = options.filter((option) => foldText(option.label).includes(wanted));
   return (
     <Sheet title={label} onClose={onClose}>
+      {header}
       {options.length >= SEARCH_FROM && <TextField label="Search" value={search} onChange={setSearch} />}
       <RadioList
         label={label}
@@ -28,6 +36,7 @@ export function OptionSheet<Value extends string>(props: ChoiceProps<Value> & { 
       />
       {matches.length === 0 && <Text color="textMuted">Nothing matches.</Text>}
       {matches.length > MOST_SHOWN && <Text color="textMuted">Search to see the rest.</Text>}
+      {footer}
     </Sheet>
   );
 }

@@ -1,9 +1,170 @@
-import { EmptyState, Screen } from "../../ui";
+import type { Drive } from "@team-mileage/client";
+import Plus from "lucide-react-native/icons/plus";
+import { useCallback, useState } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
+import { useSnapshot, useSyncStatus } from "../../data";
+import { navigate, setParams } from "../../navigation/navigate";
+import type { ScreenProps } from "../../navigation/screen-entry";
+import { Button, EmptyState, IconButton, Loading, Screen, Stack, space, Text, today } from "../../ui";
+import { RecordButton } from "../tracking/record-button";
+import { TrackingNotices } from "../tracking/tracking-notices";
+import { DrivesMenu } from "./drives-menu";
+import { Log } from "./log";
+import { LogControls } from "./log-controls";
+import type { LogView } from "./log-filter";
+import { MonthSummary } from "./month-summary";
+import { AttentionNotice, RepricedNotice, SyncNotice } from "./notices";
+import { SelectionBar } from "./selection-bar";
+import { ToClassify } from "./to-classify";
+import { useLogFilter } from "./use-log-filter";
+import { useSuggestions } from "./use-suggestions";
 
-export default function DrivesScreen() {
+/** From this window width the log has a pane beside it, for the pile or a drive's detail. */
+const TWO_PANES = 1000;
+
+const NO_FILTER = { view: null, vehicleId: null, month: null, search: "" };
+
+export default function DrivesScreen({ params }: ScreenProps<"Drives">) {
+  const twoPanes = useWindowDimensions().width >= TWO_PANES;
+  const empty = useSnapshot(({ drives }) => drives.length === 0);
+  const pulling = useSyncStatus("pulling");
+  const suggestions = useSuggestions();
+  const { filter, listed, change } = useLogFilter(params, suggestions);
+  const [selection, setSelection] = useState<ReadonlySet<string> | null>(null);
+  // Only what is listed is acted on, whatever was ticked under an earlier filter.
+  const selected = selection && listed.filter(({ id }) => selection.has(id));
+
+  const open = useCallback(
+    ({ id }: Drive) => (twoPanes ? setParams<"Drives">({ drive: id }) : navigate("DriveDetail", { id })),
+    [twoPanes],
+  );
+  const select = useCallback((drives: readonly Drive[], wanted: boolean) => {
+    setSelection((before) => {
+      const ids = new Set(before);
+      for (const { id } of drives) ids[wanted ? "add" : "delete"](id);
+      return ids;
+    });
+  }, []);
+
+  function review(view: LogView) {
+    change({ ...NO_FILTER, view });
+    setSelection(new Set());
+  }
+
+  function stopSelecting() {
+    if (filter.view !== "business" && filter.view !== "personal") change({ view: null });
+    setSelection(null);
+  }
+
+  const notices = (
+    <>
+      <TrackingNotices />
+      <SyncNotice />
+      <AttentionNotice />
+      <RepricedNotice />
+    </>
+  );
+  const actions = (
+    <>
+      <RecordButton />
+      <DrivesMenu />
+      <IconButton kind="primary" label="Add a drive" icon={Plus} onPress={() => navigate("AddDrive")} />
+    </>
+  );
+
+  if (empty) {
+    return (
+      <Screen title="Drives" width="page" actions={actions}>
+        {notices}
+        <EmptyState message="No drives yet. Take a drive with the app running, or add one manually.">
+          <Stack row wrap gap="sm" justify="center">
+            <Button kind="link" label="Import drives" onPress={() => navigate("Import")} />
+            <Button kind="link" label="Add from a trace file" onPress={() => navigate("AddTrace")} />
+          </Stack>
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const toClassify = <ToClassify suggestions={suggestions} onOpen={open} onReview={review} />;
+  const header = (
+    <Stack gap="sm">
+      {!selection && notices}
+      {!selection && (
+        <MonthSummary
+          month={filter.month ? `${filter.month}-01` : today()}
+          onMonth={(first) =>
+            change({ month: today().startsWith(first.slice(0, 7)) ? null : first.slice(0, 7) })
+          }
+        />
+      )}
+      {!selection && !twoPanes && toClassify}
+      <Stack style={!selection && styles.controls}>
+        <LogControls
+          filter={filter}
+          onChange={change}
+          onSelect={selection ? undefined : () => setSelection(new Set())}
+        />
+      </Stack>
+    </Stack>
+  );
+  const filtered = filter.view || filter.vehicleId || filter.month || filter.search;
+  const footer = (
+    <>
+      {pulling && <Loading label="Fetching older drives" />}
+      {listed.length === 0 && filtered && (
+        <EmptyState sketch="search" message="No drives match.">
+          <Button label="Clear filters" onPress={() => change(NO_FILTER)} />
+        </EmptyState>
+      )}
+      {listed.length === 0 && !filtered && (
+        <Text color="textMuted" style={styles.controls}>
+          Drives that you classify are listed here, day by day.
+        </Text>
+      )}
+    </>
+  );
+
   return (
-    <Screen title="Drives">
-      <EmptyState message="No drives yet. Take a drive with the app running, or add one manually." />
+    <Screen
+      title={selection ? "Select drives" : "Drives"}
+      width={twoPanes ? "page" : "form"}
+      scroll={false}
+      actions={selection ? <Button label="Done" onPress={stopSelecting} /> : actions}
+      footer={
+        selected && (
+          <SelectionBar
+            drives={selected}
+            onSelectAll={selected.length < listed.length ? () => select(listed, true) : undefined}
+            onClear={() => setSelection(new Set())}
+            onDone={selected.length < listed.length ? () => setSelection(new Set()) : stopSelecting}
+          />
+        )
+      }
+    >
+      <Stack row fill gap="xxl" align="stretch">
+        <Log
+          drives={listed}
+          suggestions={suggestions}
+          selection={selection}
+          openId={twoPanes ? params.drive : undefined}
+          header={header}
+          footer={footer}
+          onOpen={open}
+          onSelect={select}
+        />
+        {twoPanes && !selection && (
+          <ScrollView tabIndex={0} style={styles.pane} contentContainerStyle={styles.paneContent}>
+            {toClassify}
+          </ScrollView>
+        )}
+      </Stack>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { marginTop: space.lg },
+  pane: { flex: 1, marginHorizontal: -space.lg },
+  paneContent: { paddingHorizontal: space.lg, paddingBottom: space.xxl },
+});

@@ -5,6 +5,11 @@ declare module "../../navigation/screen-entry" {
     Drives: {
       /** On a wide window, the drive that is open beside the list. */
       drive?: string;
+      /** "2026-12". Left out, the summary is of this month and the log goes all the way back. */
+      month?: string;
+      /** Which drives the log lists. Left out, the classified ones. */
+      show?: string;
+      vehicle?: string;
     };
   }
 }

@@ -1,0 +1,91 @@
+import type { Drive } from "@team-mileage/client";
+import type { Classification, Place } from "@team-mileage/domain";
+import { memo } from "react";
+import { View } from "react-native";
+import { useAccount, useVehicles } from "../../data";
+import { dateText, distanceText, durationText, space, Text, Touchable, themedStyles } from "../../ui";
+import { RouteMap } from "../map/route-map";
+import { DriveEnds, useDriveName } from "./drive-ends";
+import { ClassificationKey } from "./drive-keys";
+import { DriveMarks } from "./drive-marks";
+
+interface DriveCardProps {
+  drive: Drive;
+  suggestion: Classification | undefined;
+  mapHeight: number;
+  onOpen(drive: Drive): void;
+  onName(place: Place): void;
+}
+
+/** The face of a card. It answers "which drive was that?" with nothing to open. */
+export const DriveCard = memo(function DriveCard(props: DriveCardProps) {
+  const { drive, suggestion, mapHeight, onOpen, onName } = props;
+  const styles = useStyles();
+  const { unit } = useAccount().team;
+  const vehicles = useVehicles();
+  const name = useDriveName(drive);
+  const { startAt, endAt } = drive.times;
+  const facts = [
+    endAt > startAt && durationText(endAt - startAt),
+    vehicles.length > 1 && vehicles.find(({ id }) => id === drive.vehicleId)?.name,
+    drive.waiting && "waiting to sync",
+  ].filter(Boolean);
+  const distance = distanceText(drive.distance.metres, unit);
+
+  return (
+    <>
+      <Touchable
+        aria-label={`Open ${name}, ${dateText(drive.date, "day")}, ${distance}`}
+        onPress={() => onOpen(drive)}
+      >
+        <RouteMap
+          label={`Map of the drive from ${name}`}
+          start={drive.start.point}
+          end={drive.end.point}
+          polyline={drive.route?.polyline}
+          unit={unit}
+          height={mapHeight}
+        />
+        <View style={styles.caption}>
+          <Text style={styles.when}>
+            <Text strong>{dateText(drive.date, "day")}</Text>
+            <Text color="textMuted">{facts.map((fact) => ` · ${fact}`).join("")}</Text>
+          </Text>
+          <Text variant="title">
+            {drive.distance.basis === "estimated" && <Text color="textMuted">about </Text>}
+            {distance}
+          </Text>
+        </View>
+      </Touchable>
+      {suggestion && (
+        <View style={styles.suggestion}>
+          <ClassificationKey choice={suggestion} prefix="Suggested: " />
+        </View>
+      )}
+      <View style={styles.ends}>
+        <DriveEnds drive={drive} strong times onPressEnd={(end) => onName(drive[end])} />
+      </View>
+      <View style={styles.marks}>
+        <DriveMarks drive={drive} />
+      </View>
+    </>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  caption: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    justifyContent: "space-between",
+    columnGap: space.md,
+    paddingTop: space.md,
+    paddingHorizontal: space.lg,
+    borderTopColor: colors.text,
+    borderTopWidth: 1,
+  },
+  when: { flexShrink: 1 },
+  suggestion: { position: "absolute", top: space.sm, left: space.sm, right: 40, pointerEvents: "none" },
+  ends: { paddingHorizontal: space.lg },
+  marks: { gap: space.xs, paddingHorizontal: space.xs, paddingBottom: space.xs },
+}));

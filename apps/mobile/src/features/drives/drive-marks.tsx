@@ -1,0 +1,47 @@
+import type { Drive } from "@team-mileage/client";
+import type { Doubt } from "@team-mileage/domain";
+import { useAccount, useLogbook } from "../../data";
+import { Banner, distanceText, timesText, toast, toastError } from "../../ui";
+import { useClassify } from "./use-classify";
+import { useOverlap } from "./use-overlap";
+
+const DOUBTS: Record<Doubt, string> = {
+  transit: "This may have been a bus or a train.",
+  cycling: "This may have been a bicycle ride.",
+};
+
+/** Banners for what a driver should know before claiming a drive, each with its remedy. */
+export function DriveMarks({ drive }: { drive: Drive }) {
+  const logbook = useLogbook();
+  const classify = useClassify();
+  const { unit } = useAccount().team;
+  const other = useOverlap(drive);
+  const { doubt, interrupted, mocked } = drive.origin;
+
+  const notDriving = () => classify([drive], { status: "personal", kind: "notDriving" });
+  const bin = (loser: Drive, message: string) =>
+    logbook.deleteDrive(loser.id).then((done) => toast(message, done), toastError);
+
+  return (
+    <>
+      {doubt && drive.classification.status === "unclassified" && (
+        <Banner message={DOUBTS[doubt]} action={{ label: "I wasn't driving", onPress: notDriving }} />
+      )}
+      {interrupted && drive.distance.basis === "recorded" && (
+        <Banner message="Recording stopped before the car did. Check the end and the distance." />
+      )}
+      {mocked && <Banner message="The phone reported a simulated position during this drive." />}
+      {other && (
+        <Banner
+          message={`Overlaps another drive: ${timesText(other.times)}, ${distanceText(other.distance.metres, unit)}.`}
+          // Keeping the copy must not take a claim away unseen.
+          action={
+            other.classification.status === "business" && drive.classification.status !== "business"
+              ? { label: "Keep the business one", onPress: () => bin(drive, "This drive is in the bin.") }
+              : { label: "Keep this one", onPress: () => bin(other, "The other drive is in the bin.") }
+          }
+        />
+      )}
+    </>
+  );
+}

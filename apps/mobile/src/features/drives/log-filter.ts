@@ -1,0 +1,78 @@
+import type { Drive, Snapshot } from "@team-mileage/client";
+import { foldText, type LocalDate, ownLabel } from "@team-mileage/domain";
+import type { Suggestions } from "./use-suggestions";
+
+export const isAutomatic = ({ classification }: Drive) =>
+  classification.status === "personal" && classification.auto === true;
+
+const hasStatus = (status: string) => (drive: Drive) => drive.classification.status === status;
+
+export const VIEWS = {
+  business: { label: "Business", holds: hasStatus("business") },
+  personal: { label: "Personal", holds: hasStatus("personal") },
+  automatic: { label: "Outside work hours", holds: isAutomatic },
+  unclassified: { label: "Unclassified", holds: hasStatus("unclassified") },
+  suggested: { label: "Suggested", holds: ({ id }: Drive, suggestions: Suggestions) => suggestions.has(id) },
+  all: { label: "All drives", holds: () => true },
+};
+export type LogView = keyof typeof VIEWS;
+
+export interface LogFilter {
+  /** Null for the classified drives. */
+  view: LogView | null;
+  vehicleId: string | null;
+  /** "2026-12". */
+  month: string | null;
+  search: string;
+}
+
+/** Gives the text that a drive is found by. Each drive's is worked out once, at the first search. */
+export function searchIndex({ favorites, vehicles, purposes }: Pick<Snapshot, SearchedParts>) {
+  const texts = new WeakMap<Drive, string>();
+  function read({ start, end, notes, vehicleId, classification: choice }: Drive) {
+    const ends = [start, end].flatMap((place) => [ownLabel(place, favorites), place.address, place.town]);
+    const purpose = choice.status === "business" ? purposes.get(choice.purposeId)?.purpose.name : "";
+    return foldText([...ends, notes, purpose, vehicles.find(({ id }) => id === vehicleId)?.name].join(" "));
+  }
+  return (drive: Drive): string => {
+    const text = texts.get(drive) ?? read(drive);
+    texts.set(drive, text);
+    return text;
+  };
+}
+type SearchedParts = "favorites" | "vehicles" | "purposes";
+
+export function filterDrives(
+  drives: readonly Drive[],
+  { view, vehicleId, month, search }: LogFilter,
+  suggestions: Suggestions,
+  textOf: (drive: Drive) => string,
+): Drive[] {
+  const words = foldText(search).split(" ").filter(Boolean);
+  return drives.filter(
+    (drive) =>
+      (view ? VIEWS[view].holds(drive, suggestions) : drive.classification.status !== "unclassified") &&
+      (!vehicleId || drive.vehicleId === vehicleId) &&
+      (!month || drive.date.startsWith(month)) &&
+      words.every((word) => textOf(drive).includes(word)),
+  );
+}
+
+export interface Day {
+  date: LocalDate;
+  drives: Drive[];
+}
+
+/** The newest drives, about `count` of them in whole days, each day followed by its drives. */
+export function logLines(drives: readonly Drive[], count: number): (Day | Drive)[] {
+  const earliest = drives[count]?.date ?? "";
+  const days = new Map<LocalDate, Day>();
+  for (const drive of drives) {
+    if (drive.date < earliest) continue;
+    const day = days.get(drive.date) ?? { date: drive.date, drives: [] };
+    days.set(drive.date, day);
+    day.drives.push(drive);
+  }
+  // Drives in different zones can be out of order by date.
+  return [...days.values()].sort((a, b) => (a.date < b.date ? 1 : -1)).flatMap((day) => [day, ...day.drives]);
+}

@@ -1,0 +1,130 @@
+import type { Drive } from "@team-mileage/client";
+import { addDays, type Classification, yearOf } from "@team-mileage/domain";
+import { memo } from "react";
+import { View } from "react-native";
+import { useAccount } from "../../data";
+import {
+  Checkbox,
+  dateText,
+  distanceText,
+  moneyText,
+  SectionHeading,
+  Stack,
+  size,
+  space,
+  Text,
+  Touchable,
+  themedStyles,
+  timeText,
+  today,
+} from "../../ui";
+import { DriveEnds, useDriveName } from "./drive-ends";
+import { DriveKeys } from "./drive-keys";
+import type { Day } from "./log-filter";
+import { totalMetres } from "./totals";
+
+interface Selectable {
+  /** Undefined while the driver is not selecting. */
+  selected: boolean | undefined;
+  onSelect(drives: readonly Drive[], selected: boolean): void;
+}
+
+function dayName(date: string): string {
+  const now = today();
+  if (date === now) return "Today";
+  if (date === addDays(now, -1)) return "Yesterday";
+  return dateText(date, yearOf(date) === yearOf(now) ? "day" : "date");
+}
+
+export function DayHeading({ day, selected, onSelect }: Selectable & { day: Day }) {
+  const styles = useStyles();
+  const { unit } = useAccount().team;
+  const name = dayName(day.date);
+  return (
+    <View style={styles.day}>
+      <SectionHeading
+        title={name}
+        aside={
+          <Stack row gap="xs">
+            <Text color="textMuted">{distanceText(totalMetres(day.drives, unit), unit)}</Text>
+            {selected !== undefined && (
+              <Checkbox
+                hideLabel
+                label={`All of ${name}`}
+                checked={selected}
+                onChange={(checked) => onSelect(day.drives, checked)}
+              />
+            )}
+          </Stack>
+        }
+      />
+    </View>
+  );
+}
+
+interface DriveRowProps extends Selectable {
+  drive: Drive;
+  suggestion: Classification | undefined;
+  /** Its detail is open beside the list. */
+  current: boolean;
+  onOpen(drive: Drive): void;
+}
+
+/** A line of the log. Holding it starts a selection. */
+export const DriveRow = memo(function DriveRow(props: DriveRowProps) {
+  const { drive, suggestion, current, selected, onOpen, onSelect } = props;
+  const styles = useStyles();
+  const { unit } = useAccount().team;
+  const name = useDriveName(drive);
+  const time = timeText(drive.times.startAt, drive.times.timeZone);
+  const selecting = selected !== undefined;
+  const toggle = () => onSelect([drive], !selected);
+  return (
+    <View style={[styles.row, (current || selected) && styles.current]}>
+      <Touchable
+        aria-current={current}
+        onPress={selecting ? toggle : () => onOpen(drive)}
+        onLongPress={toggle}
+        style={[styles.content, selecting && styles.narrowed]}
+      >
+        <Stack row gap="md" align="flex-start">
+          <View style={styles.fill}>
+            <DriveEnds drive={drive} />
+          </View>
+          <Stack gap="xs" align="flex-end" style={styles.figures}>
+            <Text strong>{distanceText(drive.distance.metres, unit)}</Text>
+            {drive.rate && drive.valueCents !== null && (
+              <Text strong color="business">
+                {moneyText(drive.valueCents, drive.rate.currency)}
+              </Text>
+            )}
+          </Stack>
+        </Stack>
+        <Stack row gap="md">
+          <View style={styles.fill}>
+            <DriveKeys drive={drive} suggestion={suggestion} />
+          </View>
+          <Text variant="caption" color="textMuted">
+            {time}
+          </Text>
+        </Stack>
+      </Touchable>
+      {selecting && <Checkbox hideLabel label={`${name}, ${time}`} checked={selected} onChange={toggle} />}
+    </View>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  day: { justifyContent: "flex-end", minHeight: size.target + space.sm },
+  row: {
+    flexDirection: "row",
+    backgroundColor: colors.surface,
+    borderBottomColor: colors.rule,
+    borderBottomWidth: 1,
+  },
+  current: { backgroundColor: colors.land },
+  content: { flex: 1, gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md },
+  narrowed: { paddingRight: 0 },
+  fill: { flex: 1 },
+  figures: { paddingTop: 2 },
+}));

@@ -1,0 +1,71 @@
+import { FlashList } from "@shopify/flash-list";
+import type { Drive } from "@team-mileage/client";
+import { type ReactElement, useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { space } from "../../ui";
+import { logLines } from "./log-filter";
+import { DayHeading, DriveRow } from "./log-rows";
+import type { Suggestions } from "./use-suggestions";
+
+/** The list lays out every line that it is given on each change, so it is given them as they are reached. */
+const PAGE = 100;
+
+interface LogProps {
+  drives: readonly Drive[];
+  suggestions: Suggestions;
+  /** Null while the driver is not selecting. */
+  selection: ReadonlySet<string> | null;
+  openId: string | undefined;
+  header: ReactElement;
+  footer: ReactElement;
+  onOpen(drive: Drive): void;
+  onSelect(drives: readonly Drive[], selected: boolean): void;
+}
+
+/** Drives by day, newest first. Only the lines in view are drawn. */
+export function Log({ drives, suggestions, selection, openId, header, footer, onOpen, onSelect }: LogProps) {
+  const [count, setCount] = useState(PAGE);
+  const lines = useMemo(() => logLines(drives, count), [drives, count]);
+  return (
+    <View style={styles.bleed}>
+      <FlashList
+        data={lines}
+        keyExtractor={(line) => ("id" in line ? line.id : line.date)}
+        getItemType={(line) => ("id" in line ? "drive" : "day")}
+        renderItem={({ item }) =>
+          "id" in item ? (
+            <DriveRow
+              drive={item}
+              suggestion={suggestions.get(item.id)}
+              current={item.id === openId}
+              selected={selection?.has(item.id)}
+              onOpen={onOpen}
+              onSelect={onSelect}
+            />
+          ) : (
+            <DayHeading
+              day={item}
+              selected={selection ? item.drives.every(({ id }) => selection.has(id)) : undefined}
+              onSelect={onSelect}
+            />
+          )
+        }
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        onEndReached={() => setCount(Math.max(PAGE, lines.length * 2))}
+        onEndReachedThreshold={2}
+        // Otherwise a drive that joins the log would push the pile out of view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A dragged card is cut off at the screen's edge, not at the gutter.
+  bleed: { flex: 1, marginHorizontal: -space.lg },
+  // The last line can be scrolled clear of a toast.
+  content: { paddingHorizontal: space.lg, paddingBottom: 3 * space.xxl },
+});

@@ -1,0 +1,87 @@
+import type { Drive } from "@team-mileage/client";
+import { type LocalDate, monthOf, type Team } from "@team-mileage/domain";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { View } from "react-native";
+import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
+import { useAccount, useDrives, useSnapshot, useSyncStatus } from "../../data";
+import { dateText, distanceText, IconButton, Key, moneyText, numberText, Stack, Text, today } from "../../ui";
+import { totalCents, totalMetres } from "./totals";
+
+const SWIPE = 48;
+
+/** The business drives of a date's month. A former team's are left out, as they are from the report. */
+export function businessIn(drives: readonly Drive[], date: LocalDate, team: Team): Drive[] {
+  const { from, to } = monthOf(date);
+  return drives.filter(
+    (drive) =>
+      drive.date >= from &&
+      drive.date <= to &&
+      drive.classification.status === "business" &&
+      (drive.teamId ?? team.id) === team.id,
+  );
+}
+
+interface MonthSummaryProps {
+  /** Any date in it. */
+  month: LocalDate;
+  onMonth(first: LocalDate): void;
+}
+
+export function MonthSummary({ month, onMonth }: MonthSummaryProps) {
+  const { team } = useAccount();
+  const drives = useDrives();
+  const { from, to } = monthOf(month);
+  const business = businessIn(drives, month, team);
+  const left = useSnapshot(({ unclassified }) => unclassified).filter(
+    ({ date }) => date >= from && date <= to,
+  ).length;
+  const waiting = business.filter((drive) => drive.waiting).length;
+  const unrated = business.filter((drive) => !drive.rate).length;
+  const reading = useSnapshot(({ loaded }) => loaded !== "all");
+  const pulling = useSyncStatus("pulling");
+  const oldest = drives.at(-1)?.date ?? from;
+
+  const earlier = oldest < from ? () => onMonth(monthOf(month, -1).from) : undefined;
+  const later = to < today() ? () => onMonth(monthOf(month, 1).from) : undefined;
+  const pan = usePanGesture({
+    runOnJS: true,
+    activeOffsetX: [-12, 12],
+    failOffsetY: [-16, 16],
+    onDeactivate({ translationX, canceled }) {
+      if (!canceled && Math.abs(translationX) > SWIPE) (translationX > 0 ? earlier : later)?.();
+    },
+  });
+
+  return (
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View role="group" aria-label="Monthly summary" collapsable={false}>
+        <Stack row gap="none">
+          <Stack fill gap="none">
+            <Text color="textMuted">{dateText(month, "month")}</Text>
+            <Stack row wrap gap="sm">
+              <Text variant="figure" color="business">
+                {moneyText(totalCents(business), team.currency)}
+              </Text>
+              {business.some(({ rate }) => rate?.provisional) && <Key tone="warning" label="Provisional" />}
+              {unrated > 0 && <Key tone="warning" label={`${numberText(unrated)} with no rate`} />}
+              {(reading || pulling) && oldest >= from && <Key label="Still counting" />}
+            </Stack>
+          </Stack>
+          <IconButton
+            label="Earlier month"
+            icon={ChevronLeft}
+            disabled={!earlier}
+            onPress={() => earlier?.()}
+          />
+          <IconButton label="Later month" icon={ChevronRight} disabled={!later} onPress={() => later?.()} />
+        </Stack>
+        <Text color="textMuted">
+          <Text strong>{distanceText(totalMetres(business, team.unit), team.unit)}</Text> business
+          {left > 0 && ` · ${numberText(left)} unclassified`}
+          {waiting > 0 && ` · ${numberText(waiting)} waiting`}
+        </Text>
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,143 @@
+import type { Drive } from "@team-mileage/client";
+import type { Classification, Place } from "@team-mileage/domain";
+import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import ArrowRight from "lucide-react-native/icons/arrow-right";
+import { useEffect, useState } from "react";
+import { View } from "react-native";
+import { useAccount, useSnapshot } from "../../data";
+import { Button, moneyText, radius, Stack, size, space, themedStyles } from "../../ui";
+import { DriveCard } from "./drive-card";
+import { NamePlaceSheet } from "./name-place-sheet";
+import { PurposeSheet, useOfferedPurposes } from "./purpose-sheet";
+import { type Side, SwipeCard, THROW_MS } from "./swipe-card";
+import { worthWith } from "./totals";
+import { useClassify } from "./use-classify";
+import { useKeys } from "./use-keys";
+
+interface PileProps {
+  suggestions: ReadonlyMap<string, Classification>;
+  mapHeight: number;
+  /** Whether the arrow keys classify. */
+  keys: boolean;
+  onOpen(drive: Drive): void;
+}
+
+/** The unclassified drives as a stack of cards, newest on top. */
+export function Pile({ suggestions, mapHeight, keys, onOpen }: PileProps) {
+  const styles = useStyles();
+  const classify = useClassify();
+  const { currency } = useAccount().team;
+  const [usual] = useOfferedPurposes();
+  const purposes = useSnapshot((snapshot) => snapshot.purposes);
+  const unclassified = useSnapshot((snapshot) => snapshot.unclassified);
+  // A swiped card leaves at once, without waiting for the store, and comes back if it is not saved.
+  const [saving, setSaving] = useState<readonly string[]>([]);
+  const [asking, setAsking] = useState<Drive | null>(null);
+  const [thrown, setThrown] = useState<{ drive: Drive; side: Side } | null>(null);
+  const [naming, setNaming] = useState<Place | null>(null);
+
+  const [top, next, third] = unclassified
+    .slice(0, saving.length + 4)
+    .filter(({ id }) => id !== asking?.id && !saving.includes(id));
+
+  useEffect(() => {
+    if (!thrown) return;
+    const timer = setTimeout(() => setThrown(null), THROW_MS);
+    return () => clearTimeout(timer);
+  }, [thrown]);
+
+  async function save(drive: Drive, choice: Classification) {
+    setSaving((ids) => [...ids, drive.id]);
+    await classify([drive], choice);
+    setSaving((ids) => ids.filter((id) => id !== drive.id));
+  }
+
+  function swipe(drive: Drive | undefined, side: Side) {
+    if (!drive) return;
+    setThrown({ drive, side });
+    if (side === "business") setAsking(drive);
+    else void save(drive, { status: "personal" });
+  }
+
+  useKeys(keys ? { ArrowLeft: () => swipe(top, "personal"), ArrowRight: () => swipe(top, "business") } : {});
+
+  function card(drive: Drive, place: "top" | "under" | Side) {
+    const worth = usual ? worthWith([drive], usual.id, purposes) : null;
+    return (
+      <SwipeCard
+        key={drive.id}
+        place={place}
+        worth={worth === null ? undefined : moneyText(worth, currency)}
+        onSwipe={(side) => swipe(drive, side)}
+      >
+        <DriveCard
+          drive={drive}
+          suggestion={suggestions.get(drive.id)}
+          mapHeight={mapHeight}
+          onOpen={onOpen}
+          onName={setNaming}
+        />
+      </SwipeCard>
+    );
+  }
+
+  const leaving = thrown && ![top?.id, next?.id].includes(thrown.drive.id) ? thrown : null;
+  return (
+    <Stack gap="md">
+      <View>
+        <View role="group" aria-label="Next drive to classify" style={!top && { height: mapHeight * 2 }}>
+          {[
+            leaving && card(leaving.drive, leaving.side),
+            top && card(top, "top"),
+            next && card(next, "under"),
+          ]}
+        </View>
+        <View style={[styles.edge, !next && styles.none]} />
+        <View style={[styles.edge, styles.lower, !third && styles.none]} />
+      </View>
+      <Stack row wrap gap="md">
+        <Button
+          kind="personal"
+          label="Personal"
+          icon={ArrowLeft}
+          onPress={() => swipe(top, "personal")}
+          style={styles.choice}
+        />
+        <Button
+          kind="business"
+          label="Business"
+          icon={ArrowRight}
+          onPress={() => swipe(top, "business")}
+          style={[styles.choice, styles.mirrored]}
+        />
+      </Stack>
+      {asking && (
+        <PurposeSheet
+          drives={[asking]}
+          onPick={(purposeId) => save(asking, { status: "business", purposeId })}
+          onClose={() => setAsking(null)}
+        />
+      )}
+      {naming && <NamePlaceSheet place={naming} onClose={() => setNaming(null)} />}
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  // The edges of the cards further down.
+  edge: {
+    zIndex: -1,
+    height: 5,
+    marginHorizontal: space.sm,
+    backgroundColor: colors.surface,
+    borderColor: colors.outline,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderBottomLeftRadius: radius.control,
+    borderBottomRightRadius: radius.control,
+  },
+  lower: { marginHorizontal: space.lg },
+  none: { opacity: 0 },
+  choice: { flexGrow: 1, flexBasis: "40%", minWidth: "auto", minHeight: size.target + space.sm },
+  mirrored: { flexDirection: "row-reverse" },
+}));

@@ -1,0 +1,35 @@
+import type { Drive } from "@team-mileage/client";
+import type { Classification } from "@team-mileage/domain";
+import { useLogbook } from "../../data";
+import { countText, moneyText, toast, toastError } from "../../ui";
+import { worthWith } from "./totals";
+
+/** Classifies drives and says so, with an undo. It resolves to whether that was saved, and says why if not. */
+export function useClassify() {
+  const logbook = useLogbook();
+
+  function outcome(drives: readonly Drive[], choice: Classification): string {
+    const count = drives.length > 1 ? `${countText(drives.length, "drive")}: ` : "";
+    if (choice.status === "unclassified") return `${count}Back in the pile.`;
+    if (choice.status === "personal") {
+      if (choice.kind === "notDriving") return `${count}Left out of your vehicle's miles.`;
+      return `${count}Personal. Only you can see ${count ? "them" : "it"}.`;
+    }
+    const { purposes } = logbook.snapshot();
+    const entry = purposes.get(choice.purposeId);
+    const worth = worthWith(drives, choice.purposeId, purposes);
+    const value = entry && worth !== null ? moneyText(worth, entry.book.currency) : "no rate yet";
+    return `${count}${entry?.purpose.name}, ${value}.`;
+  }
+
+  return async (drives: readonly Drive[], choice: Classification): Promise<boolean> => {
+    try {
+      const ids = drives.map(({ id }) => id);
+      toast(outcome(drives, choice), await logbook.classify(ids, choice));
+      return true;
+    } catch (error) {
+      toastError(error);
+      return false;
+    }
+  };
+}
