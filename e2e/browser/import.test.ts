@@ -111,6 +111,7 @@ test("a driver maps a spreadsheet's columns, is asked what it leaves open, and i
   await press(page, "Preview");
 
   await page.getByRole("radio", { name: "Share as already reimbursed", checked: true }).waitFor();
+  await page.getByText(/1 business drive will be shared with .*, as already reimbursed/).waitFor();
   await screenshot(page, "import-sharing");
   expect((await admin.get("/reports")).totals.drives).toBe(0);
   await press(page, "Import 1 drive");

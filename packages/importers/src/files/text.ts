@@ -10,7 +10,9 @@ const CHUNK_BYTES = 65_536;
 /** Hands over a file's text piece by piece, with "\n" for every kind of line end. */
 export function* readText(bytes: Uint8Array, take: (text: string) => void): Work<void> {
   // Encodings differ only past ASCII, so the sample starts near there, on a whole UTF-16 unit.
-  const from = Math.max(0, bytes.findIndex((byte) => byte > 127) - 512) & ~1;
+  let ascii = 0;
+  while ((bytes[ascii] ?? 128) < 128) ascii += 1;
+  const from = Math.max(0, ascii - 512) & ~1;
   const encoding = normalizeEncoding(detect(bytes.subarray(from, from + SAMPLE_BYTES)) ?? "");
   if (!encoding || encoding === "replacement")
     invalid("This file is not text that can be read. Save it as UTF-8.");

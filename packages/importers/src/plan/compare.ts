@@ -56,6 +56,26 @@ function busyTimes(drives: LoggedDrive[]): (times: Times) => boolean {
   };
 }
 
+/** Asked of each draft in turn, gives the earlier one that it repeats. Keys are made only where starts collide. */
+function repeatFinder(drafts: readonly Compared[]): (index: number) => number | undefined {
+  const byStart = new Map<number, number>();
+  const byKey = new Map<string, number>();
+  function firstWithKey(index: number): number {
+    const { times, distance, start, end, exportedId } = drafts[index] as Compared;
+    const key = [times.startAt, distance.metres, start.address, end.address, exportedId].join("\n");
+    if (!byKey.has(key)) byKey.set(key, index);
+    return byKey.get(key) ?? index;
+  }
+  return (index) => {
+    const start = Math.floor((drafts[index] as Compared).times.startAt / MINUTE_MS);
+    const earlier = byStart.get(start);
+    if (earlier === undefined) return void byStart.set(start, index);
+    firstWithKey(earlier);
+    const first = firstWithKey(index);
+    return first === index ? undefined : first;
+  };
+}
+
 interface OnDate {
   date: string;
   metres: number;
@@ -111,7 +131,7 @@ export function* compare(
   yield* stretch(indexLog, 0, 0.4);
 
   const isBusy = busyTimes(timed);
-  const firsts = new Map<string, number>();
+  const firstAlike = repeatFinder(drafts);
   const unmatched = { timed: [] as OnDate[], dated: [] as OnDate[] };
   const results: { standing: Standing; repeats?: number }[] = [];
   const lookUp = each(drafts, (draft, index) => {
@@ -129,15 +149,7 @@ export function* compare(
         index,
       });
     }
-    const key = [
-      times.startAt,
-      distance.metres,
-      draft.start.address,
-      draft.end.address,
-      draft.exportedId,
-    ].join();
-    const repeats = firsts.get(key);
-    if (repeats === undefined) firsts.set(key, index);
+    const repeats = firstAlike(index);
     if (clock !== "date" && isBusy(times)) results.push({ standing: "overlap" });
     else results.push(repeats === undefined ? { standing: "new" } : { standing: "repeat", repeats });
   });

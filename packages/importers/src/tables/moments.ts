@@ -19,13 +19,18 @@ const MONTHS = "january february march april may june july august september octo
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
 const YEAR = String.raw`(\d{4}|\d\d)(?![\d:])`;
 const DAY = String.raw`(\d\d?)(?:st|nd|rd|th|\.)?`;
+const MONTH_FIRST = { month: 1, day: 2, year: 3 };
+const YEAR_FIRST = { year: 1, month: 2, day: 3 };
 /** Each with the group that holds its year, month and day. */
 const DATES = [
-  { pattern: new RegExp(String.raw`^(\d\d?)[-/.] ?(\d\d?)[-/.] ?${YEAR}`), at: [3, 1, 2], open: true },
-  { pattern: /^(\d{4})[-/.年] ?(\d\d?|[a-z]{3})[-/.月] ?(\d\d?)(?!\d)[日.]?/, at: [1, 2, 3] },
-  { pattern: /^(\d{4})(\d\d)(\d\d)(?!\d)/, at: [1, 2, 3] },
-  { pattern: new RegExp(`^${DAY}[ /-]?(?:of )?([a-z]{3,9})\\.?[ /,-]*${YEAR}`), at: [3, 2, 1] },
-  { pattern: new RegExp(`^([a-z]{3,9})\\.?[ /-]?${DAY}[ /,-]+${YEAR}`), at: [3, 1, 2] },
+  { pattern: new RegExp(String.raw`^(\d\d?)[-/.] ?(\d\d?)[-/.] ?${YEAR}`), at: MONTH_FIRST, open: true },
+  { pattern: /^(\d{4})[-/.年] ?(\d\d?|[a-z]{3})[-/.月] ?(\d\d?)(?!\d)[日.]?/, at: YEAR_FIRST },
+  { pattern: /^(\d{4})(\d\d)(\d\d)(?!\d)/, at: YEAR_FIRST },
+  {
+    pattern: new RegExp(`^${DAY}[ /-]?(?:of )?([a-z]{3,9})\\.?[ /,-]*${YEAR}`),
+    at: { day: 1, month: 2, year: 3 },
+  },
+  { pattern: new RegExp(`^([a-z]{3,9})\\.?[ /-]?${DAY}[ /,-]+${YEAR}`), at: MONTH_FIRST },
 ] as const;
 const TIME =
   /^(\d\d?)(?:[:.h](\d\d)(?:[:.](\d\d)(?:[.,]\d+)?)?)? ?(?:([ap])\.? ?m?\.?)? ?(z|(?:utc|gmt)?(?:[+-]\d\d?:?(?:\d\d)?)?|[ecmp][sd]t)$/;
@@ -47,8 +52,13 @@ const two = (value: number | string) => String(value).padStart(2, "0");
 /** "2026-03-09T08:30:00", to the nearest second. */
 export const wallText = (ms: number) => new Date(Math.round(ms / 1000) * 1000).toISOString().slice(0, 19);
 
+/** In lower case and without a weekday. Most cells need no folding, which is slow. */
+const plain = (cell: string) =>
+  /^[\d/:-]+( [\d:]+)?$/.test(cell) ? cell : foldText(cell.slice(0, 80)).replace(WEEKDAY, "");
+
 /** Spells out a spreadsheet's day number, or epoch seconds or milliseconds. */
 function spelled(text: string): string {
+  if (!/^\d{5}/.test(text)) return text;
   if (/^[2-6]\d{4}([.,]\d+)?$/.test(text)) {
     const wall = wallText(SERIAL_EPOCH + Number(text.replace(",", ".")) * DAY_MS).toLowerCase();
     return text.length === 5 ? wall.slice(0, 10) : wall;
@@ -69,15 +79,15 @@ function parseTime(text: string): Moment | null {
 
 /** A date, a time or both. Null if the text is anything else. */
 export function parseMoment(cell: string): Moment | null {
-  if (cell.length > 80) return null;
-  const text = spelled(/^[\d/:-]+( [\d:]+)?$/.test(cell) ? cell : foldText(cell).replace(WEEKDAY, ""));
+  const text = spelled(plain(cell));
   for (const date of DATES) {
     const match = date.pattern.exec(text);
     if (!match) continue;
-    const [yearText = "", monthText = "", dayText] = date.at.map((group) => match[group]);
+    const yearText = match[date.at.year] ?? "";
+    const monthText = match[date.at.month] ?? "";
     const year = Number(yearText) + (yearText.length === 4 ? 0 : Number(yearText) < 70 ? 2000 : 1900);
     const month = Number(monthText) || MONTHS.findIndex((name) => name.startsWith(monthText)) + 1;
-    const day = { year, month, day: Number(dayText), open: "open" in date };
+    const day = { year, month, day: Number(match[date.at.day]), open: "open" in date };
     const rest = text.slice(match[0].length).replace(/^(?:t|,? (?:at |- )?|,)/, "");
     const clock: Moment | null = rest === "" ? {} : parseTime(rest);
     return clock && { day, time: clock.time, offset: clock.offset };
@@ -89,13 +99,15 @@ export function parseMoment(cell: string): Moment | null {
 export function dateOf(given: NonNullable<Moment["day"]>, order: DateOrder): LocalDate | null {
   const [month, day] = given.open && order === "dmy" ? [given.day, given.month] : [given.month, given.day];
   const date = `${given.year}-${two(month)}-${two(day)}`;
-  return isLocalDate(date) ? date : null;
+  // Asking the calendar is slow, and every month has 28 days.
+  return (month >= 1 && month <= 12 && day >= 1 && day <= 28) || isLocalDate(date) ? date : null;
 }
 
 /** The only order in which a date can be read; "either" if it reads as two different dates. */
-export function orderShownBy(moment: Moment | null): DateOrder | "either" | null {
-  if (!moment?.day?.open) return null;
-  const { month, day } = moment.day;
+export function orderShownBy(cell: string): DateOrder | "either" | null {
+  const match = DATES[0].pattern.exec(plain(cell));
+  if (!match) return null;
+  const [month, day] = [Number(match[1]), Number(match[2])];
   if (month === day || Math.min(month, day) > 12 || Math.max(month, day) > 31) return null;
   return month > 12 ? "dmy" : day > 12 ? "mdy" : "either";
 }

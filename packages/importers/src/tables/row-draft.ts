@@ -36,7 +36,7 @@ const CATEGORIES = new Map(
 );
 const NO_VEHICLE = ["", "missing vehicle", "no vehicle"];
 // Our own CSV puts an apostrophe before text that a spreadsheet would run.
-const FORMULA_GUARD = /^'(?=[=+\-@\t\n＝＋－＠])/;
+const FORMULA_GUARD = /^'(?=[\t\n]|\s*[=+\-@＝＋－＠])/;
 
 /** Remembers answers, since a long file repeats a few words. */
 function remembered<Value>(work: (text: string) => Value): (text: string) => Value {
@@ -54,6 +54,7 @@ export function rowReader(table: Table, columns: Columns, spelling: Spelling, an
   // A column headed "Business" or "Personal" holds yes and no.
   const ticked = categoryNamed(table.headings[columns.category ?? -1]?.name ?? "");
   const folded = remembered(foldText);
+  const placeNamed = remembered((address) => placeAt(address === UNNAMED_PLACE ? "" : address));
   const vehicles = new Map<string, VehicleFields>();
 
   function vehicleNamed(name: string): VehicleFields | null {
@@ -105,8 +106,7 @@ export function rowReader(table: Table, columns: Columns, spelling: Spelling, an
       if (!fitsLength(given, max)) remark(`The text under "${field}" is cut to ${max} characters.`);
       return cleanText(ours ? given.replace(FORMULA_GUARD, "") : given, max);
     };
-    const place = (field: Field) =>
-      placeAt(cell(field) === UNNAMED_PLACE ? "" : text(field, LIMITS.addressLength));
+    const place = (field: Field) => placeNamed(text(field, LIMITS.addressLength));
 
     const { times, clock } = timesInRow(cell, spelling.dateOrder, answers.timeZone);
     const distance = { metres: metresIn(cell), basis: "imported" as const };
@@ -118,7 +118,8 @@ export function rowReader(table: Table, columns: Columns, spelling: Spelling, an
       remark(`${quoted(cell("category"))} is neither business nor personal, so the drive is unclassified.`);
     const classification = classify(category ?? "unclassified", purpose, categoryNamed(purpose));
     // Words that have no place on the drive stay in its notes.
-    const unplaced = [
+    const notes = [
+      cell("notes"),
       !category && `Category: ${cell("category")}`,
       category !== "business" && purpose && !categoryNamed(purpose) && `Purpose: ${purpose}`,
     ];
@@ -133,7 +134,7 @@ export function rowReader(table: Table, columns: Columns, spelling: Spelling, an
       route: null,
       classification,
       vehicle: vehicleNamed(text("vehicle", LIMITS.nameLength)),
-      notes: text("notes", LIMITS.notesLength, [cell("notes"), ...unplaced].filter(Boolean).join("\n")),
+      notes: text("notes", LIMITS.notesLength, notes.filter(Boolean).join("\n")),
       parkingCents,
       tollCents,
       reimbursed: false,

@@ -4,7 +4,7 @@ import { noteAt, quoted } from "../line-note.ts";
 import { each, type Work } from "../work.ts";
 import { parseAmount, unitNamedIn } from "./amounts.ts";
 import type { Columns, Field } from "./layouts.ts";
-import { orderShownBy, parseMoment } from "./moments.ts";
+import { orderShownBy } from "./moments.ts";
 import type { Row } from "./row.ts";
 import type { Table } from "./table.ts";
 
@@ -63,7 +63,7 @@ export function* settleSpelling(
   yield* each(rows, (row) => {
     for (const column of [columns.date, columns.endDate]) {
       const cell = cellIn(row.cells, column);
-      const order = cell ? orderShownBy(parseMoment(cell)) : null;
+      const order = cell ? orderShownBy(cell) : null;
       if (order) firstOrdered ??= { row, cell };
       orders.add(order, row, cell);
     }

@@ -58,7 +58,7 @@ export default function AddTraceScreen() {
       {nothingNew && <Banner tone="neutral" title="Nothing was added" message={nothingNew} />}
       <EmptyState
         title="Drives from a GPS recording"
-        message="Choose a GPX or CSV trace from a dashcam, a logger or another app. Its drives join your pile as if this phone had recorded them. The file stays on this device."
+        message="Choose a GPX or CSV trace from a dashcam, a logger or another app. Its drives join your pile as if the app had recorded them. The file stays on this device."
       />
       <ZoneField
         value={timeZone}

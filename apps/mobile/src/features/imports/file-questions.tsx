@@ -1,4 +1,4 @@
-import type { Answers, Question } from "@team-mileage/importers";
+import type { Answers, LineNote, Question } from "@team-mileage/importers";
 import { Card, Field, type Option, RadioList, Section, SegmentedField, SelectField } from "../../ui";
 import { ColumnMapping } from "./column-mapping";
 import type { OpenedFile } from "./importers";
@@ -55,18 +55,27 @@ interface FileQuestionsProps {
 export function FileQuestions({ file, questions, answers, tried, onChange }: FileQuestionsProps) {
   const { table, importers } = file;
   const answer = (given: Partial<Answers>) => onChange({ ...answers, ...given });
+  const doubt = (note: LineNote) => `${importers.describePosition(note)}: ${note.message}`;
   const unknownLayout = file.format === "spreadsheet";
   const lacking = lackingColumn(file, answers);
   return (
     <>
+      {table && (unknownLayout || importers.lackingColumn(table.columns)) && (
+        <ColumnMapping
+          headings={table.headings}
+          columns={answers.columns ?? {}}
+          lacking={lacking}
+          onChange={(columns) => answer({ columns })}
+        />
+      )}
       <Section title="About the file">
         <Card>
           {questions.map(({ about, ...note }) => (
             <Field
               key={about}
               label={ASKED[about].label}
-              hint={`${importers.describePosition(note)}: ${note.message}`}
-              error={tried && !answers[about] ? "The file doesn't say, so pick one." : undefined}
+              hint={doubt(note)}
+              error={tried && !answers[about] ? `${doubt(note)} Pick one.` : undefined}
             >
               <RadioList
                 {...ASKED[about]}
@@ -100,14 +109,6 @@ export function FileQuestions({ file, questions, answers, tried, onChange }: Fil
           )}
         </Card>
       </Section>
-      {table && (unknownLayout || importers.lackingColumn(table.columns)) && (
-        <ColumnMapping
-          headings={table.headings}
-          columns={answers.columns ?? {}}
-          lacking={lacking}
-          onChange={(columns) => answer({ columns })}
-        />
-      )}
     </>
   );
 }

@@ -4,7 +4,7 @@ import { Banner, Button, countText, Row, Screen, Section, Stack, Text } from "..
 import { FileQuestions } from "./file-questions";
 import { JobProgress } from "./job";
 import { PastImports } from "./past-imports";
-import { Preview } from "./preview";
+import { Preview, SharingNotice } from "./preview";
 import { useImport } from "./use-import";
 
 const SOURCES = [
@@ -43,6 +43,7 @@ export default function ImportScreen() {
   const footer = (
     <>
       {job.failure && <Banner tone="danger" title="Nothing was imported" message={job.failure} />}
+      {preview && <SharingNotice drafts={drafts} choices={preview.choices} />}
       {mainAction()}
     </>
   );

@@ -31,8 +31,24 @@ const SHARING: { value: Choices["business"]; label: string; detail: string }[] =
     label: "Share and claim them",
     detail: "They have not been paid, and go on your next statement.",
   },
-  { value: "unshared", label: "Don't share", detail: "They come in unclassified, for you to go through." },
+  { value: "unshared", label: "Don't share", detail: "They come in unclassified and marked as reimbursed." },
 ];
+
+/** Stands by the Import button, so that nothing is shared by someone who did not scroll down. */
+export function SharingNotice({ drafts, choices }: { drafts: Draft[]; choices: Choices }) {
+  const { team } = useAccount();
+  const business = useMemo(
+    () => drafts.filter(({ classification }) => classification.status === "business").length,
+    [drafts],
+  );
+  if (team.solo || business === 0 || choices.business === "unshared") return null;
+  const terms = choices.business === "claim" ? "to be reimbursed" : "as already reimbursed";
+  return (
+    <Text variant="caption" align="center">
+      {`${countText(business, "business drive")} will be shared with ${team.name}, ${terms}.`}
+    </Text>
+  );
+}
 
 /** What an import would add. `drafts` are the drives that the choices leave in. */
 export function Preview({ drafts, ...props }: ChoosingProps & { drafts: Draft[] }) {
