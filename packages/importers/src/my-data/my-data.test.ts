@@ -18,7 +18,6 @@ import { batchOf, usualChoices } from "../plan/batch.ts";
 import { NOW, preview } from "../testing/preview.ts";
 import { exportMyData } from "./write.ts";
 
-const record = (kind: string, id: string, fields: object): any => ({ kind, id, fields, stamps: {} });
 const valued = (fields: DriveFields, book = aRateBook()) =>
   valueDrive(fields, NOT_VALUED, indexPurposes([book]));
 const point = { lat: 39.7, lng: -105 };
@@ -45,24 +44,27 @@ const vehicles = [
 ];
 const favorites = [favoriteFields({ name: "Home", point, private: true, deletedAt: NOW })];
 const workHours = NO_WORK_HOURS.map((day) => ({ ...day, enabled: day.weekday === 1 }));
-const exported = exportMyData({
-  account: {
-    user: { email: "driver@example.com", displayName: "Driver" },
-    team: { currency: "USD", name: "Solo" },
-    rateBooks: [aRateBook()],
-  } as any,
-  drives: [...drives, aDrive({ deletedAt: NOW })].map((fields, index) => ({
-    ...record("drive", `d${index}`, fields),
-    valuation: valued(fields),
-  })),
-  vehicles: [record("vehicle", "car", vehicles[0]!), record("vehicle", "other", vehicles[1]!)],
-  favorites: [
-    record("favorite", "home", favorites[0]!),
-    record("favorite", "gone", favoriteFields({ name: "Gone", deletedAt: NOW })),
-  ],
-  workHours,
-  now: NOW,
-});
+const account: any = {
+  user: { email: "driver@example.com", displayName: "Driver" },
+  team: { currency: "USD", name: "Solo" },
+  rateBooks: [aRateBook()],
+};
+const allFavorites = [...favorites, favoriteFields({ name: "Gone", deletedAt: NOW })];
+const exported = exportMyData(
+  {
+    account,
+    drives: drives.map((drive, index) => ({
+      ...drive,
+      id: `d${index}`,
+      rate: valued(drive).rate,
+      waiting: true,
+    })),
+    vehicles: vehicles.map((vehicle, index) => ({ ...vehicle, id: ["car", "other"][index]! })),
+    allFavorites: allFavorites.map((favorite) => ({ ...favorite, id: favorite.name })),
+    preferences: { workHours },
+  },
+  NOW,
+);
 
 test("everything exported and imported into a new account is the same, and worth the same", async () => {
   const book = aRateBook({
@@ -98,7 +100,12 @@ test("imported into the account that it came from, it adds nothing", async () =>
     workHours,
   };
   const { plan } = await preview(exported, {}, own);
-  expect(batchOf(plan, usualChoices(true), new Map())).toEqual({ drives: [], vehicles: [], favorites: [] });
+  expect(batchOf(plan, usualChoices(true), new Map())).toEqual({
+    drives: [],
+    vehicles: [],
+    vehicleEdits: [],
+    favorites: [],
+  });
 });
 
 test("a damaged drive is named by its line, and a later version is refused", async () => {

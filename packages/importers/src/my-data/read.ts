@@ -47,7 +47,7 @@ function* readMyData({ lists, values }: JsonFile): Work<Reading> {
   });
   yield* readEach("vehicles", ({ value }) => {
     const { id, fields } = checked("vehicle", value);
-    vehicles.set(id, { ...fields, archived: fields.archived || fields.deletedAt !== null, deletedAt: null });
+    vehicles.set(id, fields);
   });
   yield* readEach("favorites", ({ value }) => favorites.push(checked("favorite", value).fields));
   yield* readEach("drives", ({ line, value }) => {

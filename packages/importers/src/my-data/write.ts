@@ -1,53 +1,64 @@
 import {
   type Account,
-  type DriveRecord,
+  type DriveFields,
+  driveFields,
   driveValue,
+  type FavoriteFields,
+  type FrozenRate,
+  favoriteFields,
   formatMoney,
   formatRate,
   indexPurposes,
-  type RecordOf,
+  type VehicleFields,
+  vehicleFields,
   type WorkDay,
 } from "@team-mileage/domain";
 
 export const MY_DATA = { format: "team-mileage", version: 1 };
 
+type Listed<Fields> = readonly (Fields & { id: string })[];
+
+/** As the client's snapshot has them. */
 export interface MyData {
   account: Account;
-  /** Deleted records may be passed too. */
-  drives: readonly DriveRecord[];
-  vehicles: readonly RecordOf<"vehicle">[];
-  favorites: readonly RecordOf<"favorite">[];
-  workHours: WorkDay[];
-  now: number;
+  drives: Listed<DriveFields & { rate: FrozenRate | null }>;
+  vehicles: Listed<VehicleFields>;
+  /** With deleted ones. */
+  allFavorites: Listed<FavoriteFields>;
+  preferences: { workHours: WorkDay[] };
+}
+
+/** A record's id and the fields that `sample` has, without what the app works out from them. */
+function stored(sample: object) {
+  const keys = ["id", ...Object.keys(sample)];
+  return (record: object) => Object.fromEntries(keys.map((key) => [key, record[key as keyof object]]));
 }
 
 /** All that a user keeps, private drives and routes included, as JSON with one record a line. */
-export function exportMyData({ account, drives, vehicles, favorites, workHours, now }: MyData): string {
+export function exportMyData(
+  { account, drives, vehicles, allFavorites, preferences }: MyData,
+  now: number,
+): string {
   const purposes = indexPurposes(account.rateBooks);
-  const kept = drives.filter(({ fields }) => fields.deletedAt === null);
-  const driven = new Set(kept.map(({ fields }) => fields.vehicleId));
-  const flat = ({ id, fields }: { id: string; fields: object }) => ({ id, ...fields });
   const lists = {
-    workHours,
-    vehicles: vehicles.filter(({ id, fields }) => fields.deletedAt === null || driven.has(id)).map(flat),
+    workHours: preferences.workHours,
+    vehicles: vehicles.map(stored(vehicleFields({ name: "" }))),
     // A private favorite goes on hiding the drives from before it was deleted.
-    favorites: favorites.filter(({ fields }) => fields.deletedAt === null || fields.private).map(flat),
-    drives: kept
-      .sort((a, b) => a.fields.times.startAt - b.fields.times.startAt)
-      .map(({ id, fields, valuation: { rate } }) => {
-        const { classification } = fields;
-        const value = driveValue(fields, rate);
-        return {
-          id,
-          ...fields,
-          purpose:
-            classification.status === "business"
-              ? purposes.get(classification.purposeId)?.purpose.name
-              : undefined,
-          rate: rate ? `${formatRate(rate.e4)}/${rate.unit}` : undefined,
-          value: rate && value !== null ? formatMoney(value, rate.currency) : undefined,
-        };
-      }),
+    favorites: allFavorites
+      .filter((favorite) => favorite.deletedAt === null || favorite.private)
+      .map(stored(favoriteFields({ name: "" }))),
+    drives: drives.map((drive) => {
+      const { classification, rate, times, distance, start, end, vehicleId } = drive;
+      const value = driveValue(drive, rate);
+      const purpose =
+        classification.status === "business" ? purposes.get(classification.purposeId) : undefined;
+      return {
+        ...stored(driveFields({ times, distance, start, end, vehicleId }))(drive),
+        purpose: purpose?.purpose.name,
+        rate: rate ? `${formatRate(rate.e4)}/${rate.unit}` : undefined,
+        value: rate && value !== null ? formatMoney(value, rate.currency) : undefined,
+      };
+    }),
   };
   const { user, team } = account;
   const about = {

@@ -79,6 +79,7 @@ export interface Batch {
   /** `newVehicle` is an index into `vehicles`. */
   drives: (Omit<DriveFields, "vehicleId" | "deletedAt"> & { vehicleId?: string; newVehicle?: number })[];
   vehicles: VehicleFields[];
+  vehicleEdits: { id: string; edit: Partial<VehicleFields> }[];
   favorites: FavoriteFields[];
   workHours?: WorkDay[];
 }
@@ -133,5 +134,10 @@ export function batchOf(plan: Plan, choices: Choices, created: Map<PurposeMatch,
       origin: { ...draft.marks, source: "import" as const },
     };
   });
-  return { drives, vehicles, favorites: plan.favorites, workHours: plan.workHours };
+  const vehicleEdits = plan.vehicles.flatMap((match) =>
+    match.details && targetOf(match, choices) === match.target
+      ? [{ id: match.target, edit: match.details }]
+      : [],
+  );
+  return { drives, vehicles, vehicleEdits, favorites: plan.favorites, workHours: plan.workHours };
 }

@@ -20,6 +20,8 @@ export interface VehicleMatch {
   drives: number;
   /** A vehicle's id, or CREATE. */
   target: string;
+  /** What the file knows of the matched vehicle and the account does not. */
+  details?: Partial<VehicleFields>;
 }
 
 // With more unknown purposes than this, the column holds descriptions, which belong in the notes.
@@ -65,6 +67,15 @@ function isSameVehicle(given: VehicleFields, own: VehicleFields): boolean {
   return name === foldText(own.name) || name === ownPlate;
 }
 
+function newDetails({ plate, inServiceOn, odometer }: VehicleFields, own: VehicleFields) {
+  const details = {
+    ...(plate && !own.plate && { plate }),
+    ...(inServiceOn && !own.inServiceOn && { inServiceOn }),
+    ...(odometer.length > 0 && own.odometer.length === 0 && { odometer }),
+  };
+  return Object.keys(details).length > 0 ? details : undefined;
+}
+
 /** `undriven` are vehicles that the file lists whether or not a drive names them. */
 export function matchVehicles(
   drafts: Draft[],
@@ -81,7 +92,8 @@ export function matchVehicles(
       // Nobody has more vehicles than the limit, so the rest of a longer list is not worth a search.
       if (!vehicle || rank > LIMITS.vehicles) return { vehicle, drives, target: defaultId };
       const same = own.find((other) => isSameVehicle(vehicle, other));
-      if (!same) room -= 1;
-      return { vehicle, drives, target: same?.id ?? (room >= 0 ? CREATE : defaultId) };
+      if (same) return { vehicle, drives, target: same.id, details: newDetails(vehicle, same) };
+      room -= 1;
+      return { vehicle, drives, target: room >= 0 ? CREATE : defaultId };
     });
 }

@@ -1,5 +1,5 @@
 import type { Logbook } from "@team-mileage/client";
-import { formatRate, offeredPurposes, type Purpose } from "@team-mileage/domain";
+import { formatRate, offeredPurposes, Problem, type Purpose } from "@team-mileage/domain";
 import type { Destination } from "@team-mileage/importers";
 
 export function purposesOnOffer(logbook: Logbook): Purpose[] {
@@ -24,7 +24,14 @@ export function rateForNewPurposes(logbook: Logbook): { ratePerUnit?: string } |
 export async function wholeLog(logbook: Logbook) {
   if (logbook.sync.snapshot().pulling) await logbook.sync.syncNow();
   await logbook.load();
-  return logbook.snapshot();
+  const { account, ...log } = logbook.snapshot();
+  if (!account || logbook.sync.snapshot().pulling) {
+    throw new Problem(
+      "unavailable",
+      "Some of your drives have not reached this device yet. Connect, then try again.",
+    );
+  }
+  return { ...log, account };
 }
 
 /** The account as an import is planned against it. */
@@ -32,13 +39,13 @@ export async function destinationOf(logbook: Logbook): Promise<Destination> {
   const { account, drives, vehicles, defaultVehicle, allFavorites, preferences } = await wholeLog(logbook);
   return {
     now: Date.now(),
-    unit: account?.team.unit ?? "mi",
+    unit: account.team.unit,
     drives,
     vehicles,
     defaultVehicleId: defaultVehicle?.id ?? "",
     favorites: allFavorites,
     workHours: preferences.workHours,
     purposes: purposesOnOffer(logbook),
-    mayCreatePurposes: account?.user.role === "admin" && rateForNewPurposes(logbook) !== null,
+    mayCreatePurposes: account.user.role === "admin" && rateForNewPurposes(logbook) !== null,
   };
 }

@@ -1,5 +1,6 @@
 import FileUp from "lucide-react-native/icons/file-up";
 import { useMemo } from "react";
+import { navigate } from "../../navigation/navigate";
 import { Banner, Button, countText, Row, Screen, Section, Stack, Text } from "../../ui";
 import { FileQuestions } from "./file-questions";
 import { JobProgress } from "./job";
@@ -50,13 +51,20 @@ export default function ImportScreen() {
   return (
     // Each step starts at the top of the page.
     <Screen key={preview ? "preview" : step ? "questions" : "start"} title="Import drives" footer={footer}>
+      {flow.imported !== null && (
+        <Banner
+          tone="business"
+          message={`Imported ${countText(flow.imported, "drive")}.`}
+          action={{ label: "See the drives", onPress: () => navigate("Drives") }}
+        />
+      )}
       {!step && (
         <>
           <Text>
             Bring your drives from another app. The file is read on this device, and you see a preview before
             anything is saved.
           </Text>
-          <PastImports />
+          <PastImports onUndone={flow.forgetImported} />
           <Section title="What can be imported">
             {SOURCES.map(([title, detail]) => (
               <Row key={title} title={title} detail={detail} />

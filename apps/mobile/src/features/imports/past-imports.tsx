@@ -11,7 +11,7 @@ type FileName = { importId: string; name: string };
 export const rememberImport = (logbook: Logbook, importId: string, name: string) =>
   logbook.local.append(FILE_NAMES, [{ importId, name } satisfies FileName]);
 
-export function PastImports() {
+export function PastImports({ onUndone }: { onUndone(): void }) {
   const logbook = useLogbook();
   const drives = useDrives();
   const { unit } = useAccount().team;
@@ -40,6 +40,7 @@ export function PastImports() {
 
   async function undo(importId: string) {
     toast(`Removed ${countText(await logbook.undoImport(importId), "drive")}.`);
+    onUndone();
   }
 
   return (

@@ -41,10 +41,11 @@ export async function saveImport(
   const { onProgress } = stage("Saving", { saving: true });
   const created = await createPurposes(logbook, importers.purposesToCreate(plan, choices));
   const batch = importers.batchOf(plan, choices, created);
-  const { importId, undo } = await logbook.importDrives(batch, (done) =>
-    onProgress(done / batch.drives.length),
-  );
-  // The drives are saved by now, and the list of imports does without a file's name.
-  await rememberImport(logbook, importId, name).catch(() => {});
-  return { drives: batch.drives.length, undo };
+  const { importId } = await logbook.importDrives(batch, (done) => onProgress(done / batch.drives.length));
+  // The drives are saved by now, so neither of these may report the import as failed.
+  await Promise.allSettled([
+    rememberImport(logbook, importId, name),
+    ...batch.vehicleEdits.map(({ id, edit }) => logbook.editVehicle(id, edit)),
+  ]);
+  return batch.drives.length;
 }

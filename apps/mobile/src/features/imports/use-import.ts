@@ -2,7 +2,7 @@ import type { Answers, Choices, Plan, Question } from "@team-mileage/importers";
 import { createPlaceService } from "@team-mileage/places";
 import { useState } from "react";
 import { useAccount, useLogbook } from "../../data";
-import { countText, deviceTimeZone, toast } from "../../ui";
+import { deviceTimeZone } from "../../ui";
 import { destinationOf } from "./destination";
 import { canBeRead, isAnswered } from "./file-questions";
 import { chooseFile, type OpenedFile } from "./importers";
@@ -27,6 +27,7 @@ export function useImport() {
   const { team, user } = useAccount();
   const job = useJob();
   const [step, setStep] = useState<Step | null>(null);
+  const [imported, setImported] = useState<number | null>(null);
 
   async function planFor({ file, answers }: Asking, stage: Stage) {
     const pacing = stage("Checking the drives");
@@ -48,6 +49,7 @@ export function useImport() {
   async function open(stage: Stage) {
     const chosen = await chooseFile();
     if (!chosen) return;
+    setImported(null);
     const pacing = stage(`Reading ${chosen.name}`);
     const { importers, bytes } = await chosen.read();
     const file = { ...(await importers.openImport(bytes, pacing)), importers, name: chosen.name };
@@ -61,20 +63,17 @@ export function useImport() {
 
   async function save(stage: Stage) {
     if (!step?.preview) return;
-    const { drives, undo } = await saveImport(
-      logbook,
-      step.file,
-      step.preview.plan,
-      step.preview.choices,
-      stage,
-    );
+    const drives = await saveImport(logbook, step.file, step.preview.plan, step.preview.choices, stage);
     setStep(null);
-    toast(`Imported ${countText(drives, "drive")}.`, { undo });
+    setImported(drives);
   }
 
   return {
     step,
     job,
+    /** How many drives the last import saved. */
+    imported,
+    forgetImported: () => setImported(null),
     open: () => job.run(open),
     save: () => job.run(save),
     startOver: () => job.run(async () => setStep(null)),
