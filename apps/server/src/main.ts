@@ -3,10 +3,7 @@ import { startServer } from "./server.ts";
 
 async function start() {
   const config = readConfig(process.env);
-  const server = await startServer(config).catch((error: NodeJS.ErrnoException) => {
-    if (error.syscall !== "listen" && error.syscall !== "getaddrinfo") throw error;
-    throw new SetupError(`Can't listen on HOST ${config.host}, PORT ${config.port}: ${error.message}`);
-  });
+  const server = await startServer(config);
   for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => void server.stop());
   console.log(`Team Mileage is running at ${config.publicUrl ?? server.url}/app/`);
 }

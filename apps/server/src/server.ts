@@ -1,6 +1,6 @@
 import { EventEmitter } from "node:events";
 import { mkdirSync } from "node:fs";
-import type { Config } from "./config.ts";
+import { type Config, SetupError } from "./config.ts";
 import type { Context } from "./context.ts";
 import { migrate } from "./database/migrate.ts";
 import { openDatabase } from "./database/open.ts";
@@ -33,6 +33,8 @@ export async function startServer(config: Config, now = Date.now) {
     return { url: await app.listen({ port: config.port, host: config.host }), app, context, stop };
   } catch (error) {
     await stop();
-    throw error;
+    const { syscall, message } = error as NodeJS.ErrnoException;
+    if (syscall !== "listen" && syscall !== "getaddrinfo") throw error;
+    throw new SetupError(`Can't listen on HOST ${config.host}, PORT ${config.port}: ${message}`);
   }
 }
