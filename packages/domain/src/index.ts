@@ -21,6 +21,7 @@ export * from "./records/preferences.ts";
 export * from "./records/record.ts";
 export * from "./records/vehicle.ts";
 export * from "./reports/export.ts";
+export * from "./reports/periods.ts";
 export * from "./reports/report.ts";
 export * from "./reports/series.ts";
 export * from "./sync/merge.ts";

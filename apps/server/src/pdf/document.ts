@@ -1,6 +1,5 @@
 // What a PDF holds, as plain data that can cross to the thread that draws it.
-
-export type PdfPaper = "letter" | "a4";
+import type { PdfPaper } from "@team-mileage/domain";
 
 export interface PdfColumn {
   label: string;
@@ -40,7 +39,4 @@ export interface PdfDocument {
   notes: string[];
 }
 
-const LETTER_CURRENCIES = new Set(["USD", "CAD", "MXN", "PHP", "CLP", "COP"]);
-
-/** The paper that is sold where a currency is used. */
-export const paperFor = (currency: string): PdfPaper => (LETTER_CURRENCIES.has(currency) ? "letter" : "a4");
+export { paperFor } from "@team-mileage/domain";

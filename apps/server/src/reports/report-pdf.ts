@@ -2,8 +2,10 @@ import {
   type DateRange,
   LIMITS,
   localDate,
+  PDF_TITLE,
   type PdfOptions,
   Problem,
+  paperFor,
   type ReportTotals,
   USUAL_PDF_COLUMNS,
 } from "@team-mileage/domain";
@@ -11,7 +13,7 @@ import type { Context } from "../context.ts";
 import type { Database } from "../database/tables.ts";
 import { type SharedRow, selectShared } from "../drives/shared-drives.ts";
 import { visibleDrives } from "../drives/visibility.ts";
-import { type PdfDocument, type PdfTable, paperFor } from "../pdf/document.ts";
+import type { PdfDocument, PdfTable } from "../pdf/document.ts";
 import { renderPdf } from "../pdf/render.ts";
 import { driveCount, grouped, longDate, periodName } from "../pdf/wording.ts";
 import { fileName } from "./attachment.ts";
@@ -101,7 +103,7 @@ function warnings({ totals, unsettled: { provisional, unrated } }: Summary): str
 
 async function reportDocument(db: Database, scope: Scope, options: PdfOptions, today: string) {
   const { team, filter } = scope;
-  const { title = "Mileage report", group = "none", paper = paperFor(team.currency) } = options;
+  const { title = PDF_TITLE, group = "none", paper = paperFor(team.currency) } = options;
   const columns = options.columns?.split(",") ?? USUAL_PDF_COLUMNS;
   const rows = options.detail === "summary" ? null : await allRows(scope);
   // With rows, the totals are theirs: a drive that changes meanwhile can't make the page disagree with itself.

@@ -26,6 +26,15 @@ export const USUAL_PDF_COLUMNS = PDF_COLUMN_NAMES.filter((name) => name !== "par
 export const PDF_GROUPINGS = ["none", "member", "vehicle", "purpose", "month"] as const;
 export type PdfGrouping = (typeof PDF_GROUPINGS)[number];
 
+export const PDF_TITLE = "Mileage report";
+
+const PAPERS = ["letter", "a4"] as const;
+export type PdfPaper = (typeof PAPERS)[number];
+const LETTER_CURRENCIES = new Set(["USD", "CAD", "MXN", "PHP", "CLP", "COP"]);
+
+/** The paper that is sold where a currency is used. */
+export const paperFor = (currency: string): PdfPaper => (LETTER_CURRENCIES.has(currency) ? "letter" : "a4");
+
 const anyColumn = `(${PDF_COLUMN_NAMES.join("|")})`;
 
 /** How a PDF is laid out. Each may be left out. */
@@ -36,7 +45,7 @@ export const pdfOptionInputs = {
     `Columns must be some of these, joined by commas: ${PDF_COLUMN_NAMES.join(", ")}.`,
   ),
   group: string().oneOf(PDF_GROUPINGS),
-  paper: string().oneOf(["letter", "a4"] as const),
+  paper: string().oneOf(PAPERS),
   detail: string().oneOf(["itemised", "summary"] as const),
 };
 

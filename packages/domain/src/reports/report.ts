@@ -1,8 +1,14 @@
-import { string } from "yup";
+import { string, type TestContext } from "yup";
 import { type Basis, STATUSES, type Status } from "../drives/drive.ts";
 import { dateInput, exactObject, idInput } from "../inputs.ts";
 import type { Unit } from "../money/distance.ts";
 import type { LocalDate } from "../time/calendar.ts";
+
+/** A yup test for any object with `from` and `to`. */
+export const inDateOrder = (
+  { from, to }: { from?: LocalDate | null; to?: LocalDate | null },
+  { createError }: TestContext,
+) => !from || !to || from <= to || createError({ path: "to", message: "To can't be before From." });
 
 export const reportFilterSchema = exactObject({
   member: idInput("Member"),
@@ -12,9 +18,7 @@ export const reportFilterSchema = exactObject({
   vehicle: idInput("Vehicle"),
   purpose: idInput("Purpose"),
   team: idInput("Team"),
-}).test("range", ({ from, to }, { createError }) => {
-  return !from || !to || from <= to || createError({ path: "to", message: "To can't be before From." });
-});
+}).test(inDateOrder);
 
 /** Without a status, a report holds business drives. */
 export interface ReportFilter {

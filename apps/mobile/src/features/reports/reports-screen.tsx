@@ -1,9 +1,141 @@
-import { EmptyState, Screen } from "../../ui";
+import { LIMITS, type Report } from "@team-mileage/domain";
+import Landmark from "lucide-react-native/icons/landmark";
+import Receipt from "lucide-react-native/icons/receipt";
+import { useState } from "react";
+import { ServerRead, useAccount, useServerRead, useSyncStatus } from "../../data";
+import { navigate } from "../../navigation/navigate";
+import type { ScreenProps } from "../../navigation/screen-entry";
+import {
+  Banner,
+  Button,
+  countText,
+  EmptyState,
+  Key,
+  Row,
+  Screen,
+  Section,
+  Stack,
+  Text,
+  useWide,
+} from "../../ui";
+import { Breakdowns } from "./breakdowns";
+import { CustomPdfSheet } from "./custom-pdf-sheet";
+import { DriveLines } from "./drive-lines";
+import { ExportButtons } from "./export-buttons";
+import { changeFilter, datesText, type Filter, NO_DATES, NO_NAMES, readFilter } from "./filter";
+import { Filters } from "./filters";
+import { Pager } from "./pager";
+import { ReportChart } from "./report-chart";
+import { Totals, UnsettledNotes } from "./totals";
+import { useLive } from "./use-live";
+import { PAGE_SIZE, usePages } from "./use-pages";
 
-export default function ReportsScreen() {
+function NoDrives({ filter }: { filter: Filter }) {
+  const { from, to, member, vehicle, purpose, status = "business" } = filter;
+  const narrowed = Boolean(member || vehicle || purpose);
+  const hint =
+    status === "business"
+      ? "A drive appears here as soon as it is classified as business."
+      : "Try other filters.";
   return (
-    <Screen title="Reports">
-      <EmptyState message="Business drives appear here." />
+    <EmptyState sketch="search" title={`No ${status} drives here`} message={hint}>
+      {(narrowed || from || to) && (
+        <Button
+          label={narrowed ? "Clear filters" : "Show all dates"}
+          onPress={() => changeFilter(narrowed ? NO_NAMES : { ...NO_DATES, period: "all" })}
+        />
+      )}
+    </EmptyState>
+  );
+}
+
+function WaitingNote() {
+  const waiting = useSyncStatus("waiting");
+  if (waiting === 0) return null;
+  const changes = countText(waiting, "change of yours is", "changes of yours are");
+  return (
+    <Banner
+      tone="neutral"
+      message={`${changes} waiting to sync, and not yet in this report or its exports.`}
+    />
+  );
+}
+
+export default function ReportsScreen({ params }: ScreenProps<"Reports">) {
+  const { user, team } = useAccount();
+  const { period, filter } = readFilter(params);
+  const pages = usePages(filter);
+  const query = { ...filter, limit: PAGE_SIZE, cursor: pages.cursor };
+  const read = useServerRead<Report>("/reports", query, { keepPrevious: true });
+  const live = useLive("/reports");
+  const wide = useWide();
+  const [customising, setCustomising] = useState(false);
+
+  const teamWide = user.role === "admin" && !team.solo && !filter.status && !filter.team;
+  const whose = `${teamWide ? "The team's" : "Your"} ${filter.status ?? "business"} drives`;
+  const tooLong = (read.data?.totals.drives ?? 0) > LIMITS.pdfRows;
+  const exports = (
+    <ExportButtons filter={filter} tooLong={tooLong} onCustomPdf={() => setCustomising(true)} />
+  );
+
+  return (
+    <Screen title="Reports" width="page" actions={wide && exports}>
+      <Filters period={period} filter={filter} teamWide={teamWide} />
+      <WaitingNote />
+      <ServerRead read={read} what="the report">
+        {(report) => (
+          <Stack
+            gap="xl"
+            aria-busy={read.isPlaceholderData}
+            style={read.isPlaceholderData && { opacity: 0.5 }}
+          >
+            <Stack gap="sm">
+              <Stack row gap="sm">
+                <Text variant="caption" color="textMuted" style={{ flex: 1 }}>
+                  {whose} · {datesText(filter)}
+                </Text>
+                {live && <Key tone="business" label="Live" />}
+              </Stack>
+              <Totals report={report} valued={!filter.status} />
+              <UnsettledNotes report={report} />
+              {!wide && exports}
+            </Stack>
+            {report.totals.drives === 0 ? (
+              <NoDrives filter={filter} />
+            ) : (
+              <>
+                <ReportChart filter={filter} report={report} />
+                <Breakdowns report={report} filter={filter} teamWide={teamWide} />
+                <Section title="Drives" aside={<Pager report={report} pages={pages} />}>
+                  <DriveLines report={report} teamWide={teamWide} />
+                </Section>
+              </>
+            )}
+          </Stack>
+        )}
+      </ServerRead>
+      <Section title="Only for you">
+        <Row
+          title="What I spend"
+          detail="Your parking and tolls"
+          icon={Receipt}
+          onPress={() => navigate("Spend")}
+        />
+        <Row
+          title="Tax year"
+          detail="Your year's driving, for a tax return"
+          icon={Landmark}
+          onPress={() => navigate("TaxYear")}
+        />
+      </Section>
+      {customising && (
+        <CustomPdfSheet
+          filter={filter}
+          currency={team.currency}
+          tooLong={tooLong}
+          onClose={() => setCustomising(false)}
+        />
+      )}
     </Screen>
   );
 }

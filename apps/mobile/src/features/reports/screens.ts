@@ -1,8 +1,11 @@
-import type { NoParams, ScreenEntry } from "../../navigation/screen-entry";
+import type { ScreenEntry } from "../../navigation/screen-entry";
 
 declare module "../../navigation/screen-entry" {
   interface ScreenParams {
-    Reports: NoParams;
+    /** The filters. `period` names a preset, such as "last-month" or "all"; `from` and `to` override it. */
+    Reports: Partial<
+      Record<"period" | "from" | "to" | "member" | "status" | "vehicle" | "purpose" | "team", string>
+    >;
   }
 }
 

@@ -1,0 +1,105 @@
+import type { Named, ReportChoices, ReportPeriod } from "@team-mileage/domain";
+import { useState } from "react";
+import { useAccount, useServerRead } from "../../data";
+import { FilterChip, type Option, Stack } from "../../ui";
+import { changeFilter, type Filter, NO_NAMES } from "./filter";
+import { PeriodChip } from "./period-chip";
+
+const PRIVATE_STATUSES = [
+  { value: "personal", label: "Personal", detail: "Your own. Nobody else can see them." },
+  { value: "unclassified", label: "Unclassified", detail: "Your own. Nobody else can see them." },
+];
+
+const toOption = ({ id, name }: Named): Option => ({ value: id, label: name });
+
+interface NameChipProps {
+  label: "Member" | "Vehicle" | "Purpose";
+  options: Option[];
+  value: string | undefined;
+  onChange(value: string | undefined): void;
+}
+
+/** The options are those of the dates on show, so the chosen one can drop out of them. It keeps its name. */
+function NameChip({ label, options, value, onChange }: NameChipProps) {
+  const [picked, setPicked] = useState<Option>();
+  const noun = label.toLowerCase();
+  const missing = value !== undefined && !options.some((option) => option.value === value);
+  const kept = missing ? [picked?.value === value ? picked : { value, label: `One ${noun}` }] : [];
+  return (
+    <FilterChip
+      label={label}
+      allLabel={`All ${noun}s`}
+      options={[...kept, ...options]}
+      value={value ?? null}
+      onChange={(chosen) => {
+        setPicked([...kept, ...options].find((option) => option.value === chosen));
+        onChange(chosen ?? undefined);
+      }}
+    />
+  );
+}
+
+interface FiltersProps {
+  period: ReportPeriod | null;
+  filter: Filter;
+  /** The report holds every member's drives. */
+  teamWide: boolean;
+}
+
+export function Filters({ period, filter, teamWide }: FiltersProps) {
+  const { team } = useAccount();
+  const { member, vehicle, purpose, ...scope } = filter;
+  const choices = useServerRead<ReportChoices>("/reports/choices", scope, { keepPrevious: true }).data;
+  const { members = [], vehicles = [], purposes = [], formerTeams = [] } = choices ?? {};
+  const owners = new Map(teamWide && !member ? members.map(({ id, name }) => [id, name]) : []);
+  const vehicleOptions = vehicles
+    .filter(({ userId }) => !member || userId === member)
+    .map(({ id, name, userId }) => ({
+      value: id,
+      label: owners.size > 1 ? `${name} (${owners.get(userId)})` : name,
+    }));
+
+  return (
+    <Stack row wrap gap="sm" role="group" aria-label="Filters">
+      <PeriodChip period={period} filter={filter} />
+      {(teamWide || member) && (
+        <NameChip
+          label="Member"
+          options={members.map(toOption)}
+          value={member}
+          onChange={(chosen) => changeFilter({ member: chosen, vehicle: undefined })}
+        />
+      )}
+      <FilterChip
+        label="Classification"
+        allLabel="Business"
+        options={PRIVATE_STATUSES}
+        value={filter.status ?? null}
+        onChange={(status) => changeFilter({ ...NO_NAMES, team: undefined, status: status ?? undefined })}
+      />
+      <NameChip
+        label="Vehicle"
+        options={vehicleOptions}
+        value={vehicle}
+        onChange={(chosen) => changeFilter({ vehicle: chosen })}
+      />
+      {!filter.status && (
+        <NameChip
+          label="Purpose"
+          options={purposes.map(toOption)}
+          value={purpose}
+          onChange={(chosen) => changeFilter({ purpose: chosen })}
+        />
+      )}
+      {!filter.status && (formerTeams.length > 0 || filter.team) && (
+        <FilterChip
+          label="Team"
+          allLabel={team.name}
+          options={formerTeams.map((former) => ({ ...toOption(former), detail: "A former team" }))}
+          value={filter.team ?? null}
+          onChange={(chosen) => changeFilter({ ...NO_NAMES, team: chosen ?? undefined })}
+        />
+      )}
+    </Stack>
+  );
+}

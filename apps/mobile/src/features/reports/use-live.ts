@@ -1,0 +1,67 @@
+import { useIsFocused } from "@react-navigation/native";
+import { type Query, type QueryClient, useQueryClient } from "@tanstack/react-query";
+import { useEffect, useMemo, useRef, useState, useSyncExternalStore } from "react";
+import { AppState } from "react-native";
+import { useLogbook, useSyncStatus } from "../../data";
+
+/**
+ * Refetches the reads under a path. Calls that come during a refetch become one more, after a rest as long as
+ * it took: a busy team neither starves the screen of answers nor keeps the server adding up a large report.
+ */
+function refresher(queries: QueryClient, path: string) {
+  const predicate = ({ queryKey }: Query) => `${queryKey[0]}`.startsWith(path);
+  let [running, due] = [false, false];
+  return async () => {
+    due = true;
+    if (running) return;
+    running = true;
+    while (due) {
+      // A read that is under way may have been answered before the change.
+      await queries.refetchQueries({ predicate, fetchStatus: "fetching" }, { cancelRefetch: false });
+      due = false;
+      const began = performance.now();
+      await queries.invalidateQueries({ predicate });
+      if (due) await new Promise((rested) => setTimeout(rested, performance.now() - began));
+    }
+    running = false;
+  };
+}
+
+function onAppState(changed: () => void) {
+  const subscription = AppState.addEventListener("change", changed);
+  return () => subscription.remove();
+}
+
+/** Keeps the reads under a path fresh while the screen is in view, and says whether the server is being heard. */
+export function useLive(path: string): boolean {
+  const { api } = useLogbook();
+  const queries = useQueryClient();
+  const refresh = useMemo(() => refresher(queries, path), [queries, path]);
+  const [heard, setHeard] = useState(false);
+  // A browser allows six connections to a server, so hidden tabs must give theirs back.
+  const inFront = useSyncExternalStore(onAppState, () => AppState.currentState !== "background");
+  const connection = useSyncStatus("connection");
+  const listening = useIsFocused() && inFront && connection !== "offline" && connection !== "signedOut";
+
+  useEffect(() => {
+    if (!listening) return;
+    return api.listen("/reports/live", {
+      onEvent: refresh,
+      onOpen() {
+        setHeard(true);
+        void refresh();
+      },
+      onClose: () => setHeard(false),
+    });
+  }, [api, listening, refresh]);
+
+  // The server tells nobody of a private drive, not even its owner.
+  const waiting = useSyncStatus("waiting");
+  const waitingBefore = useRef(waiting);
+  useEffect(() => {
+    if (listening && waiting < waitingBefore.current) void refresh();
+    waitingBefore.current = waiting;
+  }, [waiting, listening, refresh]);
+
+  return listening && heard;
+}
