@@ -8,6 +8,9 @@ import { buildApp } from "./http/app.ts";
 import { loadSecret } from "./secrets.ts";
 import { loadInstallation } from "./sync/installation.ts";
 
+/** How long requests under way have to finish when the server stops. */
+const GRACE_MS = 5_000;
+
 /** Opens the database and brings it up to date. Close it with `context.db.destroy()`. */
 export async function openContext(config: Config, now = Date.now): Promise<Context> {
   mkdirSync(config.dataDir, { recursive: true, mode: 0o700 });
@@ -26,7 +29,10 @@ export async function startServer(config: Config, now = Date.now) {
   const context = await openContext(config, now);
   const app = await buildApp(context);
   async function stop() {
+    // A browser's spare connection, or a stalled download, would otherwise keep the server up for minutes.
+    const cutOff = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
     await app.close();
+    clearTimeout(cutOff);
     await context.db.destroy();
   }
   try {

@@ -2,7 +2,6 @@ import type { ReportFilter, Team } from "@team-mileage/domain";
 import type { Actor } from "../accounts/actor.ts";
 import type { Database } from "../database/tables.ts";
 import { type VisibleDrives, visibleDrives } from "../drives/visibility.ts";
-import { notAllowed } from "../http/problems.ts";
 
 /** What one report is about: the drives, the filter that chose them, and whose name and money they are in. */
 export interface Scope {
@@ -22,6 +21,5 @@ export async function scopeOf(db: Database, { user, team }: Actor, filter: Repor
     .where("userId", "=", user.id)
     .where("teamId", "=", filter.team)
     .executeTakeFirst();
-  if (!former) throw notAllowed();
-  return { drives, filter, team: { ...former, unit: team.unit } };
+  return { drives, filter, team: { ...team, ...former } };
 }

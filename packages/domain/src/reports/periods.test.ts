@@ -17,7 +17,7 @@ test.each([
   expect(REPORT_PERIODS[period].range(today)).toEqual({ from, to });
 });
 
-test("a chart's periods cover any range without a gap or an overlap, in at most 38 bars", () => {
+test("a chart's periods cover any range without a gap or an overlap, in at most 38 bars", async () => {
   const covers = fc.property(fc.nat(3_000), fc.oneof(fc.nat(150), fc.nat(4_000)), (start, length) => {
     const from = addDays("2020-01-01", start);
     const to = addDays(from, length);
@@ -26,5 +26,5 @@ test("a chart's periods cover any range without a gap or an overlap, in at most 
     expect([...periods.map((period) => period.from), addDays(to, 1)]).toEqual(starts);
     expect(periods.length).toBeLessThanOrEqual(38);
   });
-  fc.assert(covers, { seed: 1 });
+  await fc.assert(covers, { seed: 1 });
 });
