@@ -1,3 +1,4 @@
+export * from "./drives/bin.ts";
 export * from "./drives/check-drive.ts";
 export * from "./drives/drive.ts";
 export * from "./drives/history.ts";

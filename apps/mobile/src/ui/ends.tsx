@@ -11,16 +11,23 @@ interface EndsProps {
   /** On the right of each end: its time. */
   fromAside?: string;
   toAside?: string;
+  /** Beneath a name: the address that it stands for. */
+  fromDetail?: string;
+  toDetail?: string;
   strong?: boolean;
   /** Makes each end a button that names its place. */
   onName?(end: "start" | "end"): void;
+  /** What pressing an end does, where that is more than naming it. */
+  action?: string;
 }
 
 /** A drive's two ends, behind the map's marks: a ring, a short line and a filled square. */
-export function Ends({ from, to, fromAside, toAside, strong, onName }: EndsProps) {
+export function Ends(props: EndsProps) {
+  const { from, to, fromAside, toAside, strong, onName, action = "Name this place" } = props;
   const styles = useStyles();
 
   function end(name: string, aside: string | undefined, first: boolean) {
+    const detail = first ? props.fromDetail : props.toDetail;
     const line = (
       <>
         <View style={styles.marks}>
@@ -29,9 +36,16 @@ export function Ends({ from, to, fromAside, toAside, strong, onName }: EndsProps
           <View style={[styles.link, first && styles.drawn]} />
         </View>
         <View style={styles.words}>
-          <Text strong={strong} numberOfLines={2} style={styles.name}>
-            {name}
-          </Text>
+          <View style={styles.name}>
+            <Text strong={strong} numberOfLines={2}>
+              {name}
+            </Text>
+            {!!detail && (
+              <Text variant="caption" color="textMuted">
+                {detail}
+              </Text>
+            )}
+          </View>
           {onName && <Icon glyph={Pencil} color="textMuted" size={14} />}
         </View>
         {aside && <Text color="textMuted">{aside}</Text>}
@@ -40,7 +54,7 @@ export function Ends({ from, to, fromAside, toAside, strong, onName }: EndsProps
     if (!onName) return <View style={styles.end}>{line}</View>;
     return (
       <Touchable
-        aria-label={`${first ? "From" : "To"} ${name}${aside ? `, ${aside}` : ""}. Name this place`}
+        aria-label={`${first ? "From" : "To"} ${name}${aside ? `, ${aside}` : ""}. ${action}`}
         onPress={() => onName(first ? "start" : "end")}
         style={styles.end}
       >

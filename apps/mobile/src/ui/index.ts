@@ -9,6 +9,7 @@ export * from "./fonts";
 export * from "./form/bound-fields";
 export * from "./form/choice-fields";
 export * from "./form/field";
+export * from "./form/field-pair";
 export * from "./form/moment-field";
 export * from "./form/text-field";
 export * from "./form/use-form";

@@ -7,4 +7,13 @@ declare module "../../navigation/screen-entry" {
   }
 }
 
-export const screens: ScreenEntry[] = [];
+export const screens: ScreenEntry[] = [
+  {
+    name: "DriveDetail",
+    path: "drives/:id",
+    title: "Drive",
+    tab: "Drives",
+    load: () => import("./drive-detail-screen"),
+  },
+  { name: "Bin", path: "bin", title: "Bin", tab: "Drives", load: () => import("./bin-screen") },
+];

@@ -6,4 +6,12 @@ declare module "../../navigation/screen-entry" {
   }
 }
 
-export const screens: ScreenEntry[] = [];
+export const screens: ScreenEntry[] = [
+  {
+    name: "Favorites",
+    path: "favorites",
+    title: "Favorite locations",
+    tab: "Settings",
+    load: () => import("./favorites-screen"),
+  },
+];

@@ -15,4 +15,12 @@ declare module "../../navigation/screen-entry" {
   }
 }
 
-export const screens: ScreenEntry[] = [];
+export const screens: ScreenEntry[] = [
+  {
+    name: "AddDrive",
+    path: "add-drive",
+    title: "Add a drive",
+    tab: "Drives",
+    load: () => import("./add-drive-screen"),
+  },
+];

@@ -15,4 +15,11 @@ export const screens: ScreenEntry[] = [
     tab: "Settings",
     load: () => import("./settings-screen"),
   },
+  {
+    name: "NeedsAttention",
+    path: "needs-attention",
+    title: "Needs attention",
+    tab: "Drives",
+    load: () => import("./needs-attention-screen"),
+  },
 ];

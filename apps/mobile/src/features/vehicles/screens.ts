@@ -6,4 +6,12 @@ declare module "../../navigation/screen-entry" {
   }
 }
 
-export const screens: ScreenEntry[] = [];
+export const screens: ScreenEntry[] = [
+  {
+    name: "Vehicles",
+    path: "vehicles",
+    title: "Vehicles",
+    tab: "Settings",
+    load: () => import("./vehicles-screen"),
+  },
+];

@@ -6,4 +6,12 @@ declare module "../../navigation/screen-entry" {
   }
 }
 
-export const screens: ScreenEntry[] = [];
+export const screens: ScreenEntry[] = [
+  {
+    name: "WorkHours",
+    path: "work-hours",
+    title: "Work hours",
+    tab: "Settings",
+    load: () => import("./work-hours-screen"),
+  },
+];

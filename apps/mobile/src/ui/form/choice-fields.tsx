@@ -5,7 +5,7 @@ import { type ChoiceProps, Segmented } from "../choice";
 import { OptionSheet } from "../option-sheet";
 import { Stack } from "../stack";
 import { Text } from "../text";
-import { size, useColors } from "../theme";
+import { size, space, useColors } from "../theme";
 import { Field, FieldNote, type FieldProps, PickerField, type ValueProps } from "./field";
 
 export type ChoiceFieldProps<Value extends string = string> = FieldProps & ChoiceProps<Value>;
@@ -41,8 +41,36 @@ const WEB_THUMB = Platform.select({ web: { thumbColor: "white", activeThumbColor
 
 export type SwitchFieldProps = ValueProps<boolean> & { disabled?: boolean };
 
-export function SwitchField({ label, hint, error, value, onChange, disabled }: SwitchFieldProps) {
+function BareSwitch({ label, value, onChange, disabled }: SwitchFieldProps) {
   const colors = useColors();
+  return (
+    <Switch
+      aria-label={label}
+      value={value}
+      onValueChange={onChange}
+      disabled={disabled}
+      trackColor={{ false: colors.outline, true: colors.business }}
+      {...WEB_THUMB}
+    />
+  );
+}
+
+/** A switch at the end of a row, which says what it is for. The room around it is part of the target. */
+export function Toggle(props: SwitchFieldProps) {
+  return (
+    <View style={styles.toggle}>
+      <View
+        style={StyleSheet.absoluteFill}
+        onStartShouldSetResponder={() => !props.disabled}
+        onResponderRelease={() => props.onChange(!props.value)}
+      />
+      <BareSwitch {...props} />
+    </View>
+  );
+}
+
+export function SwitchField(props: SwitchFieldProps) {
+  const { label, hint, error, value, onChange, disabled } = props;
   return (
     <Stack row style={styles.line}>
       {/* The words are part of the target. */}
@@ -54,19 +82,13 @@ export function SwitchField({ label, hint, error, value, onChange, disabled }: S
         <Text aria-hidden>{label}</Text>
         <FieldNote hint={hint} error={error} />
       </View>
-      <Switch
-        aria-label={label}
-        value={value}
-        onValueChange={onChange}
-        disabled={disabled}
-        trackColor={{ false: colors.outline, true: colors.business }}
-        {...WEB_THUMB}
-      />
+      <BareSwitch {...props} />
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
+  toggle: { alignSelf: "stretch", justifyContent: "center", paddingHorizontal: space.lg },
   line: { minHeight: size.target },
   words: { flex: 1, alignSelf: "stretch", justifyContent: "center" },
 });

@@ -21,6 +21,8 @@ interface FormOptions<Values> {
 
 export interface Form<Values extends FieldValues> extends UseFormReturn<Values> {
   submit(): void;
+  /** Shows a failure as a failed submit would, for a form's other actions. */
+  fail(error: unknown): void;
   busy: boolean;
   dirty: boolean;
   /** A failure that belongs to no field. */
@@ -41,14 +43,18 @@ export function useForm<Values extends FieldValues>({
     ) as Resolver<Values>,
   });
 
+  function fail(error: unknown) {
+    // The server names "team.currency" where the form has "currency".
+    const named = error instanceof Problem ? error.field?.split(".").at(-1) : undefined;
+    const name = named && named in defaults ? (named as Path<Values>) : "root";
+    form.setError(name, { message: errorMessage(error) }, { shouldFocus: true });
+  }
+
   const submit = form.handleSubmit(async (values) => {
     try {
       await onSubmit(values);
     } catch (error) {
-      // The server names "team.currency" where the form has "currency".
-      const named = error instanceof Problem ? error.field?.split(".").at(-1) : undefined;
-      const name = named && named in defaults ? (named as Path<Values>) : "root";
-      form.setError(name, { message: errorMessage(error) }, { shouldFocus: true });
+      fail(error);
     }
   });
 
@@ -56,6 +62,7 @@ export function useForm<Values extends FieldValues>({
   return {
     ...form,
     submit: () => void (isSubmitting || submit()),
+    fail,
     busy: isSubmitting,
     dirty: isDirty,
     failure: errors.root?.message,

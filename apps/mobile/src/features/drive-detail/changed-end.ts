@@ -1,0 +1,49 @@
+import {
+  DEFAULT_RADIUS_M,
+  type DriveFields,
+  editDistance,
+  metresBetween,
+  type Place,
+  toHundredths,
+  type Unit,
+} from "@team-mileage/domain";
+import { type DistanceEntry, enteredDistance } from "../places/distance-entry";
+import type { PlaceSource } from "../places/place-search";
+
+/** A town's centre this near says nothing against where the phone was. */
+const SAME_TOWN_M = 15_000;
+
+/**
+ * An end after the driver has chosen an address for it. New words for where the phone was keep its position;
+ * anything else has moved it, and the distance must be looked at again.
+ */
+export function changedEnd(drive: DriveFields, was: Place, chosen: Place, source: PlaceSource) {
+  const apart = was.point && chosen.point && metresBetween(was.point, chosen.point);
+  const measured = was.point !== null && drive.origin.source !== "manual";
+  const reworded =
+    apart === null
+      ? measured || chosen.address === was.address
+      : apart <= (measured && source === "town" ? SAME_TOWN_M : DEFAULT_RADIUS_M);
+  if (!reworded) return { place: chosen, moved: true };
+  const { point = null, town } = was.point ? was : chosen;
+  // A favorite names what lies inside it, so one that was chosen brings its position.
+  const position = source === "favorite" ? { point: chosen.point ?? point, town } : { point, town };
+  return {
+    place: { address: chosen.address, ...position, private: was.private || chosen.private },
+    moved: false,
+  };
+}
+
+/** The distance after an end has moved. A recorded track and the first distance stay, as evidence. */
+export function distanceAfterMove(drive: DriveFields, entry: DistanceEntry, unit: Unit) {
+  const entered = enteredDistance(entry, unit);
+  const manual = drive.origin.source === "manual";
+  if (manual && entered.distance.basis !== "typed") return entered;
+  const { metres } = entered.distance;
+  const same = toHundredths(metres, unit) === toHundredths(drive.distance.metres, unit);
+  if (!manual) return { distance: same ? drive.distance : editDistance(drive.distance, metres) };
+  if (!same) return { distance: editDistance(drive.distance, metres), route: null };
+  // A figure that was found for the old place is only the driver's word for the new one.
+  const wasFound = drive.distance.basis === "routed" || drive.distance.basis === "estimated";
+  return wasFound ? entered : { route: null };
+}

@@ -1,0 +1,44 @@
+import type { HistoryEntry } from "@team-mileage/domain";
+import { useEffect } from "react";
+import { ServerRead, useAccount, useServerRead, useSyncStatus } from "../../data";
+import { instantText, Row, Section } from "../../ui";
+import { ACTIONS, changeText } from "./history-text";
+import type { DriveProps } from "./use-drive-edit";
+
+/** Who changed what, newest first. The server keeps it; what was last read stays for when there is no connection. */
+export function DriveHistory({ drive }: DriveProps) {
+  const { user, team } = useAccount();
+  const offline = useSyncStatus("connection") === "offline";
+  const read = useServerRead<{ items: HistoryEntry[] }>(`/drives/${drive.id}/history`, undefined, {
+    enabled: false,
+  });
+  const { refetch } = read;
+  const unsent = drive.waiting || drive.problem !== null;
+
+  // Each change that the server has taken is a new entry.
+  useEffect(() => {
+    if (!drive.waiting && !drive.problem && !offline) void refetch();
+  }, [drive, offline, refetch]);
+
+  const entryRow = ({ at, by, action, changes }: HistoryEntry, index: number) => (
+    <Row
+      key={`${index} ${at}`}
+      title={by === user.displayName ? ACTIONS[action] : `${ACTIONS[action]} by ${by}`}
+      detail={[instantText(Date.parse(at)), ...changeText(action, changes, drive, team.currency)].join("\n")}
+    />
+  );
+
+  return (
+    <Section title="History">
+      {unsent && <Row title="Changed on this device" detail="It joins the history once the server has it." />}
+      {offline && !read.data && !unsent && (
+        <Row title="Not loaded" detail="The history needs a connection." />
+      )}
+      {(read.data || !(offline || unsent)) && (
+        <ServerRead read={read} what="the history">
+          {({ items }) => items.map(entryRow).reverse()}
+        </ServerRead>
+      )}
+    </Section>
+  );
+}

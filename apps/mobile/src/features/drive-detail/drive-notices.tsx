@@ -1,0 +1,52 @@
+import { useAccount, useLogbook } from "../../data";
+import { navigate } from "../../navigation/navigate";
+import { Banner, dateText, moneyText, timeText, toastError } from "../../ui";
+import { DriveMarks } from "../drives/drive-marks";
+import { useClassify } from "../drives/use-classify";
+import type { DriveProps } from "./use-drive-edit";
+
+/** What the driver should know first, each with its way out. */
+export function DriveNotices({ drive }: DriveProps) {
+  const logbook = useLogbook();
+  const classify = useClassify();
+  const { team } = useAccount();
+  const { problem, classification, times, shownCents, valueCents } = drive;
+  const currency = drive.rate?.currency ?? team.currency;
+  const personal = classification.status === "personal" ? classification : undefined;
+
+  return (
+    <>
+      {problem && (
+        <Banner
+          tone="danger"
+          title="The server refused this"
+          message={`${problem.message} Correct it below and it is sent again.`}
+          action={{ label: "Needs attention", onPress: () => navigate("NeedsAttention") }}
+        />
+      )}
+      {shownCents !== null && (
+        <Banner
+          title="The value has changed"
+          message={`This device showed ${moneyText(shownCents, currency)}. By the team's rate it is ${valueCents === null ? "not valued yet" : moneyText(valueCents, currency)}.`}
+          action={{ label: "Got it", onPress: () => logbook.dismissRepriced([drive.id]).catch(toastError) }}
+        />
+      )}
+      <DriveMarks drive={drive} />
+      {personal?.auto && (
+        <Banner
+          tone="personal"
+          title="Marked personal for you"
+          message={`It began on ${dateText(drive.date, "weekday")} at ${timeText(times.startAt, times.timeZone)}, outside your work hours.`}
+          action={{ label: "That's right", onPress: () => classify([drive], { status: "personal" }) }}
+        />
+      )}
+      {personal?.kind === "notDriving" && (
+        <Banner
+          tone="personal"
+          message="You weren't driving, so this does not count towards your vehicle's miles."
+          action={{ label: "I was driving", onPress: () => classify([drive], { status: "unclassified" }) }}
+        />
+      )}
+    </>
+  );
+}

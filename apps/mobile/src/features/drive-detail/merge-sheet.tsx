@@ -1,0 +1,79 @@
+import type { Drive } from "@team-mileage/client";
+import { mergeDrives } from "@team-mileage/domain";
+import { useAccount, useLogbook } from "../../data";
+import {
+  Banner,
+  Button,
+  distanceText,
+  durationText,
+  errorMessage,
+  SectionHeading,
+  Sheet,
+  Stack,
+  Text,
+  toast,
+  toastError,
+} from "../../ui";
+import { DriveSummary } from "./drive-summary";
+import { showInstead } from "./show-instead";
+import type { DriveSheetProps } from "./use-drive-edit";
+
+function preview(drives: Drive[]) {
+  const records = drives.map((fields) => ({
+    id: fields.id,
+    fields,
+    valuation: { ...fields, previousRate: null },
+  }));
+  try {
+    return { metres: mergeDrives(records).fields.distance.metres };
+  } catch (error) {
+    return { refusal: errorMessage(error) };
+  }
+}
+
+export function MergeSheet({
+  drive,
+  before,
+  after,
+  onClose,
+}: DriveSheetProps & { before?: Drive; after?: Drive }) {
+  const logbook = useLogbook();
+  const { unit } = useAccount().team;
+
+  async function merge(other: Drive) {
+    onClose();
+    const merged = await logbook.mergeDrives([drive.id, other.id]);
+    if (merged.id !== drive.id) showInstead(merged.id);
+    toast("Drives merged.", merged);
+  }
+
+  function choice(which: "before" | "after", other: Drive, gapMs: number) {
+    const { metres, refusal } = preview([drive, other]);
+    return (
+      <Stack gap="md">
+        <SectionHeading
+          title={`The drive ${which}`}
+          aside={gapMs > 0 ? `${durationText(gapMs)} apart` : undefined}
+        />
+        <DriveSummary drive={other} />
+        {metres === undefined ? (
+          <Banner tone="neutral" message={refusal} />
+        ) : (
+          <Button
+            label={`Merge into ${distanceText(metres, unit)}`}
+            spokenLabel={`Merge into ${distanceText(metres, unit)}, with the drive ${which}`}
+            onPress={() => merge(other).catch(toastError)}
+          />
+        )}
+      </Stack>
+    );
+  }
+
+  return (
+    <Sheet title="Merge" onClose={onClose}>
+      <Text color="textMuted">Distances and fees are added up.</Text>
+      {before && choice("before", before, drive.times.startAt - before.times.endAt)}
+      {after && choice("after", after, after.times.startAt - drive.times.endAt)}
+    </Sheet>
+  );
+}

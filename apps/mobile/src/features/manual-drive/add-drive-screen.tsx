@@ -1,0 +1,105 @@
+import type { Drive } from "@team-mileage/client";
+import Repeat from "lucide-react-native/icons/repeat";
+import { useState } from "react";
+import { useAccount, useLogbook, useSnapshot, useVehicles } from "../../data";
+import { LeaveGuard } from "../../navigation/leave-guard";
+import { navigate } from "../../navigation/navigate";
+import type { ScreenProps } from "../../navigation/screen-entry";
+import { Button, deviceTimeZone, FormSubmit, Loading, Screen, toast, useForm } from "../../ui";
+import { useOfferedPurposes } from "../drives/purpose-sheet";
+import { NO_DISTANCE } from "../places/distance-entry";
+import { BLANK_DRIVE, drivesFrom, type ManualDrive, manualDriveSchema, repeatOf } from "./manual-drive";
+import { ManualDriveForm } from "./manual-drive-form";
+import { RepeatSheet } from "./repeat-sheet";
+import { typedTimes } from "./typed-times";
+import { ValuePreview } from "./value-preview";
+
+export default function AddDriveScreen({ params }: ScreenProps<"AddDrive">) {
+  const { repeat, from, to } = params;
+  // After a reload, the drives that the link names may be among those still being read.
+  const waiting = useSnapshot(({ loaded }) => loaded !== "all") && !!(repeat ?? from ?? to);
+  return waiting ? (
+    <Loading label="Loading your drives" />
+  ) : (
+    <AddDrive key={JSON.stringify(params)} params={params} />
+  );
+}
+
+function AddDrive({ params }: ScreenProps<"AddDrive">) {
+  const logbook = useLogbook();
+  const { team } = useAccount();
+  const vehicles = useVehicles();
+  const hasDrives = useSnapshot(({ drives }) => drives.length > 0);
+  const [repeating, setRepeating] = useState(false);
+  // A repeat starts the fields afresh, so that its distance is looked up even between the same places.
+  const [repeats, setRepeats] = useState(0);
+  const purposes = useOfferedPurposes();
+  const repeated = (drive: Drive) =>
+    repeatOf(drive, team.unit, { vehicles, purposeIds: purposes.map(({ id }) => id) });
+
+  const [{ defaults, timeZone }] = useState(() => {
+    const [earlier, before, after] = [params.repeat, params.from, params.to].map((id) =>
+      logbook.drive(id ?? ""),
+    );
+    const timeZone = before?.times.timeZone ?? deviceTimeZone();
+    const startAt = Math.min(Math.max(0, Number(params.startAt) || Date.now()), Date.now());
+    const defaults: ManualDrive = {
+      ...BLANK_DRIVE,
+      ...typedTimes({ startAt, endAt: startAt, timeZone }),
+      start: before?.end ?? null,
+      end: after?.start ?? null,
+      vehicleId: before?.vehicleId ?? logbook.snapshot().defaultVehicle?.id ?? "",
+      purposeId: purposes[0]?.id ?? "",
+      ...(earlier && repeated(earlier)),
+    };
+    return { defaults, timeZone };
+  });
+
+  const form = useForm<ManualDrive>({
+    schema: manualDriveSchema,
+    defaults,
+    async onSubmit(values) {
+      const { drives, undo } = await logbook.addDrives(drivesFrom(values, team.unit, timeZone, Date.now()));
+      const added = drives.length > 1 ? "Both drives added" : "Drive added";
+      const automatic = drives.some(({ classification: it }) => it.status === "personal" && it.auto);
+      toast(automatic ? `${added}. Outside your work hours counts as personal.` : `${added}.`, { undo });
+      navigate("Drives");
+    },
+  });
+
+  function repeat(drive: Drive) {
+    setRepeating(false);
+    setRepeats(repeats + 1);
+    form.reset(
+      { ...form.getValues(), distance: NO_DISTANCE, ...repeated(drive) },
+      { keepDefaultValues: true },
+    );
+  }
+
+  return (
+    <Screen
+      title="Add a drive"
+      actions={
+        hasDrives && (
+          <Button
+            kind="plain"
+            icon={Repeat}
+            label="Repeat"
+            spokenLabel="Repeat an earlier drive"
+            onPress={() => setRepeating(true)}
+          />
+        )
+      }
+      footer={
+        <>
+          <ValuePreview form={form} />
+          <FormSubmit form={form} label="Save drive" />
+        </>
+      }
+    >
+      <ManualDriveForm key={repeats} form={form} purposes={purposes} />
+      <LeaveGuard form={form} />
+      {repeating && <RepeatSheet onChoose={repeat} onClose={() => setRepeating(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,118 @@
+import type { Purpose } from "@team-mileage/domain";
+import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
+import { Controller, useWatch } from "react-hook-form";
+import { useAccount, useVehicles } from "../../data";
+import {
+  type Form,
+  FormMoment,
+  FormSegmented,
+  FormSelect,
+  FormSwitch,
+  FormText,
+  IconButton,
+  Stack,
+} from "../../ui";
+import { DistanceField } from "../places/distance-field";
+import { PlaceField } from "../places/place-field";
+import { FeeFields, KIND_OPTIONS, TimesFields, vehicleOptions } from "./drive-fields";
+import type { ManualDrive } from "./manual-drive";
+
+const STATUS_OPTIONS = [
+  { value: "business", label: "Business" },
+  { value: "personal", label: "Personal" },
+  { value: "unclassified", label: "Decide later" },
+];
+
+export function ManualDriveForm({ form, purposes }: { form: Form<ManualDrive>; purposes: Purpose[] }) {
+  const { control } = form;
+  const { currency } = useAccount().team;
+  const vehicles = useVehicles();
+  const [start, end, roundTrip, status, vehicleId] = useWatch({
+    control,
+    name: ["start", "end", "roundTrip", "status", "vehicleId"],
+  });
+
+  const endField = (name: "start" | "end", label: string) => (
+    <Controller
+      control={control}
+      name={name}
+      render={({ field, fieldState }) => (
+        <PlaceField
+          label={label}
+          value={field.value}
+          onChange={field.onChange}
+          error={fieldState.error?.message}
+        />
+      )}
+    />
+  );
+
+  function swapEnds() {
+    const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
+    form.setValue("start", end, options);
+    form.setValue("end", start, options);
+  }
+
+  return (
+    <Stack>
+      <Stack row gap="xs">
+        <Stack fill gap="md">
+          {endField("start", "From")}
+          {endField("end", "To")}
+        </Stack>
+        <IconButton label="Swap from and to" icon={ArrowUpDown} onPress={swapEnds} />
+      </Stack>
+      <Controller
+        control={control}
+        name="distance"
+        render={({ field, fieldState }) => (
+          <DistanceField
+            label={roundTrip ? "Distance each way" : "Distance"}
+            start={start}
+            end={end}
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+      <FormSegmented form={form} name="status" label="Classification" options={STATUS_OPTIONS} />
+      {status === "business" && (
+        <FormSelect
+          form={form}
+          name="purposeId"
+          label="Purpose"
+          options={purposes.map(({ id, name }) => ({ value: id, label: name }))}
+        />
+      )}
+      {status === "personal" && (
+        <FormSelect form={form} name="kind" label="Kind" hint="Only you can see it." options={KIND_OPTIONS} />
+      )}
+      <TimesFields form={form} />
+      <FormSwitch
+        form={form}
+        name="roundTrip"
+        label="Round trip"
+        hint="Adds the way back as a second drive."
+      />
+      {roundTrip && (
+        <FormMoment
+          form={form}
+          name="returnAt"
+          mode="time"
+          label="Return time"
+          hint="Optional. Without one, the way back follows straight on."
+          optional
+        />
+      )}
+      <FormSelect
+        form={form}
+        name="vehicleId"
+        label="Vehicle"
+        options={vehicleOptions(vehicles, vehicleId)}
+      />
+      <FeeFields form={form} currency={currency} />
+      <FormText form={form} name="notes" label="Notes" multiline />
+    </Stack>
+  );
+}

@@ -1,0 +1,107 @@
+// What the form of a manual drive holds, and the drives that it stands for.
+import type { Drive, NewDrive, Snapshot } from "@team-mileage/client";
+import {
+  type Classification,
+  clockTimeInput,
+  formatDistance,
+  LIMITS,
+  MINUTE_MS,
+  notesInput,
+  type Place,
+  Problem,
+  type Status,
+  type Unit,
+} from "@team-mileage/domain";
+import { mixed, object, string } from "yup";
+import {
+  type DistanceEntry,
+  distanceEntryRule,
+  enteredDistance,
+  NO_DISTANCE,
+} from "../places/distance-entry";
+import { feesFrom, feesRules, type KindChoice, personalAs, type TypedFees } from "./drive-fields";
+import { instantAfter, type TypedTimes, timesFrom, timesRules } from "./typed-times";
+
+export interface ManualDrive extends TypedTimes, TypedFees {
+  start: Place | null;
+  end: Place | null;
+  distance: DistanceEntry;
+  roundTrip: boolean;
+  returnAt: string | null;
+  vehicleId: string;
+  status: Status;
+  purposeId: string;
+  kind: KindChoice;
+  notes: string;
+}
+
+export const manualDriveSchema = object({
+  start: mixed().required("Choose where the drive began."),
+  end: mixed().required("Choose where it ended."),
+  distance: distanceEntryRule(),
+  ...timesRules(),
+  returnAt: clockTimeInput("Return time").nullable(),
+  purposeId: string().when("status", ([status], rule) =>
+    status === "business" ? rule.required("Choose a purpose.") : rule,
+  ),
+  ...feesRules(),
+  notes: notesInput(),
+});
+
+export const BLANK_DRIVE = {
+  start: null,
+  end: null,
+  distance: NO_DISTANCE,
+  roundTrip: false,
+  returnAt: null,
+  status: "unclassified",
+  kind: "other",
+  parking: null,
+  tolls: null,
+  notes: "",
+} satisfies Partial<ManualDrive>;
+
+/** What a repeat takes from an earlier drive. Fees and notes belong to their own day. */
+export function repeatOf(
+  drive: Drive,
+  unit: Unit,
+  usable: { purposeIds: string[]; vehicles: Snapshot["vehicles"] },
+) {
+  const { start, end, distance, classification, vehicleId } = drive;
+  const values: Partial<ManualDrive> = { start, end };
+  // Any other distance can be found again, with its basis.
+  if (["typed", "edited", "imported"].includes(distance.basis)) {
+    values.distance = { text: formatDistance(distance.metres, unit), found: null };
+  }
+  if (usable.vehicles.some(({ id, archived }) => id === vehicleId && !archived)) values.vehicleId = vehicleId;
+  if (classification.status === "business" && usable.purposeIds.includes(classification.purposeId)) {
+    return { ...values, ...classification };
+  }
+  if (classification.status === "personal" && !classification.auto && classification.kind !== "notDriving") {
+    return { ...values, status: classification.status, kind: classification.kind ?? ("other" as const) };
+  }
+  return values;
+}
+
+function classificationOf({ status, purposeId, kind }: ManualDrive): Classification {
+  if (status === "business") return { status, purposeId };
+  return status === "personal" ? personalAs(kind) : { status };
+}
+
+/** One drive, or two for a round trip. The fees are counted once, on the way out. */
+export function drivesFrom(values: ManualDrive, unit: Unit, timeZone: string, now: number): NewDrive[] {
+  const { start, end, vehicleId, notes, roundTrip, returnAt } = values;
+  if (!start || !end) return [];
+  const { distance, route } = enteredDistance(values.distance, unit);
+  const times = timesFrom(values, timeZone);
+  const shared = { distance, vehicleId, notes: notes.trim(), classification: classificationOf(values) };
+  const out = { ...shared, ...feesFrom(values), start, end, route, times };
+  if (!roundTrip) return [out];
+
+  const back = returnAt ? instantAfter(times.endAt, returnAt, timeZone) : times.endAt + MINUTE_MS;
+  if (back < times.endAt) throw new Problem("invalid", "The return can't be before the way out.", "returnAt");
+  if (back > now + LIMITS.futureMs && times.startAt <= now + LIMITS.futureMs) {
+    throw new Problem("invalid", "The return can't be in the future.", "returnAt");
+  }
+  return [out, { ...shared, start: end, end: start, times: { startAt: back, endAt: back, timeZone } }];
+}

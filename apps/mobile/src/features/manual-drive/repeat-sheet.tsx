@@ -1,0 +1,47 @@
+import type { Drive } from "@team-mileage/client";
+import { foldText, ownLabel } from "@team-mileage/domain";
+import { useMemo, useState } from "react";
+import { useAccount, useDrives, useFavorites } from "../../data";
+import { countText, distanceText, Ends, Sheet, Stack, Text, TextField, Touchable } from "../../ui";
+
+const RECENT_DRIVES = 500;
+const MOST_SHOWN = 8;
+
+/** The routes that the driver takes most, each standing for its latest drive. */
+export function RepeatSheet({ onChoose, onClose }: { onChoose(drive: Drive): void; onClose(): void }) {
+  const drives = useDrives();
+  const favorites = useFavorites();
+  const { unit } = useAccount().team;
+  const [search, setSearch] = useState("");
+
+  const routes = useMemo(() => {
+    const byEnds = new Map<string, { key: string; from: string; to: string; latest: Drive; count: number }>();
+    for (const drive of drives.slice(0, RECENT_DRIVES)) {
+      const [from, to] = [ownLabel(drive.start, favorites), ownLabel(drive.end, favorites)];
+      const key = `${foldText(from)}\n${foldText(to)}`;
+      const route = byEnds.get(key) ?? { key, from, to, latest: drive, count: 0 };
+      byEnds.set(key, { ...route, count: route.count + 1 });
+    }
+    return [...byEnds.values()].sort((a, b) => b.count - a.count);
+  }, [drives, favorites]);
+  const shown = routes.filter(({ key }) => key.includes(foldText(search))).slice(0, MOST_SHOWN);
+
+  return (
+    <Sheet title="Repeat a drive" onClose={onClose}>
+      {routes.length > MOST_SHOWN && <TextField label="Search" value={search} onChange={setSearch} />}
+      <Stack gap="md">
+        {shown.map(({ key, from, to, latest, count }) => (
+          <Touchable key={key} aria-label={`Repeat ${from} to ${to}`} onPress={() => onChoose(latest)}>
+            <Ends
+              from={from}
+              to={to}
+              fromAside={distanceText(latest.distance.metres, unit)}
+              toAside={countText(count, "time")}
+            />
+          </Touchable>
+        ))}
+      </Stack>
+      {shown.length === 0 && <Text color="textMuted">Nothing matches.</Text>}
+    </Sheet>
+  );
+}

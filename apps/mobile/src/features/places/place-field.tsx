@@ -1,0 +1,36 @@
+import { ownLabel, type Place } from "@team-mileage/domain";
+import Search from "lucide-react-native/icons/search";
+import { useState } from "react";
+import { useFavorites } from "../../data";
+import { type FieldProps, PickerField } from "../../ui";
+import { PlaceSearch, type PlaceSource } from "./place-search";
+
+interface PlaceFieldProps extends FieldProps {
+  value: Place | null;
+  onChange(place: Place, source: PlaceSource): void;
+  /** It shows the address even inside a favorite, and the search starts from that address. */
+  asAddress?: boolean;
+}
+
+export function PlaceField({ value, onChange, asAddress, ...field }: PlaceFieldProps) {
+  const favorites = useFavorites();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <PickerField
+        {...field}
+        shown={value && ownLabel(value, asAddress ? [] : favorites)}
+        icon={Search}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <PlaceSearch
+          title={field.label}
+          initialText={asAddress ? value?.address : undefined}
+          onChoose={onChange}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}

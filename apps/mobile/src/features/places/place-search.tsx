@@ -1,0 +1,98 @@
+import { addressInput, foldText, type Place, placeAt } from "@team-mileage/domain";
+import { GAZETTEER_CREDIT, type PlaceMatch } from "@team-mileage/places";
+import Building from "lucide-react-native/icons/building";
+import Clock from "lucide-react-native/icons/clock";
+import Crosshair from "lucide-react-native/icons/crosshair";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Pencil from "lucide-react-native/icons/pencil";
+import Star from "lucide-react-native/icons/star";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Row, Sheet, space, Text, TextField } from "../../ui";
+import { usePlaceSearch } from "./use-place-search";
+
+export type PlaceSource = PlaceMatch["source"] | "typed";
+
+const SOURCES = {
+  favorite: { icon: Star, word: "Favorite" },
+  recent: { icon: Clock, word: "Recent" },
+  geocoder: { icon: MapPin, word: "Address" },
+  town: { icon: Building, word: "Town centre" },
+  coordinates: { icon: Crosshair, word: "Position" },
+};
+
+/** While typing, the list is short enough for "as typed" to stay above the keyboard. */
+const LIMITS = { browsing: 12, typing: 4 };
+const addressRule = addressInput();
+
+interface PlaceSearchProps {
+  title: string;
+  /** The address being corrected. */
+  initialText?: string;
+  onChoose(place: Place, source: PlaceSource): void;
+  onClose(): void;
+}
+
+/** Favorites and recent places, then addresses and towns. Any text will do as a place. */
+export function PlaceSearch({ title, initialText = "", onChoose, onClose }: PlaceSearchProps) {
+  const [typed, setTyped] = useState(initialText);
+  const text = typed.trim();
+  const matches = usePlaceSearch(text, text ? LIMITS.typing : LIMITS.browsing);
+  const usable = addressRule.isValidSync(text);
+  const exact = matches.find(({ label }) => foldText(label) === foldText(text));
+
+  function choose(match?: PlaceMatch) {
+    onClose();
+    onChoose(match?.place ?? placeAt(text), match?.source ?? "typed");
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <TextField
+        label="Name or address"
+        value={typed}
+        onChange={setTyped}
+        error={usable ? undefined : "That is too long for an address."}
+        onSubmitEditing={() => text && usable && choose(exact)}
+        autoFocus
+        selectTextOnFocus
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      <View style={styles.results}>
+        {matches.map((match) => {
+          const { label, place, source } = match;
+          const { icon, word } = SOURCES[source];
+          return (
+            <Row
+              key={`${source} ${label} ${place.address} ${place.point?.lat}`}
+              icon={icon}
+              title={label}
+              detail={place.address && place.address !== label ? `${word} · ${place.address}` : word}
+              onPress={() => choose(match)}
+            />
+          );
+        })}
+        {text !== "" && usable && !exact && (
+          <Row icon={Pencil} title={`Use “${text}”`} detail="As typed" onPress={() => choose()} />
+        )}
+        {text === "" && matches.length === 0 && (
+          <Text color="textMuted" style={styles.advice}>
+            Type an address, a town or any name. Your favorites and recent places will be listed here.
+          </Text>
+        )}
+        {matches.some(({ source }) => source === "town") && (
+          <Text variant="caption" color="textMuted" style={styles.advice}>
+            {GAZETTEER_CREDIT.text}
+          </Text>
+        )}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A steady height, so that the field stays put as the results change.
+  results: { minHeight: 372, marginHorizontal: -space.lg, marginTop: -space.sm },
+  advice: { paddingHorizontal: space.lg, paddingTop: space.sm },
+});

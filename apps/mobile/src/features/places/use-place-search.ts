@@ -1,0 +1,25 @@
+import type { PlaceMatch } from "@team-mileage/places";
+import { useEffect, useState } from "react";
+import { usePlaces } from "../../data";
+import { toastError } from "../../ui";
+
+/** Phones ration their geocoder, so it is asked only when typing pauses. */
+const PAUSE_MS = 700;
+
+/** What the device knows at each keystroke, and the geocoder's addresses after a pause. */
+export function usePlaceSearch(text: string, limit: number): PlaceMatch[] {
+  const places = usePlaces();
+  const [matches, setMatches] = useState<PlaceMatch[]>([]);
+  useEffect(() => {
+    let current = true;
+    const search = (online: boolean) =>
+      places.search(text, { online, limit }).then((found) => current && setMatches(found), toastError);
+    void search(false);
+    const timer = setTimeout(search, PAUSE_MS, true);
+    return () => {
+      current = false;
+      clearTimeout(timer);
+    };
+  }, [places, text, limit]);
+  return matches;
+}

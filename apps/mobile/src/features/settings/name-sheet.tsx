@@ -1,0 +1,29 @@
+import { profileSchema } from "@team-mileage/domain";
+import { useAccount, useServerWrite } from "../../data";
+import { FormSubmit, FormText, Sheet, toast, useForm } from "../../ui";
+
+export function NameSheet({ onClose }: { onClose(): void }) {
+  const write = useServerWrite();
+  const form = useForm({
+    schema: profileSchema,
+    defaults: { displayName: useAccount().user.displayName },
+    async onSubmit({ displayName }) {
+      await write("PATCH", "/me", { displayName: displayName.trim() });
+      onClose();
+      toast("Name saved.");
+    },
+  });
+  return (
+    <Sheet title="Profile" onClose={onClose} dirty={form.dirty}>
+      <FormText
+        form={form}
+        name="displayName"
+        label="Your name"
+        hint="As it stands in reports."
+        autoComplete="name"
+        autoFocus
+      />
+      <FormSubmit form={form} label="Save" />
+    </Sheet>
+  );
+}

@@ -1,0 +1,58 @@
+import { useLogbook, useSnapshot, useSyncStatus } from "../../data";
+import { Banner, Button, countText, EmptyState, Screen, Section, Stack, toastError } from "../../ui";
+import { RefusalCard } from "./refusal-card";
+import { SyncRow } from "./sync-row";
+import { WaitingSection } from "./waiting-section";
+
+const MOST_SHOWN = 30;
+
+export default function NeedsAttentionScreen() {
+  const logbook = useLogbook();
+  const refusals = useSnapshot(({ needsAttention }) => needsAttention);
+  const waiting = useSyncStatus("waiting");
+  const failure = useSyncStatus("message");
+  const syncing = useSyncStatus("syncing");
+
+  async function retryAll() {
+    for (const refusal of refusals) await logbook.retry(refusal);
+  }
+
+  return (
+    <Screen
+      title="Needs attention"
+      footer={<Button label="Sync now" busy={syncing} onPress={logbook.sync.syncNow} />}
+    >
+      <Stack gap="md">
+        <SyncRow />
+        {failure && <Banner message={failure} />}
+      </Stack>
+      {refusals.length > 0 && (
+        <Section
+          title="Refused by the server"
+          aside={
+            refusals.length > 1 && (
+              <Button kind="link" label="Try all again" onPress={() => retryAll().catch(toastError)} />
+            )
+          }
+          note={
+            refusals.length > MOST_SHOWN
+              ? `${countText(refusals.length - MOST_SHOWN, "more change")} will be listed as you settle these.`
+              : "A refused change stays here with its data, and holds up no other."
+          }
+        >
+          {refusals.slice(0, MOST_SHOWN).map((refusal) => (
+            <RefusalCard key={`${refusal.kind} ${refusal.id}`} refusal={refusal} />
+          ))}
+        </Section>
+      )}
+      {waiting > 0 && <WaitingSection />}
+      {refusals.length === 0 && waiting === 0 && (
+        <EmptyState
+          sketch="done"
+          title="Nothing needs attention"
+          message="The server has every change made on this device."
+        />
+      )}
+    </Screen>
+  );
+}

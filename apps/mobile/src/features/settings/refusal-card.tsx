@@ -1,0 +1,63 @@
+import type { Refusal } from "@team-mileage/client";
+import { useState } from "react";
+import { useDrive, useLogbook, useSnapshot } from "../../data";
+import { navigate } from "../../navigation/navigate";
+import { Banner, Button, Card, Confirm, Stack, Text, toastError } from "../../ui";
+import { DriveSummary } from "../drive-detail/drive-summary";
+import { FavoriteSheet } from "../favorites/favorite-sheet";
+import { VehicleSheet } from "../vehicles/vehicle-sheet";
+
+const KIND_NAMES = {
+  drive: "A drive",
+  vehicle: "A vehicle",
+  favorite: "A favorite",
+  preferences: "Work hours and preferences",
+};
+
+/** A change that the server would not take: what it was, why, and the three ways on. */
+export function RefusalCard({ refusal }: { refusal: Refusal }) {
+  const logbook = useLogbook();
+  const { kind, id, problem } = refusal;
+  const drive = useDrive(kind === "drive" ? id : "");
+  const vehicle = useSnapshot(({ vehicles }) => vehicles.find((it) => kind === "vehicle" && it.id === id));
+  const favorite = useSnapshot(({ favorites }) =>
+    favorites.find((it) => kind === "favorite" && it.id === id),
+  );
+  const [open, setOpen] = useState<"edit" | "discard">();
+  const close = () => setOpen(undefined);
+  const named = vehicle ?? favorite;
+
+  function edit() {
+    if (drive) navigate("DriveDetail", { id });
+    else if (kind === "preferences") navigate("WorkHours");
+    else setOpen("edit");
+  }
+
+  return (
+    <Card>
+      {drive ? (
+        <DriveSummary drive={drive} />
+      ) : (
+        <Text strong>{KIND_NAMES[kind] + (named ? `: ${named.name}` : "")}</Text>
+      )}
+      <Banner tone="danger" message={problem.message} />
+      <Stack row wrap gap="sm">
+        {(drive || named || kind === "preferences") && <Button label="Edit" onPress={edit} />}
+        <Button label="Try again" onPress={() => logbook.retry(refusal).catch(toastError)} />
+        <Button kind="plain" label="Discard" onPress={() => setOpen("discard")} />
+      </Stack>
+      {open === "edit" && vehicle && <VehicleSheet vehicle={vehicle} onClose={close} />}
+      {open === "edit" && favorite && <FavoriteSheet favorite={favorite} onClose={close} />}
+      {open === "discard" && (
+        <Confirm
+          danger
+          title="Discard this change?"
+          message="The server's copy takes its place. If the server never had it, it is gone for good."
+          confirmLabel="Discard"
+          onConfirm={() => logbook.discard(refusal)}
+          onClose={close}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,80 @@
+import type { Undoable, Vehicle } from "@team-mileage/client";
+import { LIMITS, nameInput, textInput } from "@team-mileage/domain";
+import { object } from "yup";
+import { useLogbook, useSnapshot } from "../../data";
+import { Banner, Button, FieldPair, FormSubmit, FormSwitch, FormText, Sheet, toast, useForm } from "../../ui";
+
+const schema = object({ name: nameInput(), plate: textInput("Plate", LIMITS.nameLength) });
+
+/** Adds a vehicle, or edits the one given. */
+export function VehicleSheet({ vehicle, onClose }: { vehicle?: Vehicle; onClose(): void }) {
+  const logbook = useLogbook();
+  const defaultId = useSnapshot(({ defaultVehicle }) => defaultVehicle?.id);
+  const isDefault = vehicle !== undefined && vehicle.id === defaultId;
+
+  function finish(message: string, done?: Undoable) {
+    onClose();
+    toast(message, done);
+  }
+
+  const form = useForm({
+    schema,
+    defaults: { name: vehicle?.name ?? "", plate: vehicle?.plate ?? "", isDefault },
+    async onSubmit(values) {
+      const fields = { name: values.name.trim(), plate: values.plate.trim() || null };
+      if (vehicle) await logbook.editVehicle(vehicle.id, fields);
+      const { id } = vehicle ?? (await logbook.addVehicle(fields));
+      // A default that was only the first by name is pinned too, lest this name take its place.
+      await logbook.setPreferences({ defaultVehicleId: values.isDefault ? id : defaultId });
+      finish(`${fields.name} saved.`);
+    },
+  });
+
+  async function setArchived({ id, name }: Vehicle, archived: boolean) {
+    finish(
+      `${name} ${archived ? "archived" : "is in use again"}.`,
+      await logbook.editVehicle(id, { archived }),
+    );
+  }
+
+  async function remove({ id, name }: Vehicle) {
+    const done = await logbook.deleteVehicle(id);
+    finish(done.archived ? `${name} has drives, so it is kept as archived.` : `${name} deleted.`, done);
+  }
+
+  return (
+    <Sheet title={vehicle ? "Edit vehicle" : "Add a vehicle"} onClose={onClose} dirty={form.dirty}>
+      {vehicle?.problem && <Banner tone="danger" title="Not sent" message={vehicle.problem.message} />}
+      <FormText form={form} name="name" label="Name" placeholder="Blue van" autoFocus={!vehicle} />
+      <FormText
+        form={form}
+        name="plate"
+        label="Plate"
+        hint="Optional"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      {!vehicle?.archived && (
+        <FormSwitch
+          form={form}
+          name="isDefault"
+          label="Default vehicle"
+          hint={
+            isDefault ? "To change it, make another vehicle the default." : "New drives are logged to it."
+          }
+          disabled={isDefault}
+        />
+      )}
+      <FormSubmit form={form} label="Save vehicle" />
+      {vehicle && (
+        <FieldPair>
+          <Button
+            label={vehicle.archived ? "Use again" : "Archive"}
+            onPress={() => setArchived(vehicle, !vehicle.archived).catch(form.fail)}
+          />
+          <Button kind="danger" label="Delete" onPress={() => remove(vehicle).catch(form.fail)} />
+        </FieldPair>
+      )}
+    </Sheet>
+  );
+}
