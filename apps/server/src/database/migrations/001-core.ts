@@ -125,7 +125,8 @@ create index "drivesByVersion" on drives ("userId", version);
 create index "drivesByOwner" on drives ("userId", date, "startAt", id);
 create index "sharedDrives" on drives (
   "sharedTeamId", date, "startAt", id,
-  "userId", "vehicleId", "purposeId", "hundredthsMi", "hundredthsKm", "parkingCents", "tollCents", "valueCents"
+  "userId", "vehicleId", "purposeId", "hundredthsMi", "hundredthsKm", "parkingCents", "tollCents", "valueCents",
+  provisional
 ) where "sharedTeamId" is not null;
 
 create table "driveHistory" (
