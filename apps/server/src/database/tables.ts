@@ -87,6 +87,8 @@ export interface DriveRow {
   sharedTeamId: string | null;
   /** The version at which it last became shared. Earlier history stays private. */
   sharedSince: number | null;
+  /** When a deleted drive leaves the bin; 0 once it has. Any write clears it. */
+  eraseAt: number | null;
   status: Status;
   deleted: Flag;
   date: LocalDate;

@@ -6,7 +6,7 @@ import type {
   OwnedRecord,
   RecordOf,
 } from "@team-mileage/domain";
-import { inBatches } from "../database/batches.ts";
+import { isAmong } from "../database/among.ts";
 import { insertRows } from "../database/insert-rows.ts";
 import type { Database, DriveHistoryRow, DriveRow, RecordRow } from "../database/tables.ts";
 import { snapshotOf } from "../drives/snapshot.ts";
@@ -36,8 +36,10 @@ export interface Cause {
 export class UserRecords {
   private readonly trx: Database;
   private readonly userId: string;
+  private readonly counterAtLock: number;
   private counter: number;
   private readonly held = new Map<string, OwnedRecord>();
+  private readonly stored = new Set<string>();
   private readonly sharedSince = new Map<string, number | null>();
   private favoriteList: FavoriteFields[] | null = null;
   private favoritesChanged = false;
@@ -49,6 +51,7 @@ export class UserRecords {
   private constructor(trx: Database, userId: string, counter: number) {
     this.trx = trx;
     this.userId = userId;
+    this.counterAtLock = counter;
     this.counter = counter;
   }
 
@@ -67,18 +70,19 @@ export class UserRecords {
   }
 
   async loadDrives(ids: readonly string[]): Promise<void> {
-    for (const batch of inBatches([...new Set(ids)].filter((id) => !this.get("drive", id)))) {
-      const rows = await this.trx
-        .selectFrom("drives")
-        .select([...DRIVE_RECORD_COLUMNS, "sharedSince"])
-        .where("id", "in", batch)
-        .where("userId", "=", this.userId)
-        .execute();
-      for (const row of rows) {
-        const drive = toDriveRecord(row);
-        this.held.set(recordKey(drive), drive);
-        this.sharedSince.set(row.id, row.sharedSince);
-      }
+    const missing = ids.filter((id) => !this.get("drive", id));
+    if (missing.length === 0) return;
+    const rows = await this.trx
+      .selectFrom("drives")
+      .select([...DRIVE_RECORD_COLUMNS, "sharedSince"])
+      .where(isAmong(this.trx, "id", missing))
+      .where("userId", "=", this.userId)
+      .execute();
+    for (const row of rows) {
+      const drive = toDriveRecord(row);
+      this.held.set(recordKey(drive), drive);
+      this.stored.add(row.id);
+      this.sharedSince.set(row.id, row.sharedSince);
     }
   }
 
@@ -89,6 +93,13 @@ export class UserRecords {
 
   all<K extends Kind>(kind: K) {
     return [...this.held.values()].filter((record) => record.kind === kind) as RecordOf<K>[];
+  }
+
+  /** The records put so far, and the versions that they took: above `after`, up to `upTo`. */
+  written() {
+    const drives = [...this.driveRows.keys()].map((id) => recordKey({ kind: "drive", id }));
+    const records = [...this.recordRows.keys(), ...drives].flatMap((key) => this.held.get(key) ?? []);
+    return { records, after: this.counterAtLock, upTo: this.counter };
   }
 
   wasPut(record: Exclude<OwnedRecord, DriveRecord>): boolean {
@@ -116,7 +127,7 @@ export class UserRecords {
     const after = deriveColumns(drive, this.favorites);
     const sharedSince = after.sharedTeamId === null ? null : (this.sharedSince.get(id) ?? version);
     this.sharedSince.set(id, sharedSince);
-    const bookkeeping = { id, userId, version, updatedAt: cause.at, sharedSince };
+    const bookkeeping = { id, userId, version, updatedAt: cause.at, sharedSince, eraseAt: null };
     this.driveRows.set(id, { ...bookkeeping, ...after, ...storedColumns(drive) });
 
     const snapshot = snapshotOf(after, before);
@@ -131,7 +142,10 @@ export class UserRecords {
     const { trx, userId } = this;
     if (this.recordRows.size + this.driveRows.size === 0) return [];
     await insertRows(trx, "records", [...this.recordRows.values()], ["userId", "kind", "id"]);
-    await insertRows(trx, "drives", [...this.driveRows.values()], ["id", "userId"]);
+    // Looking out for a conflict slows each insert, and most drives in a large batch are new.
+    const drives = Object.groupBy(this.driveRows.values(), ({ id }) => (this.stored.has(id) ? "stored" : "added"));
+    await insertRows(trx, "drives", drives.added ?? []);
+    await insertRows(trx, "drives", drives.stored ?? [], ["id", "userId"]);
     await insertRows(trx, "driveHistory", this.history);
     await trx.updateTable("users").set({ syncCounter: this.counter }).where("id", "=", userId).execute();
     const relabelled = this.favoritesChanged ? await relabelDrives(trx, userId, this.favorites) : [];

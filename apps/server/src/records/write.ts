@@ -3,7 +3,7 @@ import type { Actor } from "../accounts/actor.ts";
 import { signInAgain } from "../accounts/sessions.ts";
 import type { Context } from "../context.ts";
 import type { Database } from "../database/tables.ts";
-import { loadMemberBooks } from "../rates/rate-books.ts";
+import { loadMemberBooks, type MemberBook } from "../rates/rate-books.ts";
 import type { Installation } from "../sync/installation.ts";
 import { archiveVehiclesInUse } from "../vehicles/archive-in-use.ts";
 import { UserRecords } from "./user-records.ts";
@@ -15,6 +15,7 @@ export interface Writer {
   now: number;
   installation: Installation;
   records: UserRecords;
+  books: MemberBook[];
   purposes: Map<string, PurposeEntry>;
   /** For each team that the user is or was in, when they left it. */
   leftAt: Map<string, number | null>;
@@ -36,7 +37,7 @@ export async function write<Result>(
     if (books[0]?.leftAt !== null) throw signInAgain();
     const purposes = indexPurposes(books.map(({ book }) => book));
     const leftAt = new Map(books.map(({ book, leftAt }) => [book.teamId, leftAt]));
-    const writer = { trx, actor, now: now(), installation, records, purposes, leftAt };
+    const writer = { trx, actor, now: now(), installation, records, books, purposes, leftAt };
     const result = await action(writer);
     await archiveVehiclesInUse(writer);
     return { result, teams: await records.save() };

@@ -8,6 +8,7 @@ import {
 } from "@team-mileage/domain";
 import type { Actor } from "../accounts/actor.ts";
 import type { Context } from "../context.ts";
+import { isAmong } from "../database/among.ts";
 import { insertRows } from "../database/insert-rows.ts";
 import type { Database, ReceiptRow } from "../database/tables.ts";
 import { applyChange } from "../records/apply-change.ts";
@@ -30,18 +31,17 @@ function attempt<Result>(action: () => Result): Result | Problem {
 
 async function loadRefusals(trx: Database, userId: string, changes: Change[]) {
   const ids = changes.map(({ id }) => id);
-  const receipts = trx
+  const rows = await trx
     .selectFrom("receipts")
     .selectAll()
     .where("userId", "=", userId)
-    .where("changeId", "in", ids);
-  const rows = ids.length > 0 ? await receipts.execute() : [];
+    .where(isAmong(trx, "changeId", ids))
+    .execute();
   return new Map(rows.map(({ changeId, refusal }) => [changeId, refusal]));
 }
 
 /** Applies a device's changes in order, in one transaction. `touched` is each record they name, as it now is. */
 export async function push(context: Context, actor: Actor, { deviceId, clock, changes: inputs }: Batch) {
-  if (inputs.length === 0) return { answers: [], touched: [] };
   const arrivedAt = context.now();
   const userId = actor.user.id;
   const parsed = inputs.map((input) => attempt(() => parseChange(input)));
@@ -49,7 +49,7 @@ export async function push(context: Context, actor: Actor, { deviceId, clock, ch
   const ops = changes.flatMap((change) => change.ops);
   const targets = ops.map((op) => (op.type === "resend" ? op.record : op));
 
-  return write(context, actor, async (writer) => {
+  const { writer, ...outcome } = await write(context, actor, async (writer) => {
     const { trx, records } = writer;
     await records.loadDrives([
       ...targets.filter(({ kind }) => kind === "drive").map(({ id }) => id),
@@ -77,6 +77,7 @@ export async function push(context: Context, actor: Actor, { deviceId, clock, ch
 
     await insertRows(trx, "receipts", receipts);
     const touched = targets.flatMap(({ kind, id }): OwnedRecord | [] => records.get(kind, id) ?? []);
-    return { answers, touched };
+    return { answers, touched, writer };
   });
+  return { ...outcome, written: writer.records.written(), books: writer.books };
 }

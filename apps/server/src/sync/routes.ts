@@ -20,12 +20,15 @@ export function syncRoutes(app: Api, context: Context) {
       const userId = actor.user.id;
       const cursor = parseCursor(body.cursor);
       // Changes made against data that a restore took away wait, unanswered, until the device has resent it.
-      const changes = isFromBeforeRestore(cursor, installation) ? [] : body.changes;
-      const { answers, touched } = await push(context, actor, { ...body, changes });
-      const { records, ...position } = await pull(context, userId, cursor);
+      const applies = body.changes.length > 0 && !isFromBeforeRestore(cursor, installation);
+      const pushed = applies ? await push(context, actor, body) : null;
+      // A device that was up to date need not have its own writes read back.
+      const ahead = cursor && cursor.version === pushed?.written.after ? { ...cursor, version: pushed.written.upTo } : cursor;
+      const { records, ...position } = await pull(context, userId, ahead);
 
-      // What was pulled was read last, so it replaces a touched copy.
-      const latest = new Map([...touched, ...records].map((record) => [recordKey(record), record]));
+      // What was pulled was read last, so it replaces an earlier copy.
+      const copies = [...(pushed?.touched ?? []), ...(pushed?.written.records ?? []), ...records];
+      const latest = new Map(copies.map((record) => [recordKey(record), record]));
       const sealed = (record: OwnedRecord) =>
         record.kind === "drive" && record.valuation.teamId
           ? { ...record, seal: sealOf(installation, userId, record) }
@@ -33,9 +36,9 @@ export function syncRoutes(app: Api, context: Context) {
       const account = {
         user: actor.user,
         team: { ...actor.team, solo: (await countMembers(db, actor.team.id)) === 1 },
-        rateBooks: (await loadMemberBooks(db, userId)).map(visibleBook),
+        rateBooks: (pushed?.books ?? (await loadMemberBooks(db, userId))).map(visibleBook),
       };
-      return { ...position, clock: now(), answers, account, records: [...latest.values()].map(sealed) };
+      return { ...position, clock: now(), answers: pushed?.answers ?? [], account, records: [...latest.values()].map(sealed) };
     },
   );
 }

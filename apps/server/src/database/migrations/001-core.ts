@@ -90,6 +90,7 @@ create table drives (
   "teamId" text,
   "sharedTeamId" text,
   "sharedSince" bigint,
+  "eraseAt" bigint,
   status text not null,
   deleted integer not null,
   date text not null,
@@ -123,6 +124,7 @@ create table drives (
 );
 create index "drivesByVersion" on drives ("userId", version);
 create index "drivesByOwner" on drives ("userId", date, "startAt", id);
+create index "deletedDrives" on drives ("eraseAt") where deleted = 1;
 create index "sharedDrives" on drives (
   "sharedTeamId", date, "startAt", id,
   "userId", "vehicleId", "purposeId", "hundredthsMi", "hundredthsKm", "parkingCents", "tollCents", "valueCents",
