@@ -1,5 +1,6 @@
 import { accountRoutes } from "./accounts/routes.ts";
 import type { Context } from "./context.ts";
+import { binSchedule } from "./drives/empty-bin.ts";
 import { driveRoutes } from "./drives/routes.ts";
 import { favoriteRoutes } from "./favorites/routes.ts";
 import type { Api } from "./http/api.ts";
@@ -29,6 +30,7 @@ export const FEATURES: ((app: Api, context: Context) => void | Promise<void>)[] 
   repricingRoutes,
   syncRoutes,
   driveRoutes,
+  binSchedule,
   vehicleRoutes,
   favoriteRoutes,
   preferenceRoutes,

@@ -28,9 +28,19 @@ async function eraseDue(trx: Database, userId: string, now: number): Promise<voi
     records.put({ ...drive, fields, stamps }, { at: now, actorId: userId, action: "edited" });
   }
   await records.save();
-  await trx.updateTable("drives").set({ eraseAt: ERASED }).where("userId", "=", userId).where(isAmong(trx, "id", ids)).execute();
+  await trx
+    .updateTable("drives")
+    .set({ eraseAt: ERASED })
+    .where("userId", "=", userId)
+    .where(isAmong(trx, "id", ids))
+    .execute();
 
-  const history = await trx.selectFrom("driveHistory").selectAll().where("userId", "=", userId).where(isAmong(trx, "driveId", ids)).execute();
+  const history = await trx
+    .selectFrom("driveHistory")
+    .selectAll()
+    .where("userId", "=", userId)
+    .where(isAmong(trx, "driveId", ids))
+    .execute();
   const withoutNotes = history.map((entry) => ({
     ...entry,
     snapshot: JSON.stringify({ ...JSON.parse(entry.snapshot), notes: "" }),
@@ -54,4 +64,5 @@ export async function emptyBin({ db, now }: Pick<Context, "db" | "now">): Promis
   }
 }
 
-export const binSchedule = (app: Api, context: Context) => schedule(app, "bin", "17 * * * *", () => emptyBin(context));
+export const binSchedule = (app: Api, context: Context) =>
+  schedule(app, "bin", "17 * * * *", () => emptyBin(context));

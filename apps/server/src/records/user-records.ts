@@ -143,7 +143,9 @@ export class UserRecords {
     if (this.recordRows.size + this.driveRows.size === 0) return [];
     await insertRows(trx, "records", [...this.recordRows.values()], ["userId", "kind", "id"]);
     // Looking out for a conflict slows each insert, and most drives in a large batch are new.
-    const drives = Object.groupBy(this.driveRows.values(), ({ id }) => (this.stored.has(id) ? "stored" : "added"));
+    const drives = Object.groupBy(this.driveRows.values(), ({ id }) =>
+      this.stored.has(id) ? "stored" : "added",
+    );
     await insertRows(trx, "drives", drives.added ?? []);
     await insertRows(trx, "drives", drives.stored ?? [], ["id", "userId"]);
     await insertRows(trx, "driveHistory", this.history);

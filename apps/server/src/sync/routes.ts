@@ -23,7 +23,10 @@ export function syncRoutes(app: Api, context: Context) {
       const applies = body.changes.length > 0 && !isFromBeforeRestore(cursor, installation);
       const pushed = applies ? await push(context, actor, body) : null;
       // A device that was up to date need not have its own writes read back.
-      const ahead = cursor && cursor.version === pushed?.written.after ? { ...cursor, version: pushed.written.upTo } : cursor;
+      const ahead =
+        cursor && cursor.version === pushed?.written.after
+          ? { ...cursor, version: pushed.written.upTo }
+          : cursor;
       const { records, ...position } = await pull(context, userId, ahead);
 
       // What was pulled was read last, so it replaces an earlier copy.
@@ -38,7 +41,13 @@ export function syncRoutes(app: Api, context: Context) {
         team: { ...actor.team, solo: (await countMembers(db, actor.team.id)) === 1 },
         rateBooks: (pushed?.books ?? (await loadMemberBooks(db, userId))).map(visibleBook),
       };
-      return { ...position, clock: now(), answers: pushed?.answers ?? [], account, records: [...latest.values()].map(sealed) };
+      return {
+        ...position,
+        clock: now(),
+        answers: pushed?.answers ?? [],
+        account,
+        records: [...latest.values()].map(sealed),
+      };
     },
   );
 }
