@@ -31,6 +31,7 @@ interface ButtonProps {
   disabled?: boolean;
   /** Shows a spinner and ignores presses, but keeps the keyboard's focus. */
   busy?: boolean;
+  autoFocus?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -53,6 +54,7 @@ function AnyButton(props: ButtonProps & { iconOnly?: boolean }) {
       aria-label={spokenLabel}
       aria-busy={busy}
       disabled={props.disabled}
+      autoFocus={props.autoFocus}
       onPress={() => busy || props.onPress()}
       style={[styles.button, !iconOnly && (edge ? styles.framed : styles.bare), paint, props.style]}
     >

@@ -5,11 +5,15 @@ import { size, themedStyles } from "./theme";
 interface TouchableProps extends Omit<PressableProps, "style" | "children" | "onPress"> {
   onPress(): void;
   style?: StyleProp<ViewStyle>;
-  children: ReactNode;
+  /** In a browser, takes the keyboard when it appears, so that Enter presses it. */
+  autoFocus?: boolean;
+  children?: ReactNode;
 }
 
+const takeFocus = (node: unknown) => (node as HTMLElement | null)?.focus({ preventScroll: true });
+
 /** What every control stands on: a thumb-sized target with hover, pressed and disabled looks. */
-export function Touchable({ role = "button", style, disabled, onPress, ...rest }: TouchableProps) {
+export function Touchable({ role = "button", style, disabled, onPress, autoFocus, ...rest }: TouchableProps) {
   const styles = useStyles();
   const [hovered, setHovered] = useState(false);
   // Browsers expect the space bar to work a radio or a checkbox; react-native-web gives it to buttons only.
@@ -23,6 +27,7 @@ export function Touchable({ role = "button", style, disabled, onPress, ...rest }
     };
   return (
     <Pressable
+      ref={autoFocus && Platform.OS === "web" ? takeFocus : undefined}
       role={role}
       disabled={disabled}
       onPress={() => onPress()}

@@ -1,7 +1,7 @@
 import type { Drive } from "@team-mileage/client";
 import type { Classification, Place } from "@team-mileage/domain";
 import { memo } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useAccount, useVehicles } from "../../data";
 import { dateText, distanceText, durationText, space, Text, Touchable, themedStyles } from "../../ui";
 import { RouteMap } from "../map/route-map";
@@ -34,10 +34,7 @@ export const DriveCard = memo(function DriveCard(props: DriveCardProps) {
 
   return (
     <>
-      <Touchable
-        aria-label={`Open ${name}, ${dateText(drive.date, "day")}, ${distance}`}
-        onPress={() => onOpen(drive)}
-      >
+      <View>
         <RouteMap
           label={`Map of the drive from ${name}`}
           start={drive.start.point}
@@ -56,7 +53,12 @@ export const DriveCard = memo(function DriveCard(props: DriveCardProps) {
             {distance}
           </Text>
         </View>
-      </Touchable>
+        <Touchable
+          aria-label={`Open ${name}`}
+          onPress={() => onOpen(drive)}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
       {suggestion && (
         <View style={styles.suggestion}>
           <ClassificationKey choice={suggestion} prefix="Suggested: " />

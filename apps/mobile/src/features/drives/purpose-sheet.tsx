@@ -69,6 +69,7 @@ export function PurposeSheet({ drives, onPick, onClose }: PurposeSheetProps) {
           <Button
             kind="primary"
             label="Done"
+            autoFocus
             onPress={() => {
               onClose();
               onPick(chosen.id);

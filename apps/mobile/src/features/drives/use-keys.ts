@@ -1,12 +1,14 @@
 import { useEffect, useEffectEvent } from "react";
 import { Platform } from "react-native";
 
-/** In a browser, runs the action named by a key, unless the key is meant for a field. */
+/** In a browser, runs the action named by a key, unless the key is meant for a field or a sheet. */
 export function useKeys(actions: Record<string, (() => void) | undefined>) {
   const press = useEffectEvent((event: KeyboardEvent) => {
     const action = actions[event.key];
     const held = event.repeat || event.altKey || event.ctrlKey || event.metaKey || event.shiftKey;
-    if (!action || held || (event.target as Element).closest("input, textarea")) return;
+    const taken =
+      (event.target as Element).closest("input, textarea") ?? document.querySelector("[aria-modal]");
+    if (!action || held || taken) return;
     event.preventDefault();
     action();
   });
