@@ -1,6 +1,6 @@
 import { addDays, type DriveFields, MINUTE_MS, placeAt } from "@team-mileage/domain";
 import { miles } from "@team-mileage/domain/testing";
-import { seedDrives, type TestUser } from "@team-mileage/server/testing";
+import { seedDrives, TestUser } from "@team-mileage/server/testing";
 import type { Page } from "playwright-core";
 import { expect, test } from "vitest";
 import { expectAccessible, screenshot, signIn, useApp } from "../support/index.ts";
@@ -9,7 +9,7 @@ import { aRound, asUsual } from "../support/rounds.ts";
 
 const { server, open } = await useApp();
 
-/** A Tuesday. The rate is 0.725 a mile. */
+/** A Tuesday. */
 const TODAY = "2026-06-16";
 
 const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
@@ -31,7 +31,7 @@ interface Given {
 
 /** A driver in a team, signed in on the evening of TODAY with the drives that `log` gives. */
 async function driverWith(log: (given: Given) => DriveFields[] | Promise<DriveFields[]>, options = {}) {
-  const admin = await server.signUp();
+  const admin = await server.signUp("Team admin", { ratePerUnit: "0.725" });
   const driver = await admin.invite();
   const [vehicle] = (await driver.get("/vehicles")).items;
   const round = (date = TODAY) => aRound(date, vehicle.id);
@@ -67,7 +67,7 @@ test("acceptance check 3: business swipe", async () => {
   await page.mouse.up();
   await page.getByRole("radio", { name: /^Business.*7\.25/, checked: true }).waitFor();
   await expectAccessible(page);
-  await screenshot(page, "drives-purpose");
+  if (process.env.SCREENSHOTS) await page.screenshot({ path: "screenshots/drives-purpose.png" });
 
   // Closing the sheet claims nothing.
   await press(page, "Close");
@@ -118,7 +118,7 @@ test("a whole day but one drive is classified at once, and undone at once", asyn
   );
   await press(page, "See all");
   await page.getByRole("checkbox", { name: "All of Today" }).click();
-  await page.getByRole("checkbox", { name: "Home to Depot, 7:30 AM", checked: true }).click();
+  await page.getByRole("checkbox", { name: /^Home Depot/, checked: true }).click();
   await page.getByText("3 selected · 30.00 mi").waitFor();
   await expectAccessible(page);
   await screenshot(page, "drives-select");
@@ -211,7 +211,7 @@ test("drives that work hours made personal are reviewed, and one of them claimed
     tenMiles(round().slice(-3)).map((it) => ({ ...it, classification: { status: "personal", auto: true } })),
   );
   await press(page, "Review automatic drives");
-  await page.getByRole("checkbox", { name: /^Lab to School/ }).click();
+  await page.getByRole("checkbox", { name: /^Lab School/ }).click();
   await press(page, "Business");
   await page.getByRole("radio", { name: /^Client visit/ }).click();
   await page.getByText("0 selected").waitFor();
@@ -254,4 +254,15 @@ test("the arrow keys classify, but not while a field or a sheet has the keyboard
   await press(page, "Search");
   await page.getByLabel("Search drives").press("ArrowLeft");
   await eventually(() => statuses(driver)).toEqual(["personal", "business", "unclassified"]);
+});
+
+test("a link opened while signed out is followed after signing in", async () => {
+  const driver = await server.signUp();
+  const page = await open("add-trace");
+  await page.getByLabel("E-mail").fill(driver.email);
+  await page.getByLabel("Password").fill(TestUser.PASSWORD);
+  await press(page, "Sign in");
+  await page.getByRole("heading", { name: "Add from a trace file" }).waitFor();
+  await press(page, "Back");
+  await page.getByText("No drives yet.").waitFor();
 });

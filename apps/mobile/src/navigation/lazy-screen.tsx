@@ -25,9 +25,10 @@ function FramedScreen({ entry, route, navigation }: RouteProps & { entry: Screen
     () => ({
       onBack: !isTab(entry.name) && navigation.canGoBack() ? () => navigation.goBack() : undefined,
       aboveTabs: isTab(entry.name) && !wide,
+      covered: !focused,
       notice: entry.tab && <SessionNotice />,
     }),
-    [entry, navigation, wide],
+    [entry, navigation, wide, focused],
   );
   return (
     // In a browser, a covered screen would otherwise stay in the keyboard's tab order.

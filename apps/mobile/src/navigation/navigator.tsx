@@ -66,7 +66,11 @@ export function Navigator({ signedIn }: { signedIn: boolean }) {
       <View style={styles.window}>
         {signedIn && wide && <TabBar rail current={tab} />}
         <View style={styles.page}>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Navigator
+            // A link that was opened while signed out is followed after signing in.
+            UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+            screenOptions={{ headerShown: false }}
+          >
             {signedIn && <Stack.Screen name={TABS_ROUTE} component={TabScreens} />}
             {routes
               .filter((route) => !isTab(route.name) && (route.tab ? signedIn : !signedIn))

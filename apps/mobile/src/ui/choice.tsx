@@ -21,6 +21,17 @@ interface MarkProps extends Omit<Option, "value"> {
   disabled?: boolean;
 }
 
+/** The box or ring alone, for a row that is itself the control. */
+export function Mark({ role, checked }: { role: "checkbox" | "radio"; checked: boolean }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.mark, styles[role], checked && styles.checked]}>
+      {checked &&
+        (role === "radio" ? <View style={styles.dot} /> : <Icon glyph={Check} color="surface" size={16} />)}
+    </View>
+  );
+}
+
 function Marked({
   role,
   label,
@@ -41,10 +52,7 @@ function Marked({
       onPress={() => onChange(!checked)}
       style={[styles.choice, hideLabel && styles.alone]}
     >
-      <View style={[styles.mark, styles[role], checked && styles.checked]}>
-        {checked &&
-          (role === "radio" ? <View style={styles.dot} /> : <Icon glyph={Check} color="surface" size={16} />)}
-      </View>
+      <Mark role={role} checked={checked} />
       {!hideLabel && (
         <View style={styles.words}>
           <Text>{label}</Text>

@@ -1,13 +1,19 @@
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
-import { createContext, type ReactNode, use } from "react";
+import { createContext, type ReactNode, use, useState } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./button";
 import { Text } from "./text";
 import { size, space, themedStyles, useWide } from "./theme";
+import { useToastsAbove } from "./toast";
 
 /** What the navigator tells a screen about where it stands. */
-export const ScreenFrame = createContext<{ onBack?(): void; aboveTabs?: boolean; notice?: ReactNode }>({});
+export const ScreenFrame = createContext<{
+  onBack?(): void;
+  aboveTabs?: boolean;
+  covered?: boolean;
+  notice?: ReactNode;
+}>({});
 
 interface ScreenProps {
   title: string;
@@ -24,7 +30,9 @@ interface ScreenProps {
 
 export function Screen({ title, actions, width = "form", scroll = true, footer, children }: ScreenProps) {
   const styles = useStyles();
-  const { onBack, aboveTabs, notice } = use(ScreenFrame);
+  const { onBack, aboveTabs, covered, notice } = use(ScreenFrame);
+  const [footerHeight, setFooterHeight] = useState(0);
+  useToastsAbove(footer && !covered ? footerHeight : 0, aboveTabs);
   const insets = useSafeAreaInsets();
   const wide = useWide();
   const gutter = wide ? space.xxl : space.lg;
@@ -59,7 +67,7 @@ export function Screen({ title, actions, width = "form", scroll = true, footer, 
           <View style={[column, styles.fill]}>{children}</View>
         )}
         {footer && (
-          <View style={styles.footer}>
+          <View style={styles.footer} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
             <View style={[column, styles.actions]}>{footer}</View>
           </View>
         )}

@@ -20,6 +20,17 @@ const ABOVE_TABS = 80;
 
 let show: ((toast: Toast) => void) | undefined;
 
+let lift: ((height: number) => void) | undefined;
+
+/** Keeps toasts off a bar of buttons that stands this high above the bottom of the screen, or its tabs. */
+export function useToastsAbove(barHeight: number, aboveTabs?: boolean) {
+  useEffect(() => {
+    if (barHeight === 0) return;
+    lift?.(barHeight + (aboveTabs ? ABOVE_TABS : space.md));
+    return () => lift?.(0);
+  }, [barHeight, aboveTabs]);
+}
+
 /** Says what just happened, in place of the last such message. */
 export function toast(message: string, options: Pick<Toast, "undo"> = {}) {
   show?.({ message, ...options });
@@ -33,10 +44,12 @@ export function ToastHost() {
   const styles = useStyles();
   const [current, setCurrent] = useState<Toast | null>(null);
   const wide = useWide();
-  const bottom = useSafeAreaInsets().bottom + (wide ? space.xl : ABOVE_TABS);
+  const [lifted, setLifted] = useState(0);
+  const bottom = useSafeAreaInsets().bottom + Math.max(lifted, wide ? space.xl : ABOVE_TABS);
 
   useEffect(() => {
     show = setCurrent;
+    lift = setLifted;
     if (!current) return;
     const timer = setTimeout(() => setCurrent(null), current.undo ? UNDO_MS : PLAIN_MS);
     return () => clearTimeout(timer);

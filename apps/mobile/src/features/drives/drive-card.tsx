@@ -1,11 +1,11 @@
 import type { Drive } from "@team-mileage/client";
-import type { Classification, Place } from "@team-mileage/domain";
+import { type Classification, ownLabel, type Place } from "@team-mileage/domain";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { useAccount, useVehicles } from "../../data";
+import { useAccount, useFavorites, useVehicles } from "../../data";
 import { dateText, distanceText, durationText, space, Text, Touchable, themedStyles } from "../../ui";
 import { RouteMap } from "../map/route-map";
-import { DriveEnds, useDriveName } from "./drive-ends";
+import { DriveEnds } from "./drive-ends";
 import { ClassificationKey } from "./drive-keys";
 import { DriveMarks } from "./drive-marks";
 
@@ -23,7 +23,8 @@ export const DriveCard = memo(function DriveCard(props: DriveCardProps) {
   const styles = useStyles();
   const { unit } = useAccount().team;
   const vehicles = useVehicles();
-  const name = useDriveName(drive);
+  const favorites = useFavorites();
+  const name = `${ownLabel(drive.start, favorites)} to ${ownLabel(drive.end, favorites)}`;
   const { startAt, endAt } = drive.times;
   const facts = [
     endAt > startAt && durationText(endAt - startAt),
@@ -87,7 +88,7 @@ const useStyles = themedStyles((colors) => ({
     borderTopWidth: 1,
   },
   when: { flexShrink: 1 },
-  suggestion: { position: "absolute", top: space.sm, left: space.sm, right: 40, pointerEvents: "none" },
+  suggestion: { position: "absolute", top: space.xs, left: space.xs, right: 40, pointerEvents: "none" },
   ends: { paddingHorizontal: space.lg },
   marks: { gap: space.xs, paddingHorizontal: space.xs, paddingBottom: space.xs },
 }));

@@ -99,13 +99,12 @@ export default function DrivesScreen({ params }: ScreenProps<"Drives">) {
         />
       )}
       {!selection && !twoPanes && toClassify}
-      <Stack style={!selection && styles.controls}>
-        <LogControls
-          filter={filter}
-          onChange={change}
-          onSelect={selection ? undefined : () => setSelection(new Set())}
-        />
-      </Stack>
+
+      <LogControls
+        filter={filter}
+        onChange={change}
+        onSelect={selection ? undefined : () => setSelection(new Set())}
+      />
     </Stack>
   );
   const filtered = filter.view || filter.vehicleId || filter.month || filter.search;
@@ -118,7 +117,7 @@ export default function DrivesScreen({ params }: ScreenProps<"Drives">) {
         </EmptyState>
       )}
       {listed.length === 0 && !filtered && (
-        <Text color="textMuted" style={styles.controls}>
+        <Text color="textMuted" style={styles.hint}>
           Drives that you classify are listed here, day by day.
         </Text>
       )}
@@ -164,7 +163,7 @@ export default function DrivesScreen({ params }: ScreenProps<"Drives">) {
 }
 
 const styles = StyleSheet.create({
-  controls: { marginTop: space.lg },
+  hint: { marginTop: space.lg },
   pane: { flex: 1, marginHorizontal: -space.lg },
   paneContent: { paddingHorizontal: space.lg, paddingBottom: space.xxl },
 });

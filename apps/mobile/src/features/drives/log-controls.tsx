@@ -1,8 +1,9 @@
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { useVehicles } from "../../data";
-import { Button, Chip, dateText, FilterChip, IconButton, Stack, TextField } from "../../ui";
+import { Button, Chip, dateText, FilterChip, IconButton, Stack, space, Text, TextField } from "../../ui";
 import { type LogFilter, type LogView, VIEWS } from "./log-filter";
 
 interface LogControlsProps {
@@ -18,45 +19,56 @@ export function LogControls({ filter, onChange, onSelect }: LogControlsProps) {
   const vehicles = useVehicles();
   const [searching, setSearching] = useState(filter.search !== "");
   const month = filter.month && dateText(`${filter.month}-01`, "month");
+  const tools = (
+    <>
+      <IconButton
+        label={searching ? "Stop searching" : "Search"}
+        icon={searching ? X : Search}
+        onPress={() => {
+          setSearching(!searching);
+          onChange({ search: "" });
+        }}
+      />
+      {onSelect && <Button kind="link" label="Select" onPress={onSelect} />}
+    </>
+  );
   return (
     <Stack gap="sm">
-      <Stack row gap="none" align="flex-start">
-        <Stack row wrap fill gap="sm">
-          <FilterChip
-            label="Classification"
-            allLabel="Classified"
-            options={VIEW_OPTIONS}
-            value={filter.view}
-            onChange={(view) => onChange({ view })}
-          />
-          {(vehicles.length > 1 || filter.vehicleId) && (
-            <FilterChip
-              label="Vehicle"
-              allLabel="All vehicles"
-              options={vehicles.map(({ id, name }) => ({ value: id, label: name }))}
-              value={filter.vehicleId}
-              onChange={(vehicleId) => onChange({ vehicleId })}
-            />
-          )}
-          {month && (
-            <Chip
-              active
-              label={month}
-              spokenLabel={`Only ${month}`}
-              icon={X}
-              onPress={() => onChange({ month: null })}
-            />
-          )}
+      {onSelect && (
+        <Stack row gap="none" style={styles.heading}>
+          <Text variant="title" level={2} style={styles.title}>
+            Log
+          </Text>
+          {tools}
         </Stack>
-        <IconButton
-          label={searching ? "Stop searching" : "Search"}
-          icon={searching ? X : Search}
-          onPress={() => {
-            setSearching(!searching);
-            onChange({ search: "" });
-          }}
+      )}
+      <Stack row wrap gap="sm">
+        <FilterChip
+          label="Classification"
+          allLabel="Classified"
+          options={VIEW_OPTIONS}
+          value={filter.view}
+          onChange={(view) => onChange({ view })}
         />
-        {onSelect && <Button kind="link" label="Select" onPress={onSelect} />}
+        {(vehicles.length > 1 || filter.vehicleId) && (
+          <FilterChip
+            label="Vehicle"
+            allLabel="All vehicles"
+            options={vehicles.map(({ id, name }) => ({ value: id, label: name }))}
+            value={filter.vehicleId}
+            onChange={(vehicleId) => onChange({ vehicleId })}
+          />
+        )}
+        {month && (
+          <Chip
+            active
+            label={month}
+            spokenLabel={`Only ${month}`}
+            icon={X}
+            onPress={() => onChange({ month: null })}
+          />
+        )}
+        {!onSelect && tools}
       </Stack>
       {searching && (
         <TextField
@@ -72,3 +84,8 @@ export function LogControls({ filter, onChange, onSelect }: LogControlsProps) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { marginTop: space.sm, marginRight: -space.md, marginBottom: -space.xs },
+  title: { flex: 1 },
+});

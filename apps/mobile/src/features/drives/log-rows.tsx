@@ -7,6 +7,7 @@ import {
   Checkbox,
   dateText,
   distanceText,
+  Mark,
   moneyText,
   SectionHeading,
   Stack,
@@ -18,7 +19,7 @@ import {
   timeText,
   today,
 } from "../../ui";
-import { DriveEnds, useDriveName } from "./drive-ends";
+import { DriveEnds } from "./drive-ends";
 import { DriveKeys } from "./drive-keys";
 import type { Day } from "./log-filter";
 import { totalMetres } from "./totals";
@@ -75,22 +76,22 @@ export const DriveRow = memo(function DriveRow(props: DriveRowProps) {
   const { drive, suggestion, current, selected, onOpen, onSelect } = props;
   const styles = useStyles();
   const { unit } = useAccount().team;
-  const name = useDriveName(drive);
-  const time = timeText(drive.times.startAt, drive.times.timeZone);
   const selecting = selected !== undefined;
   const toggle = () => onSelect([drive], !selected);
   return (
-    <View style={[styles.row, (current || selected) && styles.current]}>
-      <Touchable
-        aria-current={current}
-        onPress={selecting ? toggle : () => onOpen(drive)}
-        onLongPress={toggle}
-        style={[styles.content, selecting && styles.narrowed]}
-      >
+    <Touchable
+      role={selecting ? "checkbox" : "button"}
+      aria-checked={selected}
+      aria-current={current}
+      onPress={selecting ? toggle : () => onOpen(drive)}
+      onLongPress={toggle}
+      style={[styles.row, (current || selected) && styles.current]}
+    >
+      <Stack fill gap="xs">
         <Stack row gap="md" align="flex-start">
-          <View style={styles.fill}>
+          <Stack fill>
             <DriveEnds drive={drive} />
-          </View>
+          </Stack>
           <Stack gap="xs" align="flex-end" style={styles.figures}>
             <Text strong>{distanceText(drive.distance.metres, unit)}</Text>
             {drive.rate && drive.valueCents !== null && (
@@ -101,16 +102,16 @@ export const DriveRow = memo(function DriveRow(props: DriveRowProps) {
           </Stack>
         </Stack>
         <Stack row gap="md">
-          <View style={styles.fill}>
+          <Stack fill>
             <DriveKeys drive={drive} suggestion={suggestion} />
-          </View>
+          </Stack>
           <Text variant="caption" color="textMuted">
-            {time}
+            {timeText(drive.times.startAt, drive.times.timeZone)}
           </Text>
         </Stack>
-      </Touchable>
-      {selecting && <Checkbox hideLabel label={`${name}, ${time}`} checked={selected} onChange={toggle} />}
-    </View>
+      </Stack>
+      {selecting && <Mark role="checkbox" checked={selected} />}
+    </Touchable>
   );
 });
 
@@ -118,13 +119,13 @@ const useStyles = themedStyles((colors) => ({
   day: { justifyContent: "flex-end", minHeight: size.target + space.sm },
   row: {
     flexDirection: "row",
+    alignItems: "center",
+    gap: space.lg,
+    padding: space.md,
     backgroundColor: colors.surface,
     borderBottomColor: colors.rule,
     borderBottomWidth: 1,
   },
   current: { backgroundColor: colors.land },
-  content: { flex: 1, gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md },
-  narrowed: { paddingRight: 0 },
-  fill: { flex: 1 },
   figures: { paddingTop: 2 },
 }));

@@ -1,9 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import type { Drive } from "@team-mileage/client";
-import { type ReactElement, useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactElement, useMemo, useRef, useState } from "react";
+import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 import { space } from "../../ui";
-import { logLines } from "./log-filter";
+import { type Day, logLines } from "./log-filter";
 import { DayHeading, DriveRow } from "./log-rows";
 import type { Suggestions } from "./use-suggestions";
 
@@ -26,9 +26,25 @@ interface LogProps {
 export function Log({ drives, suggestions, selection, openId, header, footer, onOpen, onSelect }: LogProps) {
   const [count, setCount] = useState(PAGE);
   const lines = useMemo(() => logLines(drives, count), [drives, count]);
+  const list = useRef<FlashListRef<Day | Drive>>(null);
+  const above = useRef({ height: 0, selecting: false, offset: 0 });
+
+  /** The header folds away for a selection and comes back after it. The lines in view stay where they are. */
+  function keepPlace({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const { height, selecting, offset } = above.current;
+    if (selecting !== !!selection && offset > 0) {
+      list.current?.scrollToOffset({ offset: Math.max(0, offset + layout.height - height), animated: false });
+    }
+    above.current = { height: layout.height, selecting: !!selection, offset };
+  }
+
   return (
     <View style={styles.bleed}>
       <FlashList
+        ref={list}
+        onScroll={({ nativeEvent }) => {
+          if (above.current.selecting === !!selection) above.current.offset = nativeEvent.contentOffset.y;
+        }}
         data={lines}
         keyExtractor={(line) => ("id" in line ? line.id : line.date)}
         getItemType={(line) => ("id" in line ? "drive" : "day")}
@@ -50,7 +66,7 @@ export function Log({ drives, suggestions, selection, openId, header, footer, on
             />
           )
         }
-        ListHeaderComponent={header}
+        ListHeaderComponent={<View onLayout={keepPlace}>{header}</View>}
         ListFooterComponent={footer}
         onEndReached={() => setCount(Math.max(PAGE, lines.length * 2))}
         onEndReachedThreshold={2}

@@ -5,7 +5,18 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import { useAccount, useDrives, useSnapshot, useSyncStatus } from "../../data";
-import { dateText, distanceText, IconButton, Key, moneyText, numberText, Stack, Text, today } from "../../ui";
+import {
+  countText,
+  dateText,
+  distanceText,
+  IconButton,
+  Key,
+  moneyText,
+  numberText,
+  Stack,
+  Text,
+  today,
+} from "../../ui";
 import { totalCents, totalMetres } from "./totals";
 
 const SWIPE = 48;
@@ -33,9 +44,8 @@ export function MonthSummary({ month, onMonth }: MonthSummaryProps) {
   const drives = useDrives();
   const { from, to } = monthOf(month);
   const business = businessIn(drives, month, team);
-  const left = useSnapshot(({ unclassified }) => unclassified).filter(
-    ({ date }) => date >= from && date <= to,
-  ).length;
+  const pile = useSnapshot(({ unclassified }) => unclassified);
+  const left = pile.filter(({ date }) => date >= from && date <= to).length;
   const waiting = business.filter((drive) => drive.waiting).length;
   const unrated = business.filter((drive) => !drive.rate).length;
   const reading = useSnapshot(({ loaded }) => loaded !== "all");
@@ -77,8 +87,10 @@ export function MonthSummary({ month, onMonth }: MonthSummaryProps) {
           <IconButton label="Later month" icon={ChevronRight} disabled={!later} onPress={() => later?.()} />
         </Stack>
         <Text color="textMuted">
-          <Text strong>{distanceText(totalMetres(business, team.unit), team.unit)}</Text> business
-          {left > 0 && ` · ${numberText(left)} unclassified`}
+          <Text strong>{distanceText(totalMetres(business, team.unit), team.unit)}</Text>
+          {` in ${countText(business.length, "business drive")}`}
+          {/* Where it is the whole pile, the pile's own heading says so. */}
+          {left > 0 && left < pile.length && ` · ${numberText(left)} to classify`}
           {waiting > 0 && ` · ${numberText(waiting)} waiting`}
         </Text>
       </View>

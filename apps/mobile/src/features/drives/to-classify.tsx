@@ -10,6 +10,7 @@ import {
   numberText,
   SectionHeading,
   Stack,
+  space,
   Text,
   today,
   useWide,
@@ -46,7 +47,14 @@ export function ToClassify({ suggestions, onOpen, onReview }: ToClassifyProps) {
           <SectionHeading
             title={`${numberText(left)} to classify`}
             aside={
-              left > 1 && <Button kind="link" label="See all" onPress={() => onReview("unclassified")} />
+              left > 1 && (
+                <Button
+                  kind="link"
+                  label="See all"
+                  onPress={() => onReview("unclassified")}
+                  style={{ marginRight: -space.md }}
+                />
+              )
             }
           />
           <Pile
