@@ -1,4 +1,4 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useIsFocused, useNavigationState } from "@react-navigation/native";
 import { Component, type ComponentType, type ReactNode, useEffect, useMemo, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { SessionNotice } from "../features/auth/session-notice";
@@ -6,10 +6,10 @@ import { Failed, Loading, Screen, ScreenFrame, useWide } from "../ui";
 import { isTab, type ScreenEntry } from "./screen-entry";
 
 interface RouteProps {
-  route: { params?: object };
-  navigation: { canGoBack(): boolean; goBack(): void };
+  route: { key: string; params?: object };
+  navigation: { goBack(): void };
 }
-type Content = ComponentType<{ params: object }>;
+type LoadScreen = LazyProps<{ params: object }>["load"];
 
 const NO_PARAMS = {};
 
@@ -21,39 +21,47 @@ export function lazyScreen(entry: ScreenEntry) {
 function FramedScreen({ entry, route, navigation }: RouteProps & { entry: ScreenEntry }) {
   const wide = useWide();
   const focused = useIsFocused();
+  const first = useNavigationState(({ routes }) => routes[0]?.key === route.key);
   const frame = useMemo(
     () => ({
-      onBack: !isTab(entry.name) && navigation.canGoBack() ? () => navigation.goBack() : undefined,
+      onBack: !isTab(entry.name) && !first ? () => navigation.goBack() : undefined,
       aboveTabs: isTab(entry.name) && !wide,
       covered: !focused,
       notice: entry.tab && <SessionNotice />,
     }),
-    [entry, navigation, wide, focused],
+    [entry, navigation, wide, focused, first],
   );
   return (
     // In a browser, a covered screen would otherwise stay in the keyboard's tab order.
     <View style={Platform.OS === "web" && !focused ? styles.covered : styles.shown}>
       <ScreenFrame value={frame}>
         <Boundary title={entry.title}>
-          <Loaded entry={entry} params={route.params ?? NO_PARAMS} />
+          <Lazy
+            title={entry.title}
+            load={entry.load as LoadScreen}
+            props={{ params: route.params ?? NO_PARAMS }}
+          />
         </Boundary>
       </ScreenFrame>
     </View>
   );
 }
 
-// Not React.lazy: it remembers a failed download for good, and holds a loaded screen back for 300 ms.
-function Loaded({ entry, params }: { entry: ScreenEntry; params: object }) {
-  const [result, setResult] = useState<{ default: Content } | { error: unknown }>();
+interface LazyProps<Props> {
+  title: string;
+  load(): Promise<{ default: ComponentType<Props> }>;
+  props: Props;
+}
+
+/** Not React.lazy: that remembers a failed download for good, and holds a loaded part back for 300 ms. */
+export function Lazy<Props extends object>({ title, load, props }: LazyProps<Props>) {
+  const [result, setResult] = useState<{ default: ComponentType<Props> } | { error: unknown }>();
   useEffect(() => {
-    entry.load().then(
-      (module) => setResult(module as { default: Content }),
-      (error) => setResult({ error }),
-    );
-  }, [entry]);
-  if (!result) return <Loading label={`Opening ${entry.title}`} />;
+    load().then(setResult, (error) => setResult({ error }));
+  }, [load]);
+  if (!result) return <Loading label={`Opening ${title}`} />;
   if ("error" in result) throw result.error;
-  return <result.default params={params} />;
+  return <result.default {...props} />;
 }
 
 class Boundary extends Component<{ title: string; children: ReactNode }, { error?: unknown }> {

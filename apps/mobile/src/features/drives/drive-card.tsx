@@ -1,11 +1,11 @@
 import type { Drive } from "@team-mileage/client";
-import { type Classification, ownLabel, type Place } from "@team-mileage/domain";
+import type { Classification, Place } from "@team-mileage/domain";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { useAccount, useFavorites, useVehicles } from "../../data";
+import { useAccount, useVehicles } from "../../data";
 import { dateText, distanceText, durationText, space, Text, Touchable, themedStyles } from "../../ui";
 import { RouteMap } from "../map/route-map";
-import { DriveEnds } from "./drive-ends";
+import { DriveEnds, useDriveName } from "./drive-ends";
 import { ClassificationKey } from "./drive-keys";
 import { DriveMarks } from "./drive-marks";
 
@@ -23,8 +23,7 @@ export const DriveCard = memo(function DriveCard(props: DriveCardProps) {
   const styles = useStyles();
   const { unit } = useAccount().team;
   const vehicles = useVehicles();
-  const favorites = useFavorites();
-  const name = `${ownLabel(drive.start, favorites)} to ${ownLabel(drive.end, favorites)}`;
+  const name = useDriveName(drive);
   const { startAt, endAt } = drive.times;
   const facts = [
     endAt > startAt && durationText(endAt - startAt),

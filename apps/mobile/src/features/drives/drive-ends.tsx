@@ -26,3 +26,9 @@ export function DriveEnds({ drive, strong, times, onPressEnd }: DriveEndsProps) 
     />
   );
 }
+
+/** "Home to Depot". */
+export function useDriveName({ start, end }: Drive): string {
+  const favorites = useFavorites();
+  return `${ownLabel(start, favorites)} to ${ownLabel(end, favorites)}`;
+}

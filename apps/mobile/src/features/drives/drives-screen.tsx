@@ -8,6 +8,7 @@ import type { ScreenProps } from "../../navigation/screen-entry";
 import { Button, EmptyState, IconButton, Loading, Screen, Stack, space, Text, today } from "../../ui";
 import { RecordButton } from "../tracking/record-button";
 import { TrackingNotices } from "../tracking/tracking-notices";
+import { DetailPane } from "./detail-pane";
 import { DrivesMenu } from "./drives-menu";
 import { Log } from "./log";
 import { LogControls } from "./log-controls";
@@ -154,7 +155,7 @@ export default function DrivesScreen({ params }: ScreenProps<"Drives">) {
         />
         {twoPanes && !selection && (
           <ScrollView tabIndex={0} style={styles.pane} contentContainerStyle={styles.paneContent}>
-            {toClassify}
+            {params.drive ? <DetailPane id={params.drive} /> : toClassify}
           </ScrollView>
         )}
       </Stack>

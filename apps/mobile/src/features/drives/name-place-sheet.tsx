@@ -2,6 +2,7 @@ import { favoriteAt, nameInput, ownLabel, type Place } from "@team-mileage/domai
 import { object } from "yup";
 import { useAccount, useFavorites, useLogbook } from "../../data";
 import { FormSubmit, FormSwitch, FormText, Sheet, Text, toast, useForm } from "../../ui";
+import { favoritePlace } from "../favorites/favorite-place";
 
 const schema = object({ name: nameInput() });
 
@@ -17,7 +18,7 @@ export function NamePlaceSheet({ place, onClose }: { place: Place; onClose(): vo
       const named = { ...values, name: values.name.trim() };
       const saved = await (favorite
         ? logbook.editFavorite(favorite.id, named)
-        : logbook.addFavorite({ ...place, ...named }));
+        : logbook.addFavorite({ ...(await favoritePlace(place)), ...named }));
       onClose();
       toast(`Drives here now read “${named.name}”.`, saved);
     },
