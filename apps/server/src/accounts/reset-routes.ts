@@ -6,11 +6,10 @@ import { accountMail, resetLetter } from "./account-mail.ts";
 import { linkExpired, mailedLinks, spendLink } from "./mailed-links.ts";
 import { hashPassword } from "./passwords.ts";
 import { proveAddress } from "./prove-address.ts";
-import type { Sessions } from "./sessions.ts";
 import { setPassword } from "./set-password.ts";
 import { throttle } from "./throttle.ts";
 
-export function resetRoutes(app: Api, context: Context, sessions: Sessions) {
+export function resetRoutes(app: Api, context: Context) {
   const { db, config, now } = context;
   const links = mailedLinks(context);
   const mail = accountMail(app, context);
@@ -34,19 +33,18 @@ export function resetRoutes(app: Api, context: Context, sessions: Sessions) {
     "/auth/password-reset/confirm",
     {
       config: PUBLIC,
-      schema: { summary: "Set a new password, end other sessions and sign in", body: resetPasswordSchema },
+      schema: { summary: "Set a new password and end every session", body: resetPasswordSchema },
     },
-    async ({ body }) => {
+    async ({ body }, reply) => {
       const link = await links.find("reset", "tokenHash", body.token);
       const passwordHash = await hashPassword(body.password);
-      const userId = await db.transaction().execute(async (trx) => {
+      await db.transaction().execute(async (trx) => {
         const proven = await proveAddress(trx, link.email, now());
         if (!proven) throw linkExpired();
         await spendLink(trx, link);
         await setPassword(trx, { id: proven.userId, email: link.email }, passwordHash);
-        return proven.userId;
       });
-      return sessions.start(userId);
+      return reply.code(204).send();
     },
   );
 }

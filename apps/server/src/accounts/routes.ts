@@ -18,7 +18,7 @@ export async function accountRoutes(app: Api, context: Context) {
   const sessions = createSessions(context, await createTokens(context));
   await limitRequests(app, context);
   magicLinkRoutes(app, context, sessions);
-  resetRoutes(app, context, sessions);
+  resetRoutes(app, context);
   profileRoutes(app, context);
 
   app.post(

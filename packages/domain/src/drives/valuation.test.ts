@@ -63,7 +63,7 @@ test("in an IRS program, editing the current rate changes only its period", () =
 
 test("a scheduled rate leaves earlier dates with the table", () => {
   const [program] = aRateBook().programs;
-  const purpose = aPurpose({ rates: scheduleRate(aPurpose(), "2026-09-01", perMile("0.90")) });
+  const purpose = aPurpose({ rates: scheduleRate(aPurpose(), program, "2026-09-01", perMile("0.90")) });
   const dates = ["2026-08-31", "2026-09-01", "2028-01-01"];
   expect(dates.map((date) => rateOn(purpose, program, date)?.e4)).toEqual([7600, 9000, 9000]);
 });
