@@ -73,7 +73,7 @@ export function Navigator({ signedIn }: { signedIn: boolean }) {
           >
             {signedIn && <Stack.Screen name={TABS_ROUTE} component={TabScreens} />}
             {routes
-              .filter((route) => !isTab(route.name) && (route.tab ? signedIn : !signedIn))
+              .filter((route) => !isTab(route.name) && (route.tab ? signedIn : !signedIn || route.anyone))
               .map(({ name, title, component }) => (
                 <Stack.Screen key={name} name={name} component={component} options={{ title }} />
               ))}

@@ -26,6 +26,8 @@ interface Entry<Name extends ScreenName> {
   title: string;
   /** The tab that it belongs to. A screen with none is for people who are signed out. */
   tab?: TabName;
+  /** With no tab: it opens for people who are signed in too, as a mailed link must. */
+  anyone?: boolean;
   load(): Promise<{ default: ComponentType<ScreenProps<Name>> }>;
 }
 

@@ -6,7 +6,7 @@ const NEWEST_FIRST = [...IRS_RATES.business].reverse();
 const RECENT = 3;
 
 /** The rates that a US team starts from, shown for its admin to confirm. */
-export function IrsTable() {
+export function IrsTable({ confirmedBy }: { confirmedBy: string }) {
   const [whole, setWhole] = useState(false);
   return (
     <Stack gap="sm">
@@ -20,7 +20,7 @@ export function IrsTable() {
         ]}
       />
       <Text variant="caption" color="textMuted">
-        {IRS_TABLE_SOURCE} Creating the account confirms them, and you can correct any of them later.
+        {IRS_TABLE_SOURCE} {confirmedBy} confirms them, and you can correct any of them later.
       </Text>
       {!whole && <Button kind="link" label="Show earlier years" onPress={() => setWhole(true)} />}
     </Stack>

@@ -5,6 +5,9 @@ declare module "../../navigation/screen-entry" {
     SignIn: NoParams;
     SignUp: NoParams;
     Join: { code: string; server?: string };
+    /** Once it is answered, the token leaves the URL. */
+    ApproveSignIn: { token?: string; answer?: "approve" | "decline" };
+    ResetPassword: { token?: string };
   }
 }
 
@@ -12,4 +15,18 @@ export const screens: ScreenEntry[] = [
   { name: "SignIn", path: "sign-in", title: "Sign in", load: () => import("./sign-in-screen") },
   { name: "SignUp", path: "sign-up", title: "Create an account", load: () => import("./sign-up-screen") },
   { name: "Join", path: "join/:code", title: "Join your team", load: () => import("./join-screen") },
+  {
+    name: "ApproveSignIn",
+    path: "approve",
+    title: "Approve a sign-in",
+    anyone: true,
+    load: () => import("./approve-screen"),
+  },
+  {
+    name: "ResetPassword",
+    path: "reset-password",
+    title: "Choose a new password",
+    anyone: true,
+    load: () => import("./reset-password-screen"),
+  },
 ];

@@ -1,20 +1,73 @@
-import { signInSchema } from "@team-mileage/domain";
-import { client } from "../../data";
-import { FormSubmit, FormText, Stack, useForm } from "../../ui";
+import { LINK_MINUTES, type LinkRequest, signInSchema } from "@team-mileage/domain";
+import { type ReactNode, useState } from "react";
+import { client, useAbout } from "../../data";
+import { Banner, Button, errorMessage, FormSubmit, FormText, Stack, useForm } from "../../ui";
 import { EMAIL_FIELD, PASSWORD_FIELD } from "./credential-fields";
+import { LinkWait } from "./link-wait";
 
-/** With `email`, it signs that account in again and asks only for the password. */
-export function SignInForm({ email }: { email?: string }) {
+interface SignInFormProps {
+  /** Signs that account in again, so the address cannot be changed. */
+  email?: string;
+  /** Under the form, and hidden while a link is awaited. */
+  children?: ReactNode;
+}
+
+type Mail = "magic-link" | "password-reset";
+
+export function SignInForm({ email, children }: SignInFormProps) {
   const form = useForm({
     schema: signInSchema,
     defaults: { email: email ?? "", password: "" },
     onSubmit: client.signIn,
   });
+  const hasMail = useAbout()?.mail !== false;
+  const [sending, setSending] = useState<Mail>();
+  const [link, setLink] = useState<LinkRequest>();
+  const [notice, setNotice] = useState<{ message: string; tone: "business" | "danger" }>();
+  const address = () => form.getValues("email").trim();
+
+  async function askFor(mail: Mail) {
+    form.clearErrors();
+    setNotice(undefined);
+    if (!(await form.trigger("email", { shouldFocus: true }))) return;
+    setSending(mail);
+    try {
+      const reply = await client.publicApi.request<LinkRequest>("POST", `/auth/${mail}`, {
+        body: { email: address() },
+      });
+      const message = `If ${address()} has an account, a link to reset its password is on its way. It works for ${LINK_MINUTES} minutes.`;
+      if (mail === "magic-link") setLink(reply);
+      else setNotice({ message, tone: "business" });
+    } catch (error) {
+      setNotice({ message: errorMessage(error), tone: "danger" });
+    }
+    setSending(undefined);
+  }
+
+  if (link) return <LinkWait email={address()} link={link} onCancel={() => setLink(undefined)} />;
   return (
     <Stack>
       <FormText form={form} name="email" {...EMAIL_FIELD} readOnly={email !== undefined} />
       <FormText form={form} name="password" {...PASSWORD_FIELD} returnKeyType="go" />
       <FormSubmit form={form} label="Sign in" />
+      {notice && <Banner {...notice} />}
+      <Stack row wrap gap="none" justify="space-between">
+        {hasMail && (
+          <Button
+            kind="link"
+            label="Send me a sign-in link"
+            busy={sending === "magic-link"}
+            onPress={() => askFor("magic-link")}
+          />
+        )}
+        <Button
+          kind="link"
+          label="Forgot password?"
+          busy={sending === "password-reset"}
+          onPress={() => askFor("password-reset")}
+        />
+      </Stack>
+      {children}
     </Stack>
   );
 }

@@ -6,8 +6,9 @@ import { SignInForm } from "./sign-in-form";
 export default function SignInScreen() {
   return (
     <ServerGate title="Sign in">
-      <SignInForm />
-      <Button label="Create an account" onPress={() => navigate("SignUp")} />
+      <SignInForm>
+        <Button label="Create an account" onPress={() => navigate("SignUp")} />
+      </SignInForm>
     </ServerGate>
   );
 }

@@ -1,4 +1,4 @@
-import { LIMITS, teamDefaults } from "@team-mileage/domain";
+import { type Session, teamDefaults } from "@team-mileage/domain";
 import { useWatch } from "react-hook-form";
 import { lazy } from "yup";
 import { client, useAbout } from "../../data";
@@ -16,9 +16,10 @@ import {
   Text,
   useForm,
 } from "../../ui";
-import { EMAIL_FIELD, PASSWORD_FIELD } from "./credential-fields";
+import { CURRENCY_FIELD, UNIT_OPTIONS } from "../team/team-fields";
+import { EMAIL_FIELD, INVITE_CODE_FIELD, NEW_PASSWORD_FIELD } from "./credential-fields";
 import { IrsTable } from "./irs-table";
-import { type SignUpValues, signUpBody, signUpRules } from "./sign-up-values";
+import { newcomerOf, type SignUpValues, signUpRules } from "./sign-up-values";
 
 const STARTS = [
   { value: "solo", label: "Just me" },
@@ -36,16 +37,18 @@ const RATES = [
   { value: "irs", label: "IRS standard rate" },
   { value: "own", label: "Another rate" },
 ];
-const UNITS = [
-  { value: "mi", label: "Miles" },
-  { value: "km", label: "Kilometres" },
-];
 
-export function SignUpForm({ inviteCode }: { inviteCode?: string }) {
+interface SignUpFormProps {
+  inviteCode?: string;
+  /** From a sign-in link that proved the address, so neither it nor a password is asked for. */
+  linkSecret?: string;
+}
+
+export function SignUpForm({ inviteCode, linkSecret }: SignUpFormProps) {
   const timeZone = deviceTimeZone();
   const { inUnitedStates, ...local } = teamDefaults(timeZone);
   const form = useForm<SignUpValues>({
-    schema: lazy(signUpRules),
+    schema: lazy((values) => signUpRules(values, linkSecret !== undefined)),
     defaults: {
       start: inviteCode ? "join" : "solo",
       displayName: "",
@@ -57,7 +60,15 @@ export function SignUpForm({ inviteCode }: { inviteCode?: string }) {
       ratePerUnit: null,
       ...local,
     },
-    onSubmit: (values) => client.signUp(signUpBody(values, timeZone)),
+    async onSubmit(values) {
+      const newcomer = newcomerOf(values, timeZone);
+      if (!linkSecret)
+        return client.signUp({ ...newcomer, email: values.email.trim(), password: values.password });
+      const body = { ...newcomer, secret: linkSecret };
+      return client.adoptSession(
+        await client.publicApi.request<Session>("POST", "/auth/magic-link/sign-up", { body }),
+      );
+    },
   });
   const [start, rates, unit] = useWatch({ control: form.control, name: ["start", "rates", "unit"] });
   const closed = useAbout()?.newTeams === false && start !== "join";
@@ -76,53 +87,38 @@ export function SignUpForm({ inviteCode }: { inviteCode?: string }) {
         </Text>
       </Stack>
       {closed && <Banner message="This server takes no new teams. Ask your admin for an invite code." />}
-      {start === "join" && (
-        <FormText
-          form={form}
-          name="inviteCode"
-          label="Invite code"
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-      )}
+      {start === "join" && <FormText form={form} name="inviteCode" {...INVITE_CODE_FIELD} />}
       {start === "create" && (
         <FormText form={form} name="name" label="Team name" autoComplete="organization" />
       )}
       <FormText form={form} name="displayName" label="Your name" autoComplete="name" autoCapitalize="words" />
-      <FormText form={form} name="email" {...EMAIL_FIELD} />
-      <FormText
-        form={form}
-        name="password"
-        {...PASSWORD_FIELD}
-        autoComplete="new-password"
-        hint={`At least ${LIMITS.passwordLength.min} characters.`}
-      />
+      {!linkSecret && (
+        <>
+          <FormText form={form} name="email" {...EMAIL_FIELD} />
+          <FormText form={form} name="password" {...NEW_PASSWORD_FIELD} />
+        </>
+      )}
       {start !== "join" && inUnitedStates && (
         <FormSegmented form={form} name="rates" label="Value drives at" options={RATES} />
       )}
-      {start !== "join" && rates === "irs" && <IrsTable />}
+      {start !== "join" && rates === "irs" && <IrsTable confirmedBy="Creating the account" />}
       {start !== "join" && rates === "own" && (
         <>
-          <FormSegmented form={form} name="unit" label="Distance in" options={UNITS} />
+          <FormSegmented form={form} name="unit" label="Distance in" options={UNIT_OPTIONS} />
           <Stack row align="flex-start">
             <Stack fill>
               <FormDecimal form={form} name="ratePerUnit" label="Rate" suffix={`per ${unit}`} />
             </Stack>
             <Stack fill>
-              <FormText
-                form={form}
-                name="currency"
-                label="Currency"
-                autoCapitalize="characters"
-                autoCorrect={false}
-                maxLength={3}
-              />
+              <FormText form={form} name="currency" {...CURRENCY_FIELD} />
             </Stack>
           </Stack>
         </>
       )}
       <FormSubmit form={form} label="Create account" />
-      <Button kind="plain" label="I already have an account" onPress={() => navigate("SignIn")} />
+      {!linkSecret && (
+        <Button kind="plain" label="I already have an account" onPress={() => navigate("SignIn")} />
+      )}
     </Stack>
   );
 }

@@ -1,5 +1,5 @@
-import { inviteCodeInput, newTeamSchema, signUpSchema, type Unit } from "@team-mileage/domain";
-import { type InferType, object, type Schema } from "yup";
+import { inviteCodeInput, type Newcomer, newTeamSchema, signUpSchema, type Unit } from "@team-mileage/domain";
+import { object, type Schema } from "yup";
 
 export interface SignUpValues {
   start: "solo" | "create" | "join";
@@ -16,22 +16,21 @@ export interface SignUpValues {
 }
 
 /** Only the fields on show are checked. */
-export function signUpRules({ start, rates }: Pick<SignUpValues, "start" | "rates">) {
+export function signUpRules({ start, rates }: Pick<SignUpValues, "start" | "rates">, byLink: boolean) {
   const { displayName, email, password } = signUpSchema.fields;
   const { name, currency, ratePerUnit } = newTeamSchema.fields;
   return object({
     displayName,
-    email,
-    password,
+    ...(!byLink && { email, password }),
     ...(start === "join" && { inviteCode: inviteCodeInput().required() }),
     ...(start === "create" && { name }),
     ...(start !== "join" && rates === "own" && { currency, ratePerUnit: (ratePerUnit as Schema).required() }),
   });
 }
 
-export function signUpBody(values: SignUpValues, timeZone: string): InferType<typeof signUpSchema> {
-  const { start, displayName, email, password, unit, currency } = values;
-  const person = { displayName: displayName.trim(), email: email.trim(), password };
+export function newcomerOf(values: SignUpValues, timeZone: string): Newcomer {
+  const { start, displayName, unit, currency } = values;
+  const person = { displayName: displayName.trim() };
   if (start === "join") return { ...person, inviteCode: values.inviteCode.trim() };
   const name = start === "solo" ? person.displayName : values.name.trim();
   const ownRate = values.rates === "own" && { unit, currency, ratePerUnit: values.ratePerUnit ?? undefined };

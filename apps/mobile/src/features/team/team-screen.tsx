@@ -1,24 +1,30 @@
-import type { Team } from "@team-mileage/domain";
-import Copy from "lucide-react-native/icons/copy";
-import Link from "lucide-react-native/icons/link";
-import { ServerRead, useClientState, useServerRead } from "../../data";
-import { copyText } from "../../platform/clipboard";
-import { Button, Card, Row, Screen, Section, Stack, Text, toast, toastError } from "../../ui";
-import { inviteLink } from "../auth/invite-link";
+import type { AdminTeam, Team } from "@team-mileage/domain";
+import Coins from "lucide-react-native/icons/coins";
+import Mail from "lucide-react-native/icons/mail";
+import ScrollText from "lucide-react-native/icons/scroll-text";
+import { ServerRead, useServerRead } from "../../data";
+import { navigate } from "../../navigation/navigate";
+import type { ScreenProps } from "../../navigation/screen-entry";
+import { Card, countText, Row, Screen, Section, Text } from "../../ui";
+import { RatesNotice } from "../rates/rates-notice";
+import { useRateBook } from "../rates/use-rate-book";
+import { Columns } from "./columns";
+import { Invite } from "./invite";
+import { Members } from "./members";
+import { Membership } from "./membership";
+import { TeamDetails } from "./team-details";
 
-export default function TeamScreen() {
-  const read = useServerRead<Team & { inviteCode?: string }>("/team");
+export default function TeamScreen({ params: { invite } }: ScreenProps<"Team">) {
+  const read = useServerRead<Team | AdminTeam>("/team");
+  const isAdmin = read.data !== undefined && "inviteCode" in read.data;
   return (
-    <Screen title="Team">
+    <Screen title="Team" width={isAdmin && !read.data?.solo ? "page" : "form"}>
+      <RatesNotice />
       <ServerRead read={read} what="your team">
         {(team) => (
           <>
-            {team.inviteCode && <Invite code={team.inviteCode} />}
-            <Section title={team.name}>
-              <Row title="Distance in" value={team.unit} />
-              <Row title="Currency" value={team.currency} />
-              <Row title="Time zone" value={team.timeZone} />
-            </Section>
+            {"inviteCode" in team ? <AdminView team={team} /> : <DriverView team={team} />}
+            <Membership team={team} invite={invite} />
           </>
         )}
       </ServerRead>
@@ -26,25 +32,83 @@ export default function TeamScreen() {
   );
 }
 
-function Invite({ code }: { code: string }) {
-  const { serverUrl } = useClientState();
-  const copy = (text: string) => copyText(text).then(() => toast("Copied."), toastError);
+function RatesRow() {
+  const { programs, activeProgramId } = useRateBook();
+  const active = programs.find(({ id }) => id === activeProgramId);
   return (
-    <Section title="Invite code" note="Anyone with the code or the link can join as a driver.">
-      <Card>
-        <Text selectable variant="figure">
-          {code}
-        </Text>
-        <Stack row wrap gap="sm">
-          <Button
-            kind="primary"
-            icon={Link}
-            label="Copy link"
-            onPress={() => copy(inviteLink(serverUrl, code))}
-          />
-          <Button icon={Copy} label="Copy code" onPress={() => copy(code)} />
-        </Stack>
-      </Card>
+    <Row icon={Coins} title="Rates and purposes" detail={active?.name} onPress={() => navigate("Rates")} />
+  );
+}
+
+function mailSummary({ weeklyReport, monthlyReport, reportRecipients }: AdminTeam): string {
+  const when =
+    weeklyReport && monthlyReport
+      ? "Weekly and monthly"
+      : weeklyReport
+        ? "Weekly"
+        : monthlyReport && "Monthly";
+  return when ? `${when}, to ${countText(reportRecipients.length, "address", "addresses")}` : "Off";
+}
+
+function AdminView({ team }: { team: AdminTeam }) {
+  const manage = (
+    <Section
+      title={team.solo ? "Just me" : "Manage"}
+      note={team.solo ? "You are the only member, so nobody else sees your drives." : undefined}
+    >
+      <RatesRow />
+      <Row
+        icon={Mail}
+        title="Reports by e-mail"
+        detail={mailSummary(team)}
+        onPress={() => navigate("ReportMail")}
+      />
+      <Row
+        icon={ScrollText}
+        title="History"
+        detail="Who changed what, and when"
+        onPress={() => navigate("History")}
+      />
     </Section>
+  );
+  if (team.solo) {
+    return (
+      <>
+        {manage}
+        <TeamDetails team={team} editable />
+        <Invite team={team} />
+      </>
+    );
+  }
+  return (
+    <Columns
+      sideFirst
+      side={
+        <>
+          <Invite team={team} />
+          {manage}
+        </>
+      }
+    >
+      <Members />
+      <TeamDetails team={team} editable />
+    </Columns>
+  );
+}
+
+function DriverView({ team }: { team: Team }) {
+  return (
+    <>
+      <Section title={`You drive for ${team.name}`}>
+        <Card>
+          <Text>
+            The team's admins see only the drives that you mark as business, and never their routes.
+            Colleagues see none of your drives.
+          </Text>
+        </Card>
+        <RatesRow />
+      </Section>
+      <TeamDetails team={team} />
+    </>
   );
 }

@@ -1,0 +1,88 @@
+import type { Profile } from "@team-mileage/domain";
+import Download from "lucide-react-native/icons/download";
+import { useState } from "react";
+import { client, ServerRead, useAccount, useLogbook, useServerRead } from "../../data";
+import { Button, Card, Confirm, Screen, Section, Text, TextField, toast, toastError } from "../../ui";
+import { PASSWORD_FIELD } from "../auth/credential-fields";
+import { saveMyData } from "../imports/save-my-data";
+
+export default function DeleteAccountScreen() {
+  const logbook = useLogbook();
+  const { team, rateBooks } = useAccount();
+  const profile = useServerRead<Profile>("/me");
+  const [asking, setAsking] = useState(false);
+  const hasFormerTeam = rateBooks.length > 1;
+
+  return (
+    <Screen title="Delete account">
+      <Section title={team.solo ? "What an employer keeps" : `What ${team.name} keeps`}>
+        <Card>
+          <Text>
+            {team.solo && !hasFormerTeam
+              ? "Nothing. You are the only member of your team, so nothing of yours is kept."
+              : "Your name, your statements, and your business drives as the team already sees them: dates, place names, distances, vehicle names, notes and amounts."}
+          </Text>
+          {hasFormerTeam && (
+            <Text color="textMuted">
+              This holds for each team that you are or were in and that has other members.
+            </Text>
+          )}
+        </Card>
+      </Section>
+      <Section title="What is erased">
+        <Card>
+          <Text>
+            Everything else, from the server and this device: your sign-in, personal and unclassified drives,
+            all routes and positions, favorites, vehicles and work hours. It cannot be undone.
+          </Text>
+        </Card>
+      </Section>
+      <Section
+        title="Take a copy first"
+        note="The file holds all your drives and routes, and can be imported into a new account."
+      >
+        <Card>
+          <Button
+            icon={Download}
+            label="Export my data"
+            onPress={() => saveMyData(logbook).catch(toastError)}
+          />
+        </Card>
+      </Section>
+      <ServerRead read={profile} what="your account">
+        {({ hasPassword }) => (
+          <>
+            <Button kind="danger" label="Delete my account" onPress={() => setAsking(true)} />
+            {asking && <ConfirmDeletion hasPassword={hasPassword} onClose={() => setAsking(false)} />}
+          </>
+        )}
+      </ServerRead>
+    </Screen>
+  );
+}
+
+function ConfirmDeletion({ hasPassword, onClose }: { hasPassword: boolean; onClose(): void }) {
+  const { api, sync, user } = useLogbook();
+  const [password, setPassword] = useState("");
+
+  async function erase() {
+    // A drive made personal on this device must reach the server first, or the employer would keep it.
+    await sync.syncNow();
+    await api.request("DELETE", "/me", { body: { password } });
+    await client.eraseAccount();
+    toast("Your account is deleted.");
+  }
+
+  return (
+    <Confirm
+      danger
+      title="Delete your account?"
+      message={`${user.email} will be erased for good.`}
+      confirmLabel="Delete for good"
+      onConfirm={erase}
+      onClose={onClose}
+    >
+      {hasPassword && <TextField {...PASSWORD_FIELD} value={password} onChange={setPassword} />}
+    </Confirm>
+  );
+}

@@ -1,0 +1,73 @@
+import { useMutation, useQuery } from "@tanstack/react-query";
+import type { LinkDetails } from "@team-mileage/domain";
+import { client } from "../../data";
+import { setParams } from "../../navigation/navigate";
+import type { ScreenProps } from "../../navigation/screen-entry";
+import { Banner, Button, errorMessage, instantText, Loading, Text } from "../../ui";
+import { LeaveLinkPage } from "./leave-link-page";
+import { MatchWord } from "./match-word";
+import { Welcome } from "./welcome";
+
+const ANSWERED = {
+  approve: "Approved. Go back to the app or tab where you asked: it signs in by itself.",
+  decline: "Cancelled. That link and its code no longer work, and nobody was signed in.",
+};
+
+export default function ApproveScreen({ params: { token = "", answer } }: ScreenProps<"ApproveSignIn">) {
+  return (
+    <Welcome title="Approve a sign-in">
+      {answer ? (
+        <>
+          <Banner tone="business" message={ANSWERED[answer]} />
+          <LeaveLinkPage />
+        </>
+      ) : (
+        <Request token={token} />
+      )}
+    </Welcome>
+  );
+}
+
+/** Opening this page changes nothing, since mail scanners open links. Only a press does. */
+function Request({ token }: { token: string }) {
+  const post = <Reply,>(action: string) =>
+    client.publicApi.request<Reply>("POST", `/auth/magic-link/${action}`, { body: { token } });
+  const details = useQuery({
+    queryKey: ["sign-in link", token],
+    queryFn: () => post<LinkDetails>("details"),
+    gcTime: 0,
+  });
+  const answering = useMutation({
+    mutationFn: (answer: keyof typeof ANSWERED) => post(answer),
+    networkMode: "always",
+    onSuccess: (_, answer) => setParams<"ApproveSignIn">({ token: undefined, answer }),
+  });
+
+  if (details.error) {
+    return (
+      <>
+        <Banner tone="danger" message={errorMessage(details.error)} />
+        <LeaveLinkPage />
+      </>
+    );
+  }
+  if (!details.data) return <Loading label="Checking the link" />;
+  const { email, device, askedAt, matchWord } = details.data;
+  return (
+    <>
+      <Text>
+        Someone asked to sign in as <Text strong>{email}</Text> from {device}, on{" "}
+        {instantText(Date.parse(askedAt))}.
+      </Text>
+      <MatchWord word={matchWord} caption="Approve only if your own screen shows these letters" />
+      {answering.error && <Banner tone="danger" message={errorMessage(answering.error)} />}
+      <Button
+        kind="primary"
+        label="Yes, sign in that device"
+        busy={answering.isPending}
+        onPress={() => answering.mutate("approve")}
+      />
+      <Button label="This wasn't me" onPress={() => answering.mutate("decline")} />
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { resetPasswordSchema } from "@team-mileage/domain";
+import { useState } from "react";
+import { client } from "../../data";
+import type { ScreenProps } from "../../navigation/screen-entry";
+import { Banner, FormSubmit, FormText, Text, useForm } from "../../ui";
+import { NEW_PASSWORD_FIELD } from "./credential-fields";
+import { LeaveLinkPage } from "./leave-link-page";
+import { Welcome } from "./welcome";
+
+export default function ResetPasswordScreen({ params: { token } }: ScreenProps<"ResetPassword">) {
+  const [done, setDone] = useState(false);
+  const form = useForm({
+    schema: resetPasswordSchema.pick(["password"]),
+    defaults: { password: "" },
+    async onSubmit({ password }) {
+      await client.publicApi.request("POST", "/auth/password-reset/confirm", { body: { token, password } });
+      setDone(true);
+    },
+  });
+  return (
+    <Welcome title="Choose a new password">
+      {done ? (
+        <Banner tone="business" message="Your password is changed. Sign in with it here or in the app." />
+      ) : (
+        <>
+          <Text color="textMuted">
+            Each of your devices will ask you to sign in again. Drives that they have not sent yet are kept.
+          </Text>
+          <FormText form={form} name="password" {...NEW_PASSWORD_FIELD} label="New password" />
+          <FormSubmit form={form} label="Change password" />
+        </>
+      )}
+      {(done || form.failure) && <LeaveLinkPage />}
+    </Welcome>
+  );
+}

@@ -1,0 +1,54 @@
+import type { Program } from "@team-mileage/domain";
+import Calculator from "lucide-react-native/icons/calculator";
+import { useServerWrite } from "../../data";
+import { navigate } from "../../navigation/navigate";
+import type { ScreenProps } from "../../navigation/screen-entry";
+import { Banner, Row, Screen, Section, toastError } from "../../ui";
+import { Columns } from "../team/columns";
+import { IrsPeriods } from "./irs-periods";
+import { Programs } from "./programs";
+import { Purposes } from "./purposes";
+import { RatesNotice } from "./rates-notice";
+import { useIsAdmin, useRateBook } from "./use-rate-book";
+
+export default function RatesScreen({ params }: ScreenProps<"Rates">) {
+  const { programs, activeProgramId } = useRateBook();
+  const isAdmin = useIsAdmin();
+  const write = useServerWrite();
+  const named = (wanted?: string) => programs.find(({ id }) => id === wanted);
+  const program = (named(params.program) ?? named(activeProgramId)) as Program;
+  const activate = () => write("PATCH", `/programs/${program.id}`, { active: true }).catch(toastError);
+
+  const rates = (
+    <>
+      {isAdmin && program.id !== activeProgramId && (
+        <Banner
+          tone="personal"
+          message={`${program.name} is not active, so drivers are not offered its purposes.`}
+          action={{ label: "Make it active", onPress: activate }}
+        />
+      )}
+      <Purposes program={program} />
+      {program.rateSource === "irs" && <IrsPeriods program={program} />}
+    </>
+  );
+  const side = (
+    <>
+      <Programs shown={program} />
+      <Section title="Drives already valued">
+        <Row
+          icon={Calculator}
+          title="Reprice drives"
+          detail="See what would change before you apply it"
+          onPress={() => navigate("Repricing")}
+        />
+      </Section>
+    </>
+  );
+  return (
+    <Screen title="Rates and purposes" width={isAdmin ? "page" : "form"}>
+      <RatesNotice />
+      {isAdmin ? <Columns side={side}>{rates}</Columns> : rates}
+    </Screen>
+  );
+}

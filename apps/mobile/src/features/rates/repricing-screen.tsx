@@ -1,0 +1,153 @@
+import type { RepricingFilter, RepricingPreview } from "@team-mileage/domain";
+import { useState } from "react";
+import { ServerRead, useServerRead, useServerWrite } from "../../data";
+import { setParams } from "../../navigation/navigate";
+import type { ScreenProps } from "../../navigation/screen-entry";
+import {
+  Button,
+  Card,
+  Confirm,
+  countText,
+  EmptyState,
+  MomentField,
+  moneyText,
+  Row,
+  Screen,
+  Section,
+  SelectField,
+  Stack,
+  SwitchField,
+  Text,
+  toast,
+} from "../../ui";
+import { useRateBook } from "./use-rate-book";
+
+const narrow = setParams<"Repricing">;
+
+export default function RepricingScreen({ params: { from, to, purpose, only } }: ScreenProps<"Repricing">) {
+  const { purposes, programs } = useRateBook();
+  const filter = { from, to, purpose, only };
+  const read = useServerRead<RepricingPreview>("/repricing", filter);
+  const options = purposes.map(({ id, name, programId }) => ({
+    value: id,
+    label: name,
+    detail: programs.find((program) => program.id === programId)?.name,
+  }));
+
+  return (
+    <Screen title="Reprice drives">
+      <Stack>
+        <Text color="textMuted">
+          Gives business drives the rate that is now in force on their own dates. Nothing changes until you
+          apply it.
+        </Text>
+        <Stack row align="flex-start">
+          <Stack fill>
+            <MomentField
+              mode="date"
+              label="From"
+              value={from ?? null}
+              onChange={(date) => narrow({ from: date ?? undefined })}
+            />
+          </Stack>
+          <Stack fill>
+            <MomentField
+              mode="date"
+              label="To"
+              value={to ?? null}
+              onChange={(date) => narrow({ to: date ?? undefined })}
+            />
+          </Stack>
+        </Stack>
+        <SelectField
+          label="Purpose"
+          options={[{ value: "", label: "All purposes" }, ...options]}
+          value={purpose ?? ""}
+          onChange={(id) => narrow({ purpose: id || undefined })}
+        />
+        <SwitchField
+          label="Only provisional drives"
+          value={only !== undefined}
+          onChange={(on) => narrow({ only: on ? "provisional" : undefined })}
+        />
+      </Stack>
+      <ServerRead read={read} what="the preview">
+        {(preview) =>
+          preview.drives > 0 ? (
+            <Preview preview={preview} filter={filter} refresh={read.refetch} />
+          ) : (
+            <EmptyState
+              sketch="done"
+              title="Nothing to reprice"
+              message="These drives all have the rate in force on their dates."
+            />
+          )
+        }
+      </ServerRead>
+    </Screen>
+  );
+}
+
+interface PreviewProps {
+  preview: RepricingPreview;
+  filter: RepricingFilter;
+  refresh(): unknown;
+}
+
+function Preview({ preview, filter, refresh }: PreviewProps) {
+  const { currency } = useRateBook();
+  const write = useServerWrite();
+  /** The preview that is being confirmed. It is held, so that a refresh cannot change what a press applies. */
+  const [shown, setShown] = useState<RepricingPreview>();
+  const money = (amount: string) => moneyText(amount, currency);
+  const signed = (amount: string) => `${Number(amount) > 0 ? "+" : ""}${money(amount)}`;
+  const summary = ({ drives, before, after }: RepricingPreview) =>
+    `${countText(drives, "drive")}, from ${money(before)} to ${money(after)}`;
+
+  async function apply({ version, drives }: RepricingPreview) {
+    await write("POST", "/repricing", { ...filter, version });
+    toast(`${countText(drives, "drive")} repriced.`);
+  }
+
+  return (
+    <>
+      <Section
+        title="What would change"
+        note="Approved statements stay as they are. The difference goes on each driver's next statement."
+      >
+        <Card>
+          <Stack gap="none">
+            <Text variant="figure">{signed(preview.difference)}</Text>
+            <Text color="textMuted">{summary(preview)}</Text>
+          </Stack>
+        </Card>
+        {preview.changes.map(({ purpose, fromRate, toRate, drives, difference }, index) => (
+          <Row
+            // biome-ignore lint/suspicious/noArrayIndexKey: two programs can have purposes of one name, and the rows hold no state
+            key={index}
+            title={purpose}
+            detail={`${countText(drives, "drive")}, ${fromRate === toRate ? `confirmed at ${toRate}` : `${fromRate ?? "no rate"} to ${toRate}`}`}
+            value={signed(difference)}
+          />
+        ))}
+      </Section>
+      <Button
+        kind="primary"
+        label={`Reprice ${countText(preview.drives, "drive")}`}
+        onPress={() => setShown(preview)}
+      />
+      {shown && (
+        <Confirm
+          title="Apply the new rates?"
+          message={`${summary(shown)}. The change is recorded in each drive's history.`}
+          confirmLabel="Reprice"
+          onConfirm={() => apply(shown)}
+          onClose={() => {
+            setShown(undefined);
+            refresh();
+          }}
+        />
+      )}
+    </>
+  );
+}

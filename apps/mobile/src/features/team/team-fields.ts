@@ -1,0 +1,15 @@
+export const UNIT_OPTIONS = [
+  { value: "mi", label: "Miles" },
+  { value: "km", label: "Kilometres" },
+];
+
+export const CURRENCY_FIELD = {
+  label: "Currency",
+  autoCapitalize: "characters",
+  autoCorrect: false,
+  maxLength: 3,
+} as const;
+
+export const ROLE_NAMES = { admin: "Admin", driver: "Driver" };
+
+export const zoneText = (timeZone: string) => timeZone.replaceAll("_", " ");
