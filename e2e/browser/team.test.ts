@@ -78,7 +78,10 @@ test("entering a provisional year's rate offers the repricing", async () => {
   const now = `${year}-01-06T18:00:00Z`;
   server.clock.set(now);
   const admin = await server.signUp();
-  const { id } = await admin.addDrive({ purposeId: await admin.purposeId(), startAt: `${year}-01-04T16:00:00Z` });
+  const { id } = await admin.addDrive({
+    purposeId: await admin.purposeId(),
+    startAt: `${year}-01-04T16:00:00Z`,
+  });
   const page = await open("", { as: admin, size: "desktop" });
   await page.clock.setSystemTime(now);
   await page.goto(`${server.url}/app/rates`);
