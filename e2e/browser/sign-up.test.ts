@@ -97,12 +97,12 @@ test("an ended session asks for the password again and keeps the app open", asyn
   await page.reload();
   await press(page, "Sign in again");
   const sheet = page.getByRole("dialog", { name: "Sign in again" });
-  await sheet.getByLabel("Password", { exact: true }).fill(TestUser.PASSWORD);
+  await sheet.getByLabel("Password").fill(TestUser.PASSWORD);
   await expectAccessible(page);
   await screenshot(page, "sign-in-again");
   await page.keyboard.press("Escape");
   await press(page, "Sign in again");
-  await sheet.getByLabel("Password", { exact: true }).fill(TestUser.PASSWORD);
+  await sheet.getByLabel("Password").fill(TestUser.PASSWORD);
   await page.keyboard.press("Enter");
   await page.getByText("Sync is paused").waitFor({ state: "hidden" });
 

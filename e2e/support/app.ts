@@ -71,7 +71,7 @@ export async function useApp(env: Record<string, string> = {}) {
 /** Fills in the sign-in form that is on show, and waits for the tabs. */
 export async function signIn(page: Page, email: string, password = TestUser.PASSWORD) {
   await page.getByLabel("E-mail").fill(email);
-  await page.getByLabel("Password", { exact: true }).fill(password);
+  await page.getByLabel("Password").fill(password);
   await page.getByRole("button", { name: "Sign in", exact: true }).click();
   await page.getByRole("tab", { name: "Drives" }).waitFor();
 }

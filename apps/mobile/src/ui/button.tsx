@@ -45,13 +45,13 @@ export function IconButton(props: ButtonProps & { icon: Glyph }) {
 }
 
 function AnyButton(props: ButtonProps & { iconOnly?: boolean }) {
-  const { label, spokenLabel = label, kind = "outlined", icon, iconOnly, busy } = props;
+  const { label, spokenLabel, kind = "outlined", icon, iconOnly, busy } = props;
   const colors = useColors();
   const { ink, fill, edge }: Look = KINDS[kind];
   const paint = { backgroundColor: fill && colors[fill], borderColor: edge ? colors[edge] : "transparent" };
   return (
     <Touchable
-      aria-label={spokenLabel}
+      aria-label={spokenLabel ?? (iconOnly ? label : undefined)}
       aria-busy={busy}
       disabled={props.disabled}
       autoFocus={props.autoFocus}

@@ -15,18 +15,18 @@ interface ColumnsProps {
 export function Columns({ side, sideFirst, children }: ColumnsProps) {
   const beside = useWindowDimensions().width >= size.wide + SIDE_WIDTH;
   const aside = (
-    <Stack gap="xl" style={beside && { width: SIDE_WIDTH }}>
+    <Stack key="side" gap="xl" style={beside && { width: SIDE_WIDTH }}>
       {side}
     </Stack>
   );
-  const before = sideFirst && !beside;
+  const main = (
+    <Stack key="main" fill={beside} gap="xl">
+      {children}
+    </Stack>
+  );
   return (
     <Stack row={beside} align={beside ? "flex-start" : "stretch"} gap={beside ? "xxl" : "xl"}>
-      {before && aside}
-      <Stack fill={beside} gap="xl">
-        {children}
-      </Stack>
-      {!before && aside}
+      {sideFirst && !beside ? [aside, main] : [main, aside]}
     </Stack>
   );
 }

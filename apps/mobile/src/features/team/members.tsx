@@ -4,7 +4,6 @@ import { ServerRead, useAccount, useServerRead } from "../../data";
 import {
   Button,
   Card,
-  Chip,
   countText,
   dateText,
   deviceTimeZone,
@@ -42,26 +41,26 @@ export function Members() {
   }
 
   return (
-    <Section title="Members" aside={read.data && countText(read.data.total, "person", "people")}>
+    <Section
+      title={filter.former ? "Former members" : "Members"}
+      aside={
+        <Button
+          kind="link"
+          label={filter.former ? "Show current" : "Show former"}
+          onPress={() => narrow({ former: !filter.former })}
+        />
+      }
+    >
       <Card>
-        <Stack row align="flex-end" gap="sm">
-          <Stack fill>
-            <TextField
-              label="Search by name or e-mail"
-              autoCapitalize="none"
-              autoCorrect={false}
-              maxLength={LIMITS.nameLength}
-              value={filter.search}
-              onChange={(typed) => narrow({ search: typed })}
-            />
-          </Stack>
-          <Chip
-            label="Former"
-            spokenLabel="Former members"
-            active={filter.former}
-            onPress={() => narrow({ former: !filter.former })}
-          />
-        </Stack>
+        <TextField
+          label="Search by name or e-mail"
+          hint={read.data && countText(read.data.total, "person", "people")}
+          autoCapitalize="none"
+          autoCorrect={false}
+          maxLength={LIMITS.nameLength}
+          value={filter.search}
+          onChange={(typed) => narrow({ search: typed })}
+        />
       </Card>
       <ServerRead read={read} what="the members">
         {({ items, next, total }) => (
@@ -109,12 +108,10 @@ function MemberList({ members, onChoose }: { members: Member[]; onChoose(member:
   const wide = useWide();
   const nameOf = ({ id, displayName }: Member) => (id === user.id ? `${displayName} (you)` : displayName);
   const detailOf = ({ email, leftAt }: Member) => (leftAt ? `Left ${dayOf(leftAt)}` : email);
-  const roleOf = ({ role, leftAt }: Member) => (
-    <Key
-      label={leftAt ? "Former" : ROLE_NAMES[role]}
-      tone={role === "admin" && !leftAt ? "business" : "neutral"}
-    />
-  );
+  const roleOf = ({ role, leftAt }: Member) => {
+    if (leftAt) return "Former";
+    return role === "admin" ? <Key label={ROLE_NAMES.admin} /> : ROLE_NAMES.driver;
+  };
 
   if (!wide) {
     return members.map((member) => (
