@@ -78,7 +78,7 @@ function* readMyData({ lists, values }: JsonFile): Work<Reading> {
 
 export function myDataFile(json: JsonFile): ImportFile {
   const version = json.values.get("version");
-  if (version !== MY_DATA.version) {
+  if (Number(version) !== MY_DATA.version) {
     invalid(
       `This export is of version ${quoted(String(version))}, and this app reads version ${MY_DATA.version}. Update the app.`,
     );

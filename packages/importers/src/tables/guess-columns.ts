@@ -27,7 +27,7 @@ const GUESSES = (
     [
       "date",
       "datesOrDayNumbers",
-      `(trip|drive|travel|journey)?date(of[a-z]+|[dmy]{6,8})?|${beside(START, "date(time)?")}|datetime|datum|fecha|data`,
+      `date(of[a-z]+|[dmy]{6,8})?|${beside(START, "date(time)?")}|datetime|datum|fecha|data`,
     ],
     ["date", "dates", `${START}(at|time)?|day|when|time(stamp)?`],
     ["endDate", "datesOrDayNumbers", beside(END, "date(time)?")],
@@ -36,30 +36,32 @@ const GUESSES = (
     ["endTime", "times", `${beside(END, "time")}|${END}(at)?|ankunft`],
     ["odometerStart", "numbers", `(${beside(START, ODOMETER)}|${START})${UNIT}?`],
     ["odometerEnd", "numbers", `(${beside(END, ODOMETER)}|${END})${UNIT}?`],
+    // Beside a total, which includes personal miles, this is the figure to claim.
+    ["distance", "numbers", `(business|work)(mileage|distance|${UNIT})${UNIT}?`],
     [
       "distance",
       "anything",
-      `(trip|total)?(${UNIT}|(distance|dist|distancia|strecke|entfernung)(in)?)(driven|travell?ed)?${UNIT}?`,
+      `(total)?(${UNIT}|(distance|dist|distancia|strecke|entfernung)(in)?)(driven|travell?ed)?${UNIT}?`,
     ],
-    ["distance", "numbers", `(trip|total|business|work)?(mileage|distance|length|${UNIT})${UNIT}?`],
+    ["distance", "numbers", `(total)?(mileage|distance|length|${UNIT})${UNIT}?`],
     ["unit", "anything", "(distance)?units?"],
     ["timeZone", "anything", "timezone|tz"],
     ["from", "anything", `${beside(START, PLACE)}|${START}|origin${PLACE}?|von|desde`],
     ["to", "anything", `${beside(END, PLACE)}|${END}|destination${PLACE}?|nach|ziel|hasta`],
-    [
-      "category",
-      "anything",
-      "category|classification|status|(trip|drive)?type|activity|business(or)?(personal|private)",
-    ],
+    ["category", "anything", "category|classification|status|type|activity|business(or)?(personal|private)"],
     ["category", "anything", "business|personal|private"],
-    ["purpose", "anything", "(business|trip)?(purpose|reason)((of|for)[a-z]+)?|zweck|motif|motivo"],
+    ["purpose", "anything", "(business)?(purpose|reason)((of|for)[a-z]+)?|zweck|motif|motivo"],
     ["vehicle", "anything", "(vehicle|car)(name|used)?|fahrzeug|vehicule|vehiculo"],
     ["parking", "numbers", "parking(fees?|costs?|usd|eur|gbp)?"],
     ["tolls", "numbers", "tolls?(fees?|costs?|usd|eur|gbp)?"],
     ["notes", "anything", "notes?|comments?|description|memo|remarks?|details"],
     ["member", "anything", "(member|driver|employee)(name)?"],
   ] satisfies [Field, keyof typeof HOLDS, string][]
-).map(([field, holds, names]) => ({ field, holds: HOLDS[holds], names: new RegExp(`^(?:${names})$`) }));
+).map(([field, holds, names]) => ({
+  field,
+  holds: HOLDS[holds],
+  names: new RegExp(`^(?:trip|drive|travel|journey)?(?:${names})$`),
+}));
 
 /** How many of a row's cells are names that a mileage log gives its columns. */
 export function familiarNames(cells: string[]): number {

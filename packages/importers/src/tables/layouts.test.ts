@@ -175,3 +175,19 @@ test("a workbook: real dates and times, a sheet a month, and a sheet of somethin
   expect(plan.skipped[0]).toMatchObject({ sheet: "Rates" });
   await expect(preview(workbook.subarray(0, 900))).rejects.toThrow("The workbook is damaged");
 });
+
+test("a template's business miles are taken before its total, and its unfilled rows are no problems", async () => {
+  const { rows, faults } = await preview(
+    "Trip date,Trip start address,Total miles,Business miles\n2026-03-02,Depot,15,10\n,,0,0",
+  );
+  expect([rows, faults]).toEqual([["2026-03-02 12:00 | 10.00 | unclassified | Depot | "], []]);
+});
+
+test.each<[string | Uint8Array, string]>([
+  ["Dear diary\nNothing happened", "Line 1: No table was found"],
+  ["%PDF-1.7", "This is a PDF"],
+  [Uint8Array.from({ length: 2_000 }, (_, index) => (index * 37) % 251), "No table was found"],
+  ["Name,Amount\nFuel,12", "Line 1: No date column was found"],
+])("a file that is no mileage log is refused with the cause (%#)", async (file, cause) => {
+  await expect(preview(file)).rejects.toThrow(cause);
+});

@@ -1,7 +1,7 @@
 // A separator too many or too few moves every later cell under the wrong name. Such a row is repaired where
 // its quotation marks show how, and refused otherwise.
 import { invalid } from "../line-note.ts";
-import { BROKEN_ROW, isBlank, type Row } from "./row.ts";
+import { BROKEN_ROW, isBlank, type Row, wrongWidth } from "./row.ts";
 import type { Table } from "./table.ts";
 
 const OPENS = /^\s*["“”„]/;
@@ -50,8 +50,6 @@ export function lineUp({ headings, delimiter }: Table, rows: Row[]): (row: Row) 
     if (splitsQuotedText(repaired)) invalid(BROKEN_ROW);
     if (repaired.length === width) return repaired;
     if (addsEmpty || (leavesOutEmpty && cells.length < width)) return cells;
-    return invalid(
-      `It has ${cells.length} cells under ${width} column names. Look for a stray or missing separator.`,
-    );
+    return invalid(wrongWidth(cells.length, width));
   };
 }

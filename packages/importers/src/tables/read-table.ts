@@ -22,7 +22,7 @@ function whyNoDrive({ cells }: Row, table: Table, columns: Columns): string | nu
   if (keyword(date) === keyword(table.headings[columns.date ?? 0]?.name ?? "")) return "The header again.";
   if (filled.some((cell) => parseMoment(cell.trim())?.day && filled.length > 2)) return null;
   const lengths = [columns.distance, columns.odometerEnd].map((column) => cellIn(cells, column));
-  return /\d/.test(lengths.join("")) || /\d[,;\t|]/.test(date)
+  return /[1-9]/.test(lengths.join("")) || /\d[,;\t|]/.test(date)
     ? null
     : `No date or distance: ${quoted(filled.join(" "))}`;
 }

@@ -17,3 +17,6 @@ export const isBlank = (cell: string) => cell.trim() === "";
 
 /** A column's name or a keyword as it is compared: "START_DATE*" and "Start date" are one name. */
 export const keyword = (text: string) => foldText(text.slice(0, 80)).replace(/[^a-z0-9]/g, "");
+
+export const wrongWidth = (cells: number, names: number) =>
+  `It has ${cells} ${cells === 1 ? "cell" : "cells"} under ${names} column names. Look for a stray or missing separator.`;

@@ -1,5 +1,5 @@
 import type { Format } from "../draft.ts";
-import { invalid, type LineNote, noteAt, type Position } from "../line-note.ts";
+import { invalid, type LineNote, noteAt, type Position, refusal } from "../line-note.ts";
 import { familiarNames, guessColumns, holdsDate } from "./guess-columns.ts";
 import { type Columns, knownLayout } from "./layouts.ts";
 import { HEADER_SEARCH_ROWS, isBlank, keyword, type Row } from "./row.ts";
@@ -54,6 +54,11 @@ export function findTable(sheets: Row[][], delimiter: string | null): Table {
   const [best] = [...candidates].sort((a, b) => b.score - a.score);
   if (!best) invalid("The file holds no rows. Export it again.");
   if (best.header.cells.length > MAX_COLUMNS) invalid(`A table can have at most ${MAX_COLUMNS} columns.`);
+  if (best.header.cells.length < 2) {
+    throw refusal(
+      noteAt(best.header, "No table was found. Choose a CSV, XLSX, GPX or Google Timeline file."),
+    );
+  }
 
   const alike = candidates.filter(({ names }) => names === best.names);
   const rows = alike.flatMap(({ rows, index }) => rows.slice(index + 1));
@@ -62,7 +67,7 @@ export function findTable(sheets: Row[][], delimiter: string | null): Table {
       ? sheet.rows.slice(0, Math.max(0, sheet.index)).map((row) => noteAt(row, "Above the table."))
       : [noteAt(sheet.first, "This sheet has other columns. To import it, save it as a file of its own.")],
   );
-  const sampled = rows.slice(0, SAMPLE_ROWS);
+  const sampled = rows.slice(0, SAMPLE_ROWS).filter(({ broken }) => !broken);
   const headings = best.header.cells.map((name, column) => ({
     name: name.trim() || `Column ${column + 1}`,
     samples: sampled.map(({ cells }) => cells[column]?.trim() ?? "").filter(Boolean),

@@ -1,7 +1,7 @@
 import type { Fix } from "@team-mileage/detection";
 import { invalid, noteAt, refusal, refusalOf } from "../line-note.ts";
 import { readCsv } from "../tables/csv.ts";
-import { BROKEN_ROW, keyword, type Row } from "../tables/row.ts";
+import { BROKEN_ROW, keyword, type Row, wrongWidth } from "../tables/row.ts";
 import type { Work } from "../work.ts";
 import { fixFrom } from "./fix-values.ts";
 
@@ -17,8 +17,7 @@ export const isTraceCsv = (opening: string) =>
 
 function fixIn({ cells, broken }: Row, names: string[]): Fix {
   if (broken) invalid(BROKEN_ROW);
-  if (cells.length !== names.length)
-    invalid(`It has ${cells.length} cells under ${names.length} column names.`);
+  if (cells.length !== names.length) invalid(wrongWidth(cells.length, names.length));
   const cell = (name: string) => cells[names.indexOf(name)];
   return fixFrom({
     ts: cell("ts"),
