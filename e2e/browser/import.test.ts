@@ -1,13 +1,14 @@
 import { trace, traceCsv } from "@team-mileage/detection/testing";
 import type { Page } from "playwright-core";
 import { expect, test } from "vitest";
+import writeWorkbook from "write-excel-file/node";
 import { expectAccessible, screenshot, useApp } from "../support/index.ts";
 
 const { server, open } = await useApp();
 
 const press = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true }).click();
 
-async function choose(page: Page, button: string, name: string, content: string) {
+async function choose(page: Page, button: string, name: string, content: string | Buffer) {
   const chooser = page.waitForEvent("filechooser");
   await press(page, button);
   await (await chooser).setFiles({ name, mimeType: "text/plain", buffer: Buffer.from(content) });
@@ -72,7 +73,10 @@ test("a MileIQ log is previewed, valued by each drive's date, never added twice,
   await totalsOf(solo).toEqual({ drives: 3, distance: "120.00", fees: "10.00", value: "93.30" });
   await screenshot(page, "import-start");
 
-  await previewLog();
+  const workbook = writeWorkbook(MILEIQ.split("\n").map((line) => line.split(",")));
+  await choose(page, "Choose a file", "mileiq.xlsx", await workbook.toBuffer());
+  await press(page, "Preview");
+  await page.getByRole("heading", { name: "In your log already" }).waitFor();
   await page.getByRole("heading", { name: "No new drives" }).waitFor();
   await press(page, "Done");
 
@@ -103,8 +107,10 @@ test("a driver maps a spreadsheet's columns, is asked what it leaves open, and i
   await page.getByText("Pick the column with the distance").waitFor();
   await press(page, "Distance: Not in this file");
   await page.getByRole("radio", { name: "How far" }).click();
+  await screenshot(page, "import-columns");
+  await press(page, "Next");
   await press(page, "Preview");
-  await page.getByRole("radio", { name: "Day first" }).waitFor();
+  await page.getByText('Line 4: "03/04/2026" could have the month or the day first. Pick one.').waitFor();
   await expectAccessible(page);
   await screenshot(page, "import-questions");
   for (const name of ["Day first", "Kilometres", "Business"]) await page.getByRole("radio", { name }).click();

@@ -5,7 +5,7 @@ import { invalid } from "../line-note.ts";
 import { finish, type Work } from "../work.ts";
 import { readText } from "./text.ts";
 
-export type FileKind = "xlsx" | "xml" | "json" | "csv";
+type FileKind = "xlsx" | "xml" | "json" | "csv";
 
 const startsWith = (bytes: Uint8Array, ...magic: number[]) => magic.every((byte, at) => bytes[at] === byte);
 

@@ -19,7 +19,7 @@ export const MY_DATA = { format: "team-mileage", version: 1 };
 type Listed<Fields> = readonly (Fields & { id: string })[];
 
 /** As the client's snapshot has them. */
-export interface MyData {
+interface MyData {
   account: Account;
   drives: Listed<DriveFields & { rate: FrozenRate | null }>;
   vehicles: Listed<VehicleFields>;

@@ -45,7 +45,7 @@ export function chosenDrafts({ entries }: Plan, { keepRepeats, keepOverlaps }: C
 }
 
 /** The distance is in hundredths of the unit, summed row by row as reports are. */
-export type Tally = { drives: number; hundredths: number };
+type Tally = { drives: number; hundredths: number };
 
 export function summarize(
   drafts: Draft[],
@@ -75,7 +75,7 @@ export function purposesToCreate(plan: Plan, choices: Choices): PurposeMatch[] {
   return [...new Set(used)].filter((match) => targetOf(match, choices) === CREATE);
 }
 
-export interface Batch {
+interface Batch {
   /** `newVehicle` is an index into `vehicles`. */
   drives: (Omit<DriveFields, "vehicleId" | "deletedAt"> & { vehicleId?: string; newVehicle?: number })[];
   vehicles: VehicleFields[];

@@ -6,7 +6,7 @@ import { countBefore } from "../sorted.ts";
 import { each, stretch, type Work } from "../work.ts";
 
 export type LoggedDrive = Pick<DriveFields, "times" | "distance" | "origin"> & { id: string };
-export type Compared = Pick<Draft, "times" | "distance" | "start" | "end" | "clock" | "exportedId">;
+type Compared = Pick<Draft, "times" | "distance" | "start" | "end" | "clock" | "exportedId">;
 
 /** "present": the log has it. "overlap": the log has another drive at that time. "repeat": so has the file. */
 export type Standing = "new" | "present" | "overlap" | "repeat";

@@ -5,7 +5,7 @@ import { count, invalid, type LineNote, refusal, refusalOf } from "../line-note.
 import type { Work } from "../work.ts";
 import { type FixText, fixFrom } from "./fix-values.ts";
 
-export interface Gpx {
+interface Gpx {
   /** Oldest first: tracks may stand in any order. */
   fixes: Fix[];
   /** The line on which the fix of each time stands. */

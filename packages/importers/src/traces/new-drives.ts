@@ -3,7 +3,7 @@ import { compare, type LoggedDrive } from "../plan/compare.ts";
 import { type Pacing, paced, stretch, type Work } from "../work.ts";
 import { readFixes } from "./read-trace.ts";
 
-export interface TraceDrives {
+interface TraceDrives {
   fresh: DetectedDrive[];
   /** How many more the trace holds, at times for which the log has a drive already. */
   known: number;

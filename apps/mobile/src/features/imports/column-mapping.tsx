@@ -1,6 +1,7 @@
-import type { Columns, Field, ImportFile } from "@team-mileage/importers";
+import type { Columns, Field } from "@team-mileage/importers";
 import { useState } from "react";
 import { Button, Card, Section, SelectField } from "../../ui";
+import type { OpenedFile } from "./importers";
 
 const LABELS = {
   date: "Date",
@@ -30,13 +31,14 @@ const LACKING = {
 };
 
 interface ColumnMappingProps {
-  headings: NonNullable<ImportFile["table"]>["headings"];
+  file: OpenedFile;
   columns: Columns;
-  lacking: keyof typeof LACKING | null;
   onChange(columns: Columns): void;
 }
 
-export function ColumnMapping({ headings, columns, lacking, onChange }: ColumnMappingProps) {
+export function ColumnMapping({ file, columns, onChange }: ColumnMappingProps) {
+  const headings = file.table?.headings ?? [];
+  const lacking = file.importers.lackingColumn(columns);
   const [shown, setShown] = useState(() =>
     FIELDS.filter((field) => ALWAYS_SHOWN.includes(field) || columns[field] !== undefined),
   );

@@ -1,6 +1,5 @@
 import type { Answers, LineNote, Question } from "@team-mileage/importers";
 import { Card, Field, type Option, RadioList, Section, SegmentedField, SelectField } from "../../ui";
-import { ColumnMapping } from "./column-mapping";
 import type { OpenedFile } from "./importers";
 import { ZoneField } from "./zone-field";
 
@@ -33,15 +32,8 @@ const STATUSES = [
   { value: "personal", label: "Personal" },
 ] as const;
 
-/** Whether the user has still to say whose drives to take from a team's report. */
-const lacksMember = ({ table }: OpenedFile, answers: Answers) =>
-  (table?.members.length ?? 0) > 1 && !answers.member;
-const lackingColumn = ({ importers }: OpenedFile, { columns }: Answers) =>
-  columns ? importers.lackingColumn(columns) : null;
-
-export const canBeRead = (file: OpenedFile, answers: Answers) => !lackingColumn(file, answers);
-export const isAnswered = (file: OpenedFile, answers: Answers, questions: Question[]) =>
-  canBeRead(file, answers) && !lacksMember(file, answers) && questions.every(({ about }) => answers[about]);
+export const isAnswered = ({ table }: OpenedFile, answers: Answers, questions: Question[]) =>
+  questions.every(({ about }) => answers[about]) && ((table?.members.length ?? 0) < 2 || !!answers.member);
 
 interface FileQuestionsProps {
   file: OpenedFile;
@@ -56,59 +48,47 @@ export function FileQuestions({ file, questions, answers, tried, onChange }: Fil
   const { table, importers } = file;
   const answer = (given: Partial<Answers>) => onChange({ ...answers, ...given });
   const doubt = (note: LineNote) => `${importers.describePosition(note)}: ${note.message}`;
-  const unknownLayout = file.format === "spreadsheet";
-  const lacking = lackingColumn(file, answers);
   return (
-    <>
-      {table && (unknownLayout || importers.lackingColumn(table.columns)) && (
-        <ColumnMapping
-          headings={table.headings}
-          columns={answers.columns ?? {}}
-          lacking={lacking}
-          onChange={(columns) => answer({ columns })}
-        />
-      )}
-      <Section title="About the file">
-        <Card>
-          {questions.map(({ about, ...note }) => (
-            <Field
-              key={about}
-              label={ASKED[about].label}
-              hint={doubt(note)}
-              error={tried && !answers[about] ? `${doubt(note)} Pick one.` : undefined}
-            >
-              <RadioList
-                {...ASKED[about]}
-                value={answers[about] ?? null}
-                onChange={(value) => answer({ [about]: value })}
-              />
-            </Field>
-          ))}
-          {table && table.members.length > 1 && (
-            <SelectField
-              label="Whose drives"
-              hint="The file holds several people's drives. Only yours belong in your log."
-              error={tried && !answers.member ? "Pick your name." : undefined}
-              options={table.members.map((name) => ({ value: name, label: name }))}
-              value={answers.member ?? null}
-              onChange={(member) => answer({ member })}
+    <Section title="About the file">
+      <Card>
+        {questions.map(({ about, ...note }) => (
+          <Field
+            key={about}
+            label={ASKED[about].label}
+            hint={doubt(note)}
+            error={tried && !answers[about] ? `${doubt(note)} Pick one.` : undefined}
+          >
+            <RadioList
+              {...ASKED[about]}
+              value={answers[about] ?? null}
+              onChange={(value) => answer({ [about]: value })}
             />
-          )}
-          <ZoneField
-            value={answers.timeZone}
-            onChange={(timeZone) => answer({ timeZone })}
-            hint="Where you drove. Used wherever the file names no zone."
+          </Field>
+        ))}
+        {table && table.members.length > 1 && (
+          <SelectField
+            label="Whose drives"
+            hint="The file holds several people's drives. Only yours belong in your log."
+            error={tried && !answers.member ? "Pick your name." : undefined}
+            options={table.members.map((name) => ({ value: name, label: name }))}
+            value={answers.member ?? null}
+            onChange={(member) => answer({ member })}
           />
-          {unknownLayout && (
-            <SegmentedField
-              label="Drives not marked business or personal are"
-              options={STATUSES}
-              value={answers.status ?? "unclassified"}
-              onChange={(status) => answer({ status })}
-            />
-          )}
-        </Card>
-      </Section>
-    </>
+        )}
+        <ZoneField
+          value={answers.timeZone}
+          onChange={(timeZone) => answer({ timeZone })}
+          hint="Where you drove. Used wherever the file names no zone."
+        />
+        {file.format === "spreadsheet" && (
+          <SegmentedField
+            label="Drives not marked business or personal are"
+            options={STATUSES}
+            value={answers.status ?? "unclassified"}
+            onChange={(status) => answer({ status })}
+          />
+        )}
+      </Card>
+    </Section>
   );
 }

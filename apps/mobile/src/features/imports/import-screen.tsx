@@ -2,6 +2,7 @@ import FileUp from "lucide-react-native/icons/file-up";
 import { useMemo } from "react";
 import { navigate } from "../../navigation/navigate";
 import { Banner, Button, countText, Row, Screen, Section, Stack, Text } from "../../ui";
+import { ColumnMapping } from "./column-mapping";
 import { FileQuestions } from "./file-questions";
 import { JobProgress } from "./job";
 import { PastImports } from "./past-imports";
@@ -19,23 +20,27 @@ const SOURCES = [
 export default function ImportScreen() {
   const flow = useImport();
   const { step, job } = flow;
-  const [file, preview] = [step?.file, step?.preview];
+  const preview = step?.page === "preview" ? step : null;
   const drafts = useMemo(
-    () => (file && preview ? file.importers.chosenDrafts(preview.plan, preview.choices) : []),
-    [file, preview],
+    () => preview?.file.importers.chosenDrafts(preview.plan, preview.choices) ?? [],
+    [preview],
   );
 
   function mainAction() {
     if (job.progress) return <JobProgress {...job.progress} />;
-    if (!step) return <Button kind="primary" icon={FileUp} label="Choose a file" onPress={flow.open} />;
-    if (!preview) return <Button kind="primary" label="Preview" onPress={flow.preview} />;
+    if (!step) return <Button kind="primary" icon={FileUp} label="Choose a file" onPress={flow.advance} />;
+    if (step.page === "columns") {
+      const lacking = step.file.importers.lackingColumn(step.answers.columns ?? {});
+      return <Button kind="primary" label="Next" disabled={!!lacking} onPress={flow.advance} />;
+    }
+    if (!preview) return <Button kind="primary" label="Preview" onPress={flow.advance} />;
     if (drafts.length > 0)
       return (
-        <Button kind="primary" label={`Import ${countText(drafts.length, "drive")}`} onPress={flow.save} />
+        <Button kind="primary" label={`Import ${countText(drafts.length, "drive")}`} onPress={flow.advance} />
       );
     const hasMore = preview.plan.favorites.length > 0 || preview.plan.workHours;
     return hasMore ? (
-      <Button kind="primary" label="Import" onPress={flow.save} />
+      <Button kind="primary" label="Import" onPress={flow.advance} />
     ) : (
       <Button label="Done" onPress={flow.startOver} />
     );
@@ -50,7 +55,7 @@ export default function ImportScreen() {
   );
   return (
     // Each step starts at the top of the page.
-    <Screen key={preview ? "preview" : step ? "questions" : "start"} title="Import drives" footer={footer}>
+    <Screen key={step?.page} title="Import drives" footer={footer}>
       {flow.imported !== null && (
         <Banner
           tone="business"
@@ -81,14 +86,21 @@ export default function ImportScreen() {
             </Text>
           </Stack>
           {preview && step.file.format !== "team-mileage-data" ? (
-            <Button label="Adjust" disabled={!!job.progress} onPress={() => flow.answer(step.answers)} />
+            <Button label="Adjust" disabled={!!job.progress} onPress={flow.adjust} />
           ) : (
             <Button label="Other file" disabled={!!job.progress} onPress={flow.startOver} />
           )}
         </Stack>
       )}
-      {step && !preview && <FileQuestions {...step} onChange={flow.answer} />}
-      {file && preview && <Preview file={file} {...preview} drafts={drafts} onChange={flow.choose} />}
+      {step?.page === "columns" && (
+        <ColumnMapping
+          file={step.file}
+          columns={step.answers.columns ?? {}}
+          onChange={(columns) => flow.answer({ ...step.answers, columns })}
+        />
+      )}
+      {step?.page === "questions" && <FileQuestions {...step} onChange={flow.answer} />}
+      {preview && <Preview {...preview} drafts={drafts} onChange={flow.choose} />}
     </Screen>
   );
 }

@@ -4,19 +4,24 @@ import { useState } from "react";
 import { useAccount, useLogbook } from "../../data";
 import { deviceTimeZone } from "../../ui";
 import { destinationOf } from "./destination";
-import { canBeRead, isAnswered } from "./file-questions";
+import { isAnswered } from "./file-questions";
 import { chooseFile, type OpenedFile } from "./importers";
 import { type Stage, useJob } from "./job";
 import { saveImport } from "./save-import";
 
-interface Asking {
+interface Chosen {
   file: OpenedFile;
   answers: Answers;
-  questions: Question[];
-  tried: boolean;
 }
-/** With a preview, the questions are answered. */
-type Step = Asking & { preview?: { plan: Plan; choices: Choices } };
+type Step = Chosen &
+  (
+    | { page: "columns" }
+    | { page: "questions"; questions: Question[]; tried: boolean }
+    | { page: "preview"; plan: Plan; choices: Choices }
+  );
+
+const needsMapping = ({ format, table, importers }: OpenedFile) =>
+  format === "spreadsheet" || (table !== undefined && importers.lackingColumn(table.columns) !== null);
 
 // Towns only. A geocoder would be sent a whole location history, point by point.
 const offlinePlaces = createPlaceService({ favorites: () => [], recentDrives: () => [] });
@@ -29,21 +34,32 @@ export function useImport() {
   const [step, setStep] = useState<Step | null>(null);
   const [imported, setImported] = useState<number | null>(null);
 
-  async function planFor({ file, answers }: Asking, stage: Stage) {
+  async function planFor({ file, answers }: Chosen, stage: Stage) {
     const pacing = stage("Checking the drives");
     return file.importers.planImport(file, answers, await destinationOf(logbook), pacing);
   }
 
-  async function showPreview(asking: Asking, stage: Stage) {
-    const plan = await planFor(asking, stage);
-    // Other columns can raise other questions.
-    if (plan.questions.length > 0) {
-      const earlier = asking.questions.filter(({ about }) => asking.answers[about]);
-      return setStep({ ...asking, questions: [...plan.questions, ...earlier], tried: true });
-    }
-    const { nameEnds, usualChoices } = asking.file.importers;
-    await nameEnds(plan, offlinePlaces.reverse, stage("Naming the places"));
-    setStep({ ...asking, preview: { plan, choices: usualChoices(team.solo) } });
+  async function showQuestions({ file, answers }: Chosen, stage: Stage) {
+    // Asked as if nothing had been answered, so that an earlier answer can be changed.
+    const { timeZone, columns } = answers;
+    const questions = file.table
+      ? (await planFor({ file, answers: { timeZone, columns } }, stage)).questions
+      : [];
+    setStep({ page: "questions", file, answers, questions, tried: false });
+  }
+
+  async function showPreview({ file, answers }: Chosen, stage: Stage) {
+    const plan = await planFor({ file, answers }, stage);
+    // One member's rows may leave open what the whole file settled.
+    const { questions } = plan;
+    if (questions.length > 0) return setStep({ page: "questions", file, answers, questions, tried: true });
+    await file.importers.nameEnds(plan, offlinePlaces.reverse, stage("Naming the places"));
+    setStep({ page: "preview", file, answers, plan, choices: file.importers.usualChoices(team.solo) });
+  }
+
+  async function showFirstPage({ file, answers }: Chosen, stage: Stage) {
+    if (needsMapping(file)) return setStep({ page: "columns", file, answers });
+    return (file.format === "team-mileage-data" ? showPreview : showQuestions)({ file, answers }, stage);
   }
 
   async function open(stage: Stage) {
@@ -54,18 +70,21 @@ export function useImport() {
     const { importers, bytes } = await chosen.read();
     const file = { ...(await importers.openImport(bytes, pacing)), importers, name: chosen.name };
     const member = file.table?.members.find((name) => name === user.displayName);
-    const answers = { timeZone: deviceTimeZone(), columns: file.table?.columns, member };
-    const asking: Asking = { file, answers, questions: [], tried: false };
-    if (file.format === "team-mileage-data") return showPreview(asking, stage);
-    if (file.table && canBeRead(file, answers)) asking.questions = (await planFor(asking, stage)).questions;
-    setStep(asking);
+    await showFirstPage(
+      { file, answers: { timeZone: deviceTimeZone(), columns: file.table?.columns, member } },
+      stage,
+    );
   }
 
-  async function save(stage: Stage) {
-    if (!step?.preview) return;
-    const drives = await saveImport(logbook, step.file, step.preview.plan, step.preview.choices, stage);
+  async function advance(stage: Stage) {
+    if (!step) return open(stage);
+    if (step.page === "columns") return showQuestions(step, stage);
+    if (step.page === "questions") {
+      const answered = isAnswered(step.file, step.answers, step.questions);
+      return answered ? showPreview(step, stage) : setStep({ ...step, tried: true });
+    }
+    setImported(await saveImport(logbook, step.file, step.plan, step.choices, stage));
     setStep(null);
-    setImported(drives);
   }
 
   return {
@@ -74,16 +93,10 @@ export function useImport() {
     /** How many drives the last import saved. */
     imported,
     forgetImported: () => setImported(null),
-    open: () => job.run(open),
-    save: () => job.run(save),
+    advance: () => job.run(advance),
+    adjust: () => step && job.run((stage) => showFirstPage(step, stage)),
     startOver: () => job.run(async () => setStep(null)),
-    answer: (answers: Answers) => setStep(step && { ...step, answers, preview: undefined }),
-    choose: (choices: Choices) =>
-      setStep(step?.preview ? { ...step, preview: { ...step.preview, choices } } : step),
-    preview() {
-      if (!step) return;
-      if (!isAnswered(step.file, step.answers, step.questions)) return setStep({ ...step, tried: true });
-      return job.run((stage) => showPreview(step, stage));
-    },
+    answer: (answers: Answers) => setStep(step && { ...step, answers }),
+    choose: (choices: Choices) => setStep(step?.page === "preview" ? { ...step, choices } : step),
   };
 }
