@@ -1,5 +1,5 @@
 import { buffer } from "node:stream/consumers";
-import PDFDocument from "pdfkit";
+import { BatchedDocument } from "./batched-document.ts";
 import type { PdfDocument } from "./document.ts";
 import { drawTable } from "./draw-table.ts";
 import { loadFaces } from "./fonts.ts";
@@ -84,14 +84,15 @@ function drawFooters({ doc, pen, width, bottom }: Sheet, footer: string) {
 }
 
 export async function drawDocument(document: PdfDocument): Promise<Buffer> {
-  const doc = new PDFDocument({
+  const doc = new BatchedDocument({
+    autoFirstPage: false,
     size: document.paper,
     layout: document.landscape ? "landscape" : "portrait",
     margin: 0,
     bufferPages: true,
     displayTitle: true,
     info: { Title: printable(document.title), Creator: "Team Mileage" },
-  });
+  }).addPage();
   const sheet = new Sheet(doc, new Pen(doc, await loadFaces(JSON.stringify(document).normalize())));
 
   drawHead(sheet, document);
@@ -99,6 +100,7 @@ export async function drawDocument(document: PdfDocument): Promise<Buffer> {
   for (const warning of document.warnings ?? []) drawWarning(sheet, warning);
   for (const table of document.tables) drawTable(sheet, table);
   sheet.y += 10;
+  sheet.makeRoom(3 * lineHeight(SMALL_PRINT));
   for (const note of document.notes) {
     sheet.y += 3;
     sheet.paragraph(note, SMALL_PRINT);

@@ -10,6 +10,9 @@ const NOTE: TextStyle = { ...CELL, color: INK.muted };
 const LINE = lineHeight(CELL);
 const PADDING = 3;
 const GUTTER = 10;
+/** A table of few columns has the room to set its figures further apart. */
+const FEW_COLUMNS = 6;
+const ROOMY_FIGURE = 60;
 /** A row of more lines than this may break across pages. */
 const LINES_KEPT_TOGETHER = 12;
 
@@ -34,6 +37,11 @@ function placeColumns({ pen, width }: Sheet, { columns, rows }: PdfTable): Slot[
   const fixed = columns.map((column, index) =>
     wraps(column) ? 0 : Math.max(widest(body, index, CELL), widest(strong, index, STRONG)),
   );
+  if (columns.length <= FEW_COLUMNS) {
+    for (const [index, { align }] of columns.entries()) {
+      if (align === "right") fixed[index] = Math.max(fixed[index] ?? 0, ROOMY_FIGURE);
+    }
+  }
   const spare = fixed.reduce((left, each) => left - each, width - GUTTER * (columns.length - 1));
   const shares = columns.map((column) => (columns.some(wraps) ? (wraps(column) && column.width) || 0 : 1));
   const allShares = shares.reduce((sum, share) => sum + share, 0);

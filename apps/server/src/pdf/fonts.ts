@@ -26,7 +26,18 @@ function firaSans(style: string): Font {
   const font = create(read(`@expo-google-fonts/fira-sans/${style}/FiraSans_${style}.ttf`)) as Font;
   // Asked of pdfkit instead, tabular figures would switch off its cache of shaped words.
   const layout = font.layout.bind(font);
-  font.layout = (text) => layout(text, ["tnum"]);
+  const shape = (text: string) => layout(text, ["tnum"]);
+  // Nearly every figure in a log is a new word, and shaping is slow. Tabular digits just stand side by side.
+  const digits = new Map([..."0123456789.,- "].map((digit) => [digit, shape(digit)]));
+  font.layout = (text: string) => {
+    const parts = [...text].map((character) => digits.get(character));
+    if (!parts.every((part) => part !== undefined)) return shape(text);
+    return Object.assign(shape(""), {
+      glyphs: parts.flatMap(({ glyphs }) => glyphs),
+      // pdfkit scales positions in place.
+      positions: parts.flatMap(({ positions }) => positions.map((position) => ({ ...position }))),
+    });
+  };
   return font;
 }
 

@@ -21,12 +21,12 @@ export const lineHeight = ({ size }: TextStyle) => size * 1.35;
 
 const graphemes = new Intl.Segmenter();
 
-/** Line breaks and tabs become spaces, and characters that have no shape are dropped. */
+/** Line breaks and tabs become spaces, and characters with no shape or only a color are dropped. */
 export const printable = (text: string) =>
   text
     .normalize()
     .replace(/[\s\p{Cc}]+/gu, " ")
-    .replace(/\p{Default_Ignorable_Code_Point}/gu, "")
+    .replace(/[\p{Default_Ignorable_Code_Point}\p{Emoji_Modifier}]/gu, "")
     .trim();
 
 /** Measures, wraps and writes text in any script. pdfkit alone knows one face at a time and one direction. */
