@@ -47,9 +47,8 @@ test("an admin pages and filters the team's report, and the address keeps the fi
   await page.getByRole("img", { name: "Value by month, as a bar chart" }).waitFor();
   await expectAccessible(page);
   await screenshot(page, "reports");
-  await page.getByText("1–25 of 32").scrollIntoViewIfNeeded();
-  await press(page, "Older drives");
-  await page.getByText("26–32 of 32").waitFor();
+  await page.getByRole("button", { name: "Older drives" }).last().click();
+  await page.getByText("26–32 of 32").last().waitFor();
   await expect.poll(() => page.getByRole("table", { name: "Drives" }).getByRole("row").count()).toBe(1 + 7);
   expect(await page.getByText("Dentist").count()).toBe(0);
 

@@ -77,7 +77,9 @@ describe("CSV", () => {
   test("drives of the same instant are each written once across the pages", async () => {
     const { admin, driver, purposeId } = await teamAt("0.70");
     await copyDrive(server.context.db, (await driver.addDrive({ purposeId })).id, 4_999);
-    const ids = (await exportedRows(admin)).map(({ id }) => id);
+    await driver.addDrive({ purposeId, startAt: "2026-02-28T16:00:00Z" });
+    await driver.addDrive({ purposeId, startAt: "2026-04-01T16:00:00Z" });
+    const ids = (await exportedRows(admin, "from=2026-03-01&to=2026-03-31")).map(({ id }) => id);
     expect([ids.length, new Set(ids).size]).toEqual([5_000, 5_000]);
   });
 });

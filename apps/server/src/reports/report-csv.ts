@@ -37,10 +37,10 @@ function cellsOf(row: SharedRow, { unit, currency }: Units): Cell[] {
 }
 
 /** The file in pieces. The header comes with the first rows, so a failed query is still an error reply. */
-export async function* reportCsv({ drives, team }: Scope): AsyncGenerator<string> {
+export async function* reportCsv(scope: Scope): AsyncGenerator<string> {
   let start = HEADER;
-  for await (const rows of drivePages(drives)) {
-    yield start + csvLines(rows.map((row) => cellsOf(row, team)));
+  for await (const rows of drivePages(scope)) {
+    yield start + csvLines(rows.map((row) => cellsOf(row, scope.team)));
     start = "";
   }
 }

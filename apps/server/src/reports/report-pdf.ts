@@ -12,14 +12,13 @@ import {
 import type { Context } from "../context.ts";
 import type { Database } from "../database/tables.ts";
 import { type SharedRow, selectShared } from "../drives/shared-drives.ts";
-import { visibleDrives } from "../drives/visibility.ts";
 import type { PdfDocument, PdfTable } from "../pdf/document.ts";
 import { renderPdf } from "../pdf/render.ts";
 import { driveCount, grouped, longDate, periodName } from "../pdf/wording.ts";
 import { fileName } from "./attachment.ts";
 import { drivePages } from "./pages.ts";
 import { logTable, PROVISIONAL_MARK, sumsOf } from "./pdf-log.ts";
-import type { Scope } from "./scope.ts";
+import { chooseDrives, type Scope } from "./scope.ts";
 import { type Summary, summarize, toSummary } from "./totals.ts";
 
 const BASES =
@@ -37,10 +36,10 @@ async function isTooLong({ drives }: Scope): Promise<boolean> {
   return (await drives.select("drives.id").limit(1).offset(LIMITS.pdfRows).execute()).length > 0;
 }
 
-async function allRows({ drives }: Scope): Promise<SharedRow[]> {
+async function allRows(scope: Scope): Promise<SharedRow[]> {
   // A drive whose date is edited between two pages can be in both.
   const rows = new Map<string, SharedRow>();
-  for await (const page of drivePages(drives))
+  for await (const page of drivePages(scope))
     for (const row of page) rows.set(`${row.userId} ${row.id}`, row);
   return [...rows.values()];
 }
@@ -152,12 +151,11 @@ export async function reportPdf(
 export async function teamReportPdf(
   { db, now }: Pick<Context, "db" | "now">,
   teamId: string,
-  period: DateRange,
+  { from, to }: DateRange,
   title: string,
 ): Promise<{ pdf: Buffer; fileName: string; summary: Summary }> {
   const team = await db.selectFrom("teams").selectAll().where("id", "=", teamId).executeTakeFirstOrThrow();
-  const filter = { from: period.from, to: period.to };
-  const scope = { team, filter, drives: visibleDrives(db, { id: null, teamId, role: "admin" }, filter) };
+  const scope = { team, ...chooseDrives(db, { id: null, teamId, role: "admin" }, { from, to }) };
   const options: PdfOptions = {
     title,
     group: "member",

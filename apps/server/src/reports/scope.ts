@@ -1,19 +1,27 @@
 import type { ReportFilter, Team } from "@team-mileage/domain";
 import type { Actor } from "../accounts/actor.ts";
 import type { Database } from "../database/tables.ts";
-import { type VisibleDrives, visibleDrives } from "../drives/visibility.ts";
+import { type Viewer, type VisibleDrives, visibleDrives } from "../drives/visibility.ts";
 
 /** What one report is about: the drives, the filter that chose them, and whose name and money they are in. */
 export interface Scope {
   drives: VisibleDrives;
+  /** The same with no first date, for reading on from a cursor. Given both bounds, SQLite starts at the date. */
+  onward: VisibleDrives;
   filter: ReportFilter;
   team: Pick<Team, "name" | "unit" | "currency">;
 }
 
+export const chooseDrives = (db: Database, viewer: Viewer, filter: ReportFilter) => ({
+  filter,
+  drives: visibleDrives(db, viewer, filter),
+  onward: visibleDrives(db, viewer, { ...filter, from: undefined }),
+});
+
 /** A former team's drives are in that team's currency, and in the unit that the viewer uses now. */
 export async function scopeOf(db: Database, { user, team }: Actor, filter: ReportFilter): Promise<Scope> {
-  const drives = visibleDrives(db, user, filter);
-  if (!filter.team || filter.team === team.id) return { drives, filter, team };
+  const chosen = chooseDrives(db, user, filter);
+  if (!filter.team || filter.team === team.id) return { ...chosen, team };
   const former = await db
     .selectFrom("memberships")
     .innerJoin("teams", "teams.id", "teamId")
@@ -21,5 +29,5 @@ export async function scopeOf(db: Database, { user, team }: Actor, filter: Repor
     .where("userId", "=", user.id)
     .where("teamId", "=", filter.team)
     .executeTakeFirst();
-  return { drives, filter, team: { ...team, ...former } };
+  return { ...chosen, team: { ...team, ...former } };
 }

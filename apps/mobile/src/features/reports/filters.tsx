@@ -1,7 +1,8 @@
 import type { Named, ReportChoices, ReportPeriod } from "@team-mileage/domain";
-import { useState } from "react";
+import { type ReactNode, useState } from "react";
+import { ScrollView, StyleSheet } from "react-native";
 import { useAccount, useServerRead } from "../../data";
-import { FilterChip, type Option, Stack } from "../../ui";
+import { FilterChip, type Option, Stack, space, useWide } from "../../ui";
 import { changeFilter, type Filter, NO_NAMES } from "./filter";
 import { PeriodChip } from "./period-chip";
 
@@ -39,6 +40,22 @@ function NameChip({ label, options, value, onChange }: NameChipProps) {
   );
 }
 
+/** On a phone the chips share one line that scrolls, so that the totals stay in view. */
+function FilterBar({ children }: { children: ReactNode }) {
+  const wide = useWide();
+  const chips = (
+    <Stack row wrap={wide} gap="sm" role="group" aria-label="Filters" style={!wide && styles.inset}>
+      {children}
+    </Stack>
+  );
+  if (wide) return chips;
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.toEdges}>
+      {chips}
+    </ScrollView>
+  );
+}
+
 interface FiltersProps {
   period: ReportPeriod | null;
   filter: Filter;
@@ -60,7 +77,7 @@ export function Filters({ period, filter, teamWide }: FiltersProps) {
     }));
 
   return (
-    <Stack row wrap gap="sm" role="group" aria-label="Filters">
+    <FilterBar>
       <PeriodChip period={period} filter={filter} />
       {(teamWide || member) && (
         <NameChip
@@ -100,6 +117,11 @@ export function Filters({ period, filter, teamWide }: FiltersProps) {
           onChange={(chosen) => changeFilter({ ...NO_NAMES, team: chosen ?? undefined })}
         />
       )}
-    </Stack>
+    </FilterBar>
   );
 }
+
+const styles = StyleSheet.create({
+  toEdges: { flexGrow: 0, marginHorizontal: -space.lg },
+  inset: { paddingHorizontal: space.lg },
+});

@@ -18,7 +18,7 @@ export function Pager({
   );
   return (
     <Stack row gap="none" justify="flex-end">
-      <Text color="textMuted" aria-live="polite">
+      <Text color="textMuted">
         {first}–{last} of {numberText(totals.drives)}
       </Text>
       <IconButton label="Newer drives" icon={ChevronLeft} disabled={skipped === 0} onPress={back} />

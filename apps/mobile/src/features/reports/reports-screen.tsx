@@ -61,6 +61,26 @@ function WaitingNote() {
   );
 }
 
+/** These work from the device, so they are offered with or without a report. */
+function OwnPages() {
+  return (
+    <Section title="Only for you">
+      <Row
+        title="What I spend"
+        detail="Your parking and tolls"
+        icon={Receipt}
+        onPress={() => navigate("Spend")}
+      />
+      <Row
+        title="Tax year"
+        detail="Your year's driving, for a tax return"
+        icon={Landmark}
+        onPress={() => navigate("TaxYear")}
+      />
+    </Section>
+  );
+}
+
 export default function ReportsScreen({ params }: ScreenProps<"Reports">) {
   const { user, team } = useAccount();
   const { period, filter } = readFilter(params);
@@ -106,28 +126,17 @@ export default function ReportsScreen({ params }: ScreenProps<"Reports">) {
               <>
                 <ReportChart filter={filter} report={report} />
                 <Breakdowns report={report} filter={filter} teamWide={teamWide} />
+                <OwnPages />
                 <Section title="Drives" aside={<Pager report={report} pages={pages} />}>
                   <DriveLines report={report} teamWide={teamWide} />
+                  <Pager report={report} pages={pages} />
                 </Section>
               </>
             )}
           </Stack>
         )}
       </ServerRead>
-      <Section title="Only for you">
-        <Row
-          title="What I spend"
-          detail="Your parking and tolls"
-          icon={Receipt}
-          onPress={() => navigate("Spend")}
-        />
-        <Row
-          title="Tax year"
-          detail="Your year's driving, for a tax return"
-          icon={Landmark}
-          onPress={() => navigate("TaxYear")}
-        />
-      </Section>
+      {!read.data?.totals.drives && <OwnPages />}
       {customising && (
         <CustomPdfSheet
           filter={filter}

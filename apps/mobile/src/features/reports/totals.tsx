@@ -1,5 +1,7 @@
 import type { Report } from "@team-mileage/domain";
 import { View } from "react-native";
+import { useAccount } from "../../data";
+import { navigate } from "../../navigation/navigate";
 import { Banner, countText, distanceText, moneyText, numberText, space, Text, themedStyles } from "../../ui";
 
 /** The leading figure is the value, or the distance where drives have none. */
@@ -28,15 +30,21 @@ export function Totals({ report, valued }: { report: Report; valued: boolean }) 
 
 export function UnsettledNotes({ report: { unsettled } }: { report: Report }) {
   const { provisional, unrated } = unsettled;
+  const action =
+    useAccount().user.role === "admin"
+      ? { label: "Open rates", onPress: () => navigate("Rates") }
+      : undefined;
   return (
     <>
       {provisional > 0 && (
         <Banner
+          action={action}
           message={`Provisional: ${countText(provisional, "drive is", "drives are")} valued at the last known rate, until an admin enters the published one.`}
         />
       )}
       {unrated > 0 && (
         <Banner
+          action={action}
           message={`No rate yet: ${countText(unrated, "drive counts", "drives count")} in distance and fees, but not in value.`}
         />
       )}
