@@ -1,11 +1,13 @@
 import { accountRoutes } from "./accounts/routes.ts";
+import { nightlyBackups } from "./admin/nightly-backup.ts";
 import type { Context } from "./context.ts";
 import { binSchedule } from "./drives/empty-bin.ts";
 import { driveRoutes } from "./drives/routes.ts";
 import { favoriteRoutes } from "./favorites/routes.ts";
+import { aboutRoutes } from "./http/about.ts";
 import type { Api } from "./http/api.ts";
+import { healthRoutes } from "./http/health.ts";
 import { openApiRoutes } from "./http/openapi.ts";
-import { statusRoutes } from "./http/status-routes.ts";
 import { webAppRoutes } from "./http/web-app.ts";
 import { liveRoutes } from "./live/routes.ts";
 import { preferenceRoutes } from "./preferences/routes.ts";
@@ -21,7 +23,8 @@ import { vehicleRoutes } from "./vehicles/routes.ts";
 /** Each adds its routes and hooks to the app. */
 export const FEATURES: ((app: Api, context: Context) => void | Promise<void>)[] = [
   openApiRoutes,
-  statusRoutes,
+  healthRoutes,
+  aboutRoutes,
   webAppRoutes,
   accountRoutes,
   teamRoutes,
@@ -31,6 +34,7 @@ export const FEATURES: ((app: Api, context: Context) => void | Promise<void>)[] 
   syncRoutes,
   driveRoutes,
   binSchedule,
+  nightlyBackups,
   vehicleRoutes,
   favoriteRoutes,
   preferenceRoutes,

@@ -1,17 +1,26 @@
-import { readConfig, SetupError } from "./config.ts";
-import { startServer } from "./server.ts";
+import { Problem } from "@team-mileage/domain";
+import { type Config, readConfig, SetupError } from "./config.ts";
 
-async function start() {
-  const config = readConfig(process.env);
+async function start(config: Config) {
+  const { startServer } = await import("./server.ts");
   const server = await startServer(config);
   for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => void server.stop());
   console.log(`Team Mileage is running at ${config.publicUrl ?? server.url}/app/`);
 }
 
+async function run([command, ...args]: string[]) {
+  if (command === "start" && args.length === 0) return start(readConfig(process.env));
+  if (command !== "admin")
+    throw new SetupError("Usage: team-mileage start | admin. Settings are environment variables.");
+  const { runAdminCommand } = await import("./admin/commands.ts");
+  console.log(await runAdminCommand(readConfig(process.env), args));
+}
+
 try {
-  await start();
+  await run(process.argv.slice(2));
 } catch (error) {
-  if (!(error instanceof SetupError)) throw error;
-  console.error(error.message);
+  // A refusal by the system, such as a folder that cannot be written, names its own cause.
+  if (!(error instanceof SetupError || error instanceof Problem || "syscall" in Object(error))) throw error;
+  console.error((error as Error).message);
   process.exitCode = 1;
 }

@@ -1,12 +1,12 @@
-import { Kysely, sql } from "kysely";
+import { sql } from "kysely";
 import { type Config, SetupError } from "../config.ts";
+import { openSqliteFile, sqliteFile } from "./sqlite.ts";
 import type { Database } from "./tables.ts";
 
 export async function openDatabase({ databaseUrl, dataDir }: Config): Promise<Database> {
-  const dialect = databaseUrl
-    ? (await import("./postgres.ts")).postgresDialect(databaseUrl)
-    : (await import("./sqlite.ts")).sqliteDialect(dataDir);
-  const db: Database = new Kysely({ dialect });
+  const db = databaseUrl
+    ? (await import("./postgres.ts")).openPostgres(databaseUrl)
+    : openSqliteFile(sqliteFile(dataDir));
   try {
     await sql`select 1`.execute(db);
   } catch (cause) {

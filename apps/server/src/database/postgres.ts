@@ -1,5 +1,6 @@
-import { type Dialect, PostgresDialect } from "kysely";
+import { Kysely, PostgresDialect } from "kysely";
 import pg from "pg";
+import type { Database } from "./tables.ts";
 
 // Counts, sums and epoch ms all fit a double, and SQLite gives them as numbers too.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -23,9 +24,19 @@ class PreparingClient extends pg.Client {
   }
 }
 
-export function postgresDialect(connectionString: string): Dialect {
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000, Client: PreparingClient });
-  // The pool drops a connection that breaks while idle. Unheard, the event would end the process.
-  pool.on("error", () => {});
-  return new PostgresDialect({ pool });
+export const APPLICATION_NAME = "team-mileage";
+
+export function openPostgres(connectionString: string): Database {
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: 10_000,
+    Client: PreparingClient,
+    // One named connection stays open, by which a restore can tell that a server is running.
+    application_name: APPLICATION_NAME,
+    min: 1,
+    max: 12,
+  });
+  // The pool drops a connection that breaks, and its query fails. Unheard, the event would also end the process.
+  pool.on("error", () => {}).on("connect", (client) => client.on("error", () => {}));
+  return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }

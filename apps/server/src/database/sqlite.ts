@@ -4,11 +4,13 @@ import {
   CompiledQuery,
   type DatabaseConnection,
   type Dialect,
+  Kysely,
   SqliteAdapter,
   SqliteDriver,
   SqliteIntrospector,
   SqliteQueryCompiler,
 } from "kysely";
+import type { Database } from "./tables.ts";
 
 export const sqliteFile = (dataDir: string) => join(dataDir, "team-mileage.sqlite");
 
@@ -28,9 +30,9 @@ class Adapter extends SqliteAdapter {
   }
 }
 
-export function sqliteDialect(dataDir: string): Dialect {
+function dialectFor(file: string): Dialect {
   async function database() {
-    const sqlite = new Sqlite(sqliteFile(dataDir));
+    const sqlite = new Sqlite(file);
     sqlite.pragma("journal_mode = WAL");
     // In WAL mode the default skips the fsync of a commit, so a power cut could lose acknowledged drives.
     sqlite.pragma("synchronous = FULL");
@@ -59,3 +61,5 @@ export function sqliteDialect(dataDir: string): Dialect {
     createIntrospector: (db) => new SqliteIntrospector(db),
   };
 }
+
+export const openSqliteFile = (file: string): Database => new Kysely({ dialect: dialectFor(file) });

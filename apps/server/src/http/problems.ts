@@ -1,6 +1,7 @@
 import { STATUS_CODES } from "node:http";
 import { Problem, type ProblemCode } from "@team-mileage/domain";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import { isOutage } from "../database/outage.ts";
 
 const STATUS: Record<ProblemCode, number> = {
   invalid: 400,
@@ -34,6 +35,10 @@ export function replyWithProblem(
   }
   // A database error's other properties can quote a row, and so a place or a note.
   request.log.error({ code: error.code, stack: error.stack }, "request failed");
+  if (isOutage(error)) {
+    const message = "The server can't use its database right now, so nothing was saved. Try again soon.";
+    return sendProblem(reply.header("retry-after", 5), new Problem("unavailable", message));
+  }
   return sendProblem(reply, new Problem("unavailable", "The server failed. Try again."), 500);
 }
 

@@ -41,8 +41,12 @@ async function loadRefusals(trx: Database, userId: string, changes: Change[]) {
 }
 
 /** Applies a device's changes in order, in one transaction. `touched` is each record they name, as it now is. */
-export async function push(context: Context, actor: Actor, { deviceId, clock, changes: inputs }: Batch) {
-  const arrivedAt = context.now();
+export async function push(
+  context: Context,
+  actor: Actor,
+  { deviceId, clock, changes: inputs }: Batch,
+  arrivedAt: number,
+) {
   const userId = actor.user.id;
   const parsed = inputs.map((input) => attempt(() => parseChange(input)));
   const changes = parsed.filter((change): change is Change => !(change instanceof Problem));

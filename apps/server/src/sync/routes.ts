@@ -7,21 +7,24 @@ import { countMembers } from "../teams/membership.ts";
 import { isFromBeforeRestore, parseCursor, pull } from "./pull.ts";
 import { push } from "./push.ts";
 import { sealOf } from "./seal.ts";
+import { createTurns } from "./turns.ts";
 
 export function syncRoutes(app: Api, context: Context) {
   const { db, installation, now } = context;
+  const inTurn = createTurns(context.config);
   app.post(
     "/sync",
     {
       bodyLimit: LIMITS.syncBytes,
       schema: { summary: "Send a device's changes and get what it lacks", body: syncRequestSchema },
     },
-    async ({ actor, body }): Promise<SyncReply> => {
+    async ({ actor, body }, reply): Promise<SyncReply> => {
+      const arrivedAt = now();
       const userId = actor.user.id;
       const cursor = parseCursor(body.cursor);
       // Changes made against data that a restore took away wait, unanswered, until the device has resent it.
       const applies = body.changes.length > 0 && !isFromBeforeRestore(cursor, installation);
-      const pushed = applies ? await push(context, actor, body) : null;
+      const pushed = applies ? await inTurn(reply, () => push(context, actor, body, arrivedAt)) : null;
       // A device that was up to date need not have its own writes read back.
       const ahead =
         cursor && cursor.version === pushed?.written.after

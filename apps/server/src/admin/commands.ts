@@ -1,0 +1,67 @@
+import { randomBytes } from "node:crypto";
+import { existsSync } from "node:fs";
+import { resolve } from "node:path";
+import { resetPassword } from "../accounts/set-password.ts";
+import { type Config, SetupError } from "../config.ts";
+import { openDatabase } from "../database/open.ts";
+import { sqliteFile } from "../database/sqlite.ts";
+import type { Database } from "../database/tables.ts";
+import { backUp, backupFile } from "./backup.ts";
+import { moveToPostgres } from "./move-to-postgres.ts";
+import { restore } from "./restore.ts";
+
+const USAGE = `Usage: admin COMMAND, with the DATA_DIR and DATABASE_URL that the server uses
+  backup [FILE]           Copy the database to one file, while the server runs
+  restore FILE            Replace the database with a backup; stop the server first
+  reset-password EMAIL    Give an account a new password and sign it out everywhere
+  move-to-postgres        Copy DATA_DIR's database to DATABASE_URL; stop the server first`;
+
+const fromCaller = (path: string) => resolve(process.env.INIT_CWD ?? "", path);
+
+/** Never makes a database: an empty backup of the wrong folder would pass for a good one. */
+async function withDatabase(config: Config, action: (db: Database) => Promise<void>) {
+  if (!config.databaseUrl && !existsSync(sqliteFile(config.dataDir))) {
+    throw new SetupError(`There is no database in DATA_DIR (${config.dataDir}).`);
+  }
+  const db = await openDatabase(config);
+  await action(db).finally(() => db.destroy());
+}
+
+/** Runs an operator's command, and gives what to tell them. */
+export async function runAdminCommand(
+  config: Config,
+  [command, argument, ...extra]: string[],
+): Promise<string> {
+  const now = Date.now();
+  if (extra.length > 0) throw new SetupError(USAGE);
+
+  if (command === "backup") {
+    const file = argument ? fromCaller(argument) : backupFile(config, "manual", now);
+    await withDatabase(config, (db) => backUp(db, file, now));
+    return `Backed up to ${file}`;
+  }
+  if (command === "restore" && argument) {
+    const { takenAt, replaced } = await restore(config, fromCaller(argument), now);
+    return [
+      `Restored the backup of ${new Date(takenAt).toISOString()}.`,
+      ...(replaced ? [`What it replaced is kept as ${replaced}`] : []),
+      "Phones will send their newer drives, edits and deletions again; some will ask to sign in first.",
+      "Report mail that fell due since then is marked unknown, and is not sent again unasked.",
+      "Redo what admins did since then: removals of members, account deletions, rate changes, approvals and payments.",
+    ].join("\n");
+  }
+  if (command === "reset-password" && argument) {
+    // Made here, not taken as an argument, which would stay in the shell's history.
+    const password = randomBytes(12).toString("base64url");
+    await withDatabase(config, (db) => resetPassword({ db }, argument, password));
+    return `The new password is ${password}\nIts owner can change it in Settings.`;
+  }
+  if (command === "move-to-postgres" && !argument) {
+    const { users, drives } = await moveToPostgres(config);
+    return [
+      `Moved ${users} accounts and ${drives} drives. Every table's rows and each team's distance and value agree.`,
+      "Start the server with this DATABASE_URL and the same DATA_DIR. The SQLite file is left as it was.",
+    ].join("\n");
+  }
+  throw new SetupError(USAGE);
+}
