@@ -9,6 +9,9 @@ async function start(config: Config) {
 }
 
 async function run([command, ...args]: string[]) {
+  // Passwords need crypto.argon2, which came with this version.
+  if (!("argon2" in (await import("node:crypto"))))
+    throw new SetupError("Team Mileage needs Node.js 24.7 or later.");
   if (command === "start" && args.length === 0) return start(readConfig(process.env));
   if (command !== "admin")
     throw new SetupError("Usage: team-mileage start | admin. Settings are environment variables.");

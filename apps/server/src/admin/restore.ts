@@ -12,7 +12,7 @@ import { copyTables } from "./copy-tables.ts";
 import { requirePostgresUnused, requireSqliteUnused } from "./require-stopped.ts";
 
 /** Turns a copy of a backup into a database that a server can start on. Gives when the backup was taken. */
-async function prepare(copy: Database, file: string, now: number): Promise<number> {
+async function prepare(copy: Database, file: string): Promise<number> {
   let takenAt: number;
   try {
     const [check] = (await sql<{ quick_check: string }>`pragma quick_check(1)`.execute(copy)).rows;
@@ -66,7 +66,7 @@ export async function restore(config: Config, file: string, now: number) {
     const copy = openSqliteFile(draft);
     let takenAt: number;
     try {
-      takenAt = await prepare(copy, file, now);
+      takenAt = await prepare(copy, file);
       if (config.databaseUrl) await intoPostgres(config, copy, replaced, now);
     } finally {
       await copy.destroy();
