@@ -4,18 +4,22 @@ import type { Context } from "./context.ts";
 import { binSchedule } from "./drives/empty-bin.ts";
 import { driveRoutes } from "./drives/routes.ts";
 import { favoriteRoutes } from "./favorites/routes.ts";
+import { historyRoutes } from "./history/routes.ts";
 import { aboutRoutes } from "./http/about.ts";
 import type { Api } from "./http/api.ts";
 import { healthRoutes } from "./http/health.ts";
 import { openApiRoutes } from "./http/openapi.ts";
 import { webAppRoutes } from "./http/web-app.ts";
 import { liveRoutes } from "./live/routes.ts";
+import { payrollRoutes } from "./payroll/routes.ts";
 import { preferenceRoutes } from "./preferences/routes.ts";
 import { programRoutes } from "./rates/program-routes.ts";
 import { purposeRoutes } from "./rates/purpose-routes.ts";
 import { repricingRoutes } from "./rates/repricing-routes.ts";
 import { reportRoutes } from "./reports/routes.ts";
 import { routingRoutes } from "./routing/routes.ts";
+import { statementReminders } from "./statements/reminders.ts";
+import { statementRoutes } from "./statements/routes.ts";
 import { syncRoutes } from "./sync/routes.ts";
 import { teamRoutes } from "./teams/routes.ts";
 import { vehicleRoutes } from "./vehicles/routes.ts";
@@ -35,6 +39,10 @@ export const FEATURES: ((app: Api, context: Context) => void | Promise<void>)[] 
   driveRoutes,
   binSchedule,
   nightlyBackups,
+  statementRoutes,
+  statementReminders,
+  payrollRoutes,
+  historyRoutes,
   vehicleRoutes,
   favoriteRoutes,
   preferenceRoutes,

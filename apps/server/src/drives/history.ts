@@ -11,7 +11,7 @@ import type { Units } from "./shared-drives.ts";
 import type { Snapshot } from "./snapshot.ts";
 import type { VisibleDrives } from "./visibility.ts";
 
-type Names = ReadonlyMap<string, string | null>;
+type Names = (drive: Snapshot) => { purpose: string | null; vehicle: string | null };
 
 function describe(
   drive: Snapshot,
@@ -19,15 +19,16 @@ function describe(
   { unit, currency }: Units,
 ): Partial<Record<HistoryField, string | null>> {
   const provisional = drive.provisional ? " (provisional)" : "";
+  const { purpose, vehicle } = names(drive);
   return {
     status: drive.status,
-    purpose: names.get(drive.purposeId ?? "") ?? null,
+    purpose,
     date: drive.date,
     startAt: new Date(drive.startAt).toISOString(),
     endAt: new Date(drive.endAt).toISOString(),
     distance: `${formatDistance(drive.metres, unit)} ${unit}`,
     basis: drive.basis,
-    vehicle: names.get(drive.vehicleId) ?? null,
+    vehicle,
     notes: drive.notes || null,
     parkingFee: drive.parkingCents ? formatMoney(drive.parkingCents, currency) : null,
     tollFee: drive.tollCents ? formatMoney(drive.tollCents, currency) : null,
@@ -39,7 +40,7 @@ function describe(
 }
 
 /** What changed between two snapshots. The first entry that a viewer gets has no `before`. */
-export function changesBetween(before: Snapshot | null, after: Snapshot, names: Names, units: Units) {
+function changesBetween(before: Snapshot | null, after: Snapshot, names: Names, units: Units) {
   const [was, is] = [before ? describe(before, names, units) : {}, describe(after, names, units)];
   const changes: HistoryEntry["changes"] = (Object.keys(is) as HistoryField[])
     .map((field) => ({ field, from: was[field] ?? null, to: is[field] ?? null }))
@@ -49,43 +50,69 @@ export function changesBetween(before: Snapshot | null, after: Snapshot, names: 
 }
 
 /** The history of visible drives. For anyone but their owner it starts where each last became business. */
-export function selectHistory(drives: VisibleDrives, forOwner: boolean) {
+export function joinHistory(drives: VisibleDrives, forOwner: boolean) {
   return drives
     .innerJoin("driveHistory as entry", (join) =>
       join.onRef("entry.userId", "=", "drives.userId").onRef("entry.driveId", "=", "drives.id"),
     )
-    .innerJoin("users as actor", "actor.id", "entry.actorId")
-    .$if(!forOwner, (query) => query.whereRef("entry.version", ">=", "drives.sharedSince"))
-    .select(["entry.userId", "entry.at", "entry.action", "entry.snapshot", "actor.displayName as by"]);
+    .$if(!forOwner, (query) => query.whereRef("entry.version", ">=", "drives.sharedSince"));
 }
 
-/** One drive's history, oldest first. */
-export async function driveHistory(db: Database, drive: VisibleDrives, forOwner: boolean, units: Units) {
-  const rows = await selectHistory(drive, forOwner).orderBy("entry.version").execute();
-  const snapshots = rows.map((row): Snapshot => JSON.parse(row.snapshot));
-  const named = await db
+/** Gives the name of a purpose, or of one of a user's vehicles. */
+async function loadNames(db: Database, userIds: string[], snapshots: Snapshot[]) {
+  const purposes = await db
     .selectFrom("purposes")
     .select(["id", "name"])
     .where("id", "in", ["", ...new Set(snapshots.flatMap(({ purposeId }) => purposeId ?? []))])
-    .unionAll(
-      db
-        .selectFrom("records")
-        .select(["id", "name"])
-        .$narrowType<{ name: string }>()
-        .where("userId", "=", rows[0]?.userId ?? "")
-        .where("kind", "=", "vehicle"),
-    )
     .execute();
-  const names = new Map(named.map(({ id, name }) => [id, name]));
+  const vehicles = await db
+    .selectFrom("records")
+    .select(["userId", "id", "name"])
+    .where("userId", "in", ["", ...new Set(userIds)])
+    .where("kind", "=", "vehicle")
+    .execute();
+  const purposeNames = new Map(purposes.map(({ id, name }) => [id, name]));
+  const vehicleNames = new Map(vehicles.map(({ userId, id, name }) => [`${userId} ${id}`, name]));
+  return (userId: string): Names =>
+    ({ purposeId, vehicleId }) => ({
+      purpose: purposeNames.get(purposeId ?? "") ?? null,
+      vehicle: vehicleNames.get(`${userId} ${vehicleId}`) ?? null,
+    });
+}
 
-  return rows.map(({ at, by, action }, index): HistoryEntry => {
-    const before = snapshots[index - 1] ?? null;
-    return {
+/** Each drive's entries, oldest first, beside the row that each came from. A row is not for clients. */
+export async function readHistories(db: Database, drives: VisibleDrives, forOwner: boolean, units: Units) {
+  const rows = await joinHistory(drives, forOwner)
+    .innerJoin("users as actor", "actor.id", "entry.actorId")
+    .selectAll("entry")
+    .select("actor.displayName as by")
+    .orderBy("entry.userId")
+    .orderBy("entry.driveId")
+    .orderBy("entry.version")
+    .execute();
+  const snapshots = rows.map((row): Snapshot => JSON.parse(row.snapshot));
+  const namesOf = await loadNames(
+    db,
+    rows.map(({ userId }) => userId),
+    snapshots,
+  );
+
+  return rows.map((row, index) => {
+    const { userId, driveId, at, by, action } = row;
+    const sameDrive = rows[index - 1]?.userId === userId && rows[index - 1]?.driveId === driveId;
+    const before = (sameDrive && snapshots[index - 1]) || null;
+    const entry: HistoryEntry = {
       at: new Date(at).toISOString(),
       by,
       // How it came to be business, as by an undo, would tell of its time as a private drive.
       action: before || forOwner || action === "resent" ? (action as HistoryAction) : "shared",
-      changes: changesBetween(before, snapshots[index] as Snapshot, names, units),
+      changes: changesBetween(before, snapshots[index] as Snapshot, namesOf(userId), units),
     };
+    return { row, entry };
   });
+}
+
+/** One drive's history, oldest first. */
+export async function driveHistory(db: Database, drive: VisibleDrives, forOwner: boolean, units: Units) {
+  return (await readHistories(db, drive, forOwner, units)).map(({ entry }) => entry);
 }

@@ -1,0 +1,140 @@
+// A team's history has two sources: its own entries, and those of the drives that its admins may see now.
+import {
+  type HistoryTopic,
+  type historyFilterSchema,
+  instantAt,
+  type Page,
+  type TeamHistoryEntry,
+} from "@team-mileage/domain";
+import { type SqlBool, sql } from "kysely";
+import type { InferType } from "yup";
+import type { Actor } from "../accounts/actor.ts";
+import type { Database } from "../database/tables.ts";
+import { joinHistory, readHistories } from "../drives/history.ts";
+import { selectShared } from "../drives/shared-drives.ts";
+import { visibleDrives } from "../drives/visibility.ts";
+import { readCursor, toPage } from "../http/paging.ts";
+import type { TeamHistoryRow } from "../teams/team-history.ts";
+
+const TOPICS: Record<TeamHistoryRow["subject"], HistoryTopic> = {
+  team: "team",
+  member: "team",
+  program: "rates",
+  purpose: "rates",
+  drives: "rates",
+  statement: "statements",
+};
+
+export type HistoryScope = ReturnType<typeof historyScope>;
+
+/** What an admin asked for. */
+export function historyScope(
+  db: Database,
+  { user, team }: Actor,
+  filter: InferType<typeof historyFilterSchema>,
+) {
+  const { topic, by, from, to } = filter;
+  const since = from ? instantAt(from, "00:00", team.timeZone) : 0;
+  const until = to ? instantAt(to, "24:00", team.timeZone) : Number.MAX_SAFE_INTEGER;
+  const matches = sql<SqlBool>`entry.at >= ${since} and entry.at < ${until}`;
+  const subjects = Object.entries(TOPICS).flatMap(([subject, its]) =>
+    its === (topic ?? its) ? subject : [],
+  );
+  return {
+    db,
+    team,
+    drives: visibleDrives(db, user, {}).$if((topic ?? "drives") !== "drives", (query) =>
+      query.where(sql.lit(false)),
+    ),
+    matches: by ? sql<SqlBool>`${matches} and entry."actorId" = ${by}` : matches,
+    teamRows: db
+      .selectFrom("teamHistory as entry")
+      .where("entry.teamId", "=", team.id)
+      .where(sql<string>`subject`, "in", ["", ...subjects]),
+  };
+}
+
+/** Where an entry is stored. `source` is empty for one of the team's own. */
+interface Place {
+  source: string;
+  driveId: string;
+  sequence: number;
+  at: number;
+}
+
+/** Where the entries are that match: the team's own, or those of `drives`. */
+export function selectPlaces({ drives, teamRows, matches }: HistoryScope) {
+  return {
+    ofTeam: teamRows
+      .where(matches)
+      .select([sql<string>`''`.as("source"), sql<string>`''`.as("driveId"), "position as sequence", "at"]),
+    ofDrives: joinHistory(drives, false)
+      .where(matches)
+      .select([
+        sql<string>`drives."userId" || drives.id`.as("source"),
+        "driveId",
+        "entry.version as sequence",
+        "at",
+      ]),
+  };
+}
+
+/** The entries at some places, in the same order. A drive that has just turned private is left out. */
+export async function readEntries({ db, team, drives, teamRows }: HistoryScope, places: Place[]) {
+  const entries = new Map<string, TeamHistoryEntry>();
+  const own = await teamRows
+    .innerJoin("users", "users.id", "actorId")
+    .select(["position", "at", "displayName as by", "subject", "action", "details"])
+    .where("position", "in", [0, ...places.flatMap(({ source, sequence }) => (source ? [] : sequence))])
+    .execute();
+  for (const { position, at, subject, ...entry } of own) {
+    const rest = { at: new Date(at).toISOString(), topic: TOPICS[subject], driveId: null, changes: [] };
+    entries.set(` ${position}`, { ...entry, ...rest });
+  }
+
+  const named = drives.where("drives.id", "in", ["", ...new Set(places.map(({ driveId }) => driveId))]);
+  const current = new Map(
+    (await selectShared(named).execute()).map((drive) => [drive.userId + drive.id, drive]),
+  );
+  for (const { row, entry } of await readHistories(db, named, false, team)) {
+    const source = row.userId + row.driveId;
+    const drive = current.get(source);
+    if (!drive) continue;
+    const details = `${drive.member}, ${drive.date}: ${drive.startLabel} to ${drive.endLabel}`;
+    entries.set(`${source} ${row.version}`, { ...entry, topic: "drives", details, driveId: drive.id });
+  }
+  return places.flatMap(({ source, sequence }) => entries.get(`${source} ${sequence}`) ?? []);
+}
+
+/**
+ * Newest first. A drive's sequence counts its driver's private writes too, so it stays out of the cursor,
+ * which counts instead how many entries of the last moment and source were already given.
+ */
+export async function listHistory(
+  scope: HistoryScope,
+  size: number,
+  cursor?: string,
+): Promise<Page<TeamHistoryEntry>> {
+  const [at, source = "", given = 0] = cursor ? readCursor(cursor, /^(\d{1,15}) ([\w-]*) (\d{1,9})$/) : [];
+  const { ofTeam, ofDrives } = selectPlaces(scope);
+  const places = await scope.db
+    .selectFrom(ofTeam.unionAll(ofDrives).as("places"))
+    .selectAll()
+    .$if(at !== undefined, (query) => query.where(sql<SqlBool>`(at, source) <= (${Number(at)}, ${source})`))
+    .orderBy("at", "desc")
+    .orderBy("source", "desc")
+    .orderBy("sequence", "desc")
+    .limit(size + 1)
+    .offset(Number(given))
+    .execute();
+
+  function keyOf(last: Place) {
+    const alike = places
+      .slice(0, size)
+      .filter((place) => place.at === last.at && place.source === last.source);
+    const earlier = last.at === Number(at) && last.source === source ? Number(given) : 0;
+    return [last.at, last.source, alike.length + earlier];
+  }
+  const page = toPage(places, size, keyOf, (place) => place);
+  return { items: await readEntries(scope, page.items), next: page.next };
+}

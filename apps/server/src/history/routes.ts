@@ -1,0 +1,35 @@
+import { Readable } from "node:stream";
+import { historyFilterSchema } from "@team-mileage/domain";
+import type { Context } from "../context.ts";
+import { CSV_TYPE } from "../csv/csv.ts";
+import { ADMIN, type Api } from "../http/api.ts";
+import { pageSize, pagingQuery } from "../http/paging.ts";
+import { asAttachment, fileName } from "../reports/attachment.ts";
+import { historyScope, listHistory } from "./entries.ts";
+import { historyCsv } from "./history-csv.ts";
+
+export function historyRoutes(app: Api, { db }: Context) {
+  app.get(
+    "/history",
+    {
+      config: ADMIN,
+      schema: {
+        summary: "Who changed business drives, rates, statements and the team, newest first",
+        querystring: historyFilterSchema.shape(pagingQuery),
+      },
+    },
+    ({ actor, query: { limit, cursor, ...filter } }) =>
+      listHistory(historyScope(db, actor, filter), pageSize(limit), cursor),
+  );
+
+  app.get(
+    "/history/export",
+    { config: ADMIN, schema: { summary: "The same as CSV, oldest first", querystring: historyFilterSchema } },
+    ({ actor, query }, reply) => {
+      const name = fileName(["history", actor.team.name, query.from, query.to], "csv");
+      return asAttachment(reply, CSV_TYPE, name).send(
+        Readable.from(historyCsv(historyScope(db, actor, query))),
+      );
+    },
+  );
+}

@@ -1,0 +1,66 @@
+import {
+  exactObject,
+  idInput,
+  localDate,
+  payrollLayoutSchema,
+  payrollPersonSchema,
+} from "@team-mileage/domain";
+import { array } from "yup";
+import type { Context } from "../context.ts";
+import { CSV_TYPE } from "../csv/csv.ts";
+import { ADMIN, type Api, idParams } from "../http/api.ts";
+import { asAttachment, fileName } from "../reports/attachment.ts";
+import { payrollFile } from "./payroll-file.ts";
+import { listPeople, loadLayout, saveLayout, savePerson } from "./settings.ts";
+
+const fileSchema = exactObject({
+  statements: array(idInput().required()).min(1, "Name at least one statement."),
+});
+
+export function payrollRoutes(app: Api, { db, now }: Context) {
+  app.post(
+    "/payroll/file",
+    {
+      config: ADMIN,
+      schema: {
+        summary: "A CSV with a row per person, of `statements` or of all that await payment",
+        body: fileSchema,
+      },
+    },
+    async ({ actor: { team }, body }, reply) => {
+      const today = localDate(now(), team.timeZone);
+      const file = await payrollFile(db, team.id, body.statements, today);
+      return asAttachment(reply, CSV_TYPE, fileName(["payroll", today], "csv")).send(file);
+    },
+  );
+
+  app.get(
+    "/payroll/layout",
+    { config: ADMIN, schema: { summary: "The payroll file's columns and date format" } },
+    ({ actor }) => loadLayout(db, actor.team.id),
+  );
+
+  app.put(
+    "/payroll/layout",
+    { config: ADMIN, schema: { summary: "Set the payroll file's layout", body: payrollLayoutSchema } },
+    async ({ actor, body }) => {
+      await saveLayout(db, actor.team.id, body);
+      return body;
+    },
+  );
+
+  app.get(
+    "/payroll/people",
+    { config: ADMIN, schema: { summary: "Members' payroll ids and names" } },
+    async ({ actor }) => ({ items: await listPeople(db, actor.team.id), next: null }),
+  );
+
+  app.put(
+    "/payroll/people/:id",
+    {
+      config: ADMIN,
+      schema: { summary: "Set a member's payroll id and names", params: idParams, body: payrollPersonSchema },
+    },
+    ({ actor, params, body }) => savePerson(db, actor.team.id, params.id, body),
+  );
+}

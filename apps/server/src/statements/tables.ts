@@ -1,0 +1,42 @@
+import type { Cents, DateRange, StatementStatus } from "@team-mileage/domain";
+import type { Flag } from "../database/tables.ts";
+
+/** Until it is approved, a statement is only a period: its lines are worked out from the drives each time. */
+export interface StatementRow extends DateRange {
+  id: string;
+  teamId: string;
+  userId: string;
+  /** The driver's name when they submitted. */
+  member: string;
+  status: StatementStatus;
+  /** The first time, even if it was returned and submitted again. */
+  submittedAt: number;
+  changedAt: number;
+  steps: string;
+  selfApproved: Flag;
+  /** Set once, by approval. */
+  figures: string | null;
+}
+
+/** The ledger. A row is written by an approval and never changes. */
+export interface StatementLineRow {
+  teamId: string;
+  userId: string;
+  driveId: string;
+  /** Counts the driver's approved statements in the team. */
+  approval: number;
+  statementId: string;
+  position: number;
+  cents: Cents;
+  wagesCents: Cents;
+  /** The rest of the line, as the admin saw it. */
+  shown: string;
+}
+
+declare module "../database/tables.ts" {
+  interface Tables {
+    statements: StatementRow;
+    statementLines: StatementLineRow;
+    statementReminders: { teamId: string; month: string; userId: string };
+  }
+}
