@@ -6,4 +6,6 @@ declare module "../../navigation/screen-entry" {
   }
 }
 
-export const screens: ScreenEntry[] = [];
+export const screens: ScreenEntry[] = [
+  { name: "History", path: "history", title: "History", tab: "Team", load: () => import("./history-screen") },
+];

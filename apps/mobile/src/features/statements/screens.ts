@@ -2,16 +2,37 @@ import type { NoParams, ScreenEntry } from "../../navigation/screen-entry";
 
 declare module "../../navigation/screen-entry" {
   interface ScreenParams {
-    Statements: NoParams;
+    /** An admin's view: "inbox", "all" or "mine". */
+    Statements: { view?: string };
+    Statement: { id: string };
+    SubmitStatement: { from: string; to: string; team?: string };
+    Payroll: NoParams;
   }
 }
+
+const tab = "Statements";
 
 export const screens: ScreenEntry[] = [
   {
     name: "Statements",
     path: "statements",
     title: "Statements",
-    tab: "Statements",
+    tab,
     load: () => import("./statements-screen"),
   },
+  {
+    name: "Statement",
+    path: "statements/:id",
+    title: "Statement",
+    tab,
+    load: () => import("./statement-screen"),
+  },
+  {
+    name: "SubmitStatement",
+    path: "submit",
+    title: "Review and submit",
+    tab,
+    load: () => import("./submit-screen"),
+  },
+  { name: "Payroll", path: "payroll", title: "Payroll file", tab, load: () => import("./payroll-screen") },
 ];

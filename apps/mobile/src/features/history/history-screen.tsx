@@ -1,0 +1,118 @@
+import {
+  changeText,
+  HISTORY_TOPICS,
+  type HistoryTopic,
+  localDate,
+  type Page,
+  REPORT_PERIOD_NAMES,
+  REPORT_PERIODS,
+  type ReportPeriod,
+  type TeamHistoryEntry,
+} from "@team-mileage/domain";
+import { useState } from "react";
+import { ServerRead, useAccount, useServerRead } from "../../data";
+import { dateText, EmptyState, FilterChip, Row, Screen, Section, Stack, Text, timeText } from "../../ui";
+import { ACTIONS } from "../drive-detail/history-text";
+import { DownloadButton } from "../statements/download-button";
+import { OlderAndNewer, useCursors } from "./older-and-newer";
+
+type Filter = Partial<Record<"topic" | "by" | "from" | "to", string>>;
+
+const capitalized = (words: string) => words.charAt(0).toUpperCase() + words.slice(1);
+const TOPICS = HISTORY_TOPICS.map((value) => ({ value, label: capitalized(value) }));
+const PERIODS = REPORT_PERIOD_NAMES.filter((value) => value !== "all").map((value) => ({
+  value,
+  label: REPORT_PERIODS[value].label,
+}));
+
+function titleOf({ topic, action }: TeamHistoryEntry): string {
+  if (topic === "drives") return `Drive ${ACTIONS[action as keyof typeof ACTIONS].toLowerCase()}`;
+  return topic === "statements" ? `Statement ${action}` : capitalized(action);
+}
+
+function Entries({ filter }: { filter: Filter }) {
+  const { timeZone } = useAccount().team;
+  const cursors = useCursors();
+  const read = useServerRead<Page<TeamHistoryEntry>>("/history", { ...filter, cursor: cursors.current });
+  const dayOf = ({ at }: TeamHistoryEntry) => localDate(Date.parse(at), timeZone);
+
+  function row(entry: TeamHistoryEntry, index: number) {
+    // A drive's first entry lists every field. The export has them all.
+    const changes = entry.changes.filter(
+      ({ field }) => entry.action !== "shared" || field === "distance" || field === "value",
+    );
+    return (
+      <Row
+        key={`${index} ${entry.at}`}
+        title={`${titleOf(entry)} by ${entry.by}`}
+        detail={[entry.details, changes.map(changeText).join(" · ")].filter(Boolean).join("\n")}
+        value={<Text color="textMuted">{timeText(Date.parse(entry.at), timeZone)}</Text>}
+      />
+    );
+  }
+
+  return (
+    <ServerRead read={read} what="the history">
+      {({ items, next }) => (
+        <>
+          {items.length === 0 && (
+            <EmptyState
+              sketch="search"
+              title="No changes"
+              message="Changes to business drives, rates, statements and the team appear here."
+            />
+          )}
+          {[...new Set(items.map(dayOf))].map((day) => (
+            <Section key={day} title={dateText(day, "full")}>
+              {items.filter((entry) => dayOf(entry) === day).map(row)}
+            </Section>
+          ))}
+          <OlderAndNewer cursors={cursors} next={next} />
+        </>
+      )}
+    </ServerRead>
+  );
+}
+
+export default function HistoryScreen() {
+  const { timeZone } = useAccount().team;
+  const [topic, setTopic] = useState<HistoryTopic | null>(null);
+  const [by, setBy] = useState<string | null>(null);
+  const [period, setPeriod] = useState<ReportPeriod | null>(null);
+  const people =
+    useServerRead<Page<{ id: string; displayName: string }>>("/payroll/people").data?.items ?? [];
+  const dates = period ? REPORT_PERIODS[period].range(localDate(Date.now(), timeZone)) : {};
+  const filter: Filter = { topic: topic ?? undefined, by: by ?? undefined, ...dates };
+  return (
+    <Screen
+      title="History"
+      width="page"
+      actions={<DownloadButton label="Export CSV" path="/history/export" query={filter} />}
+    >
+      <Stack row wrap gap="sm">
+        <FilterChip<HistoryTopic>
+          label="Topic"
+          allLabel="Everything"
+          options={TOPICS}
+          value={topic}
+          onChange={setTopic}
+        />
+        <FilterChip
+          label="Changed by"
+          allLabel="Anyone"
+          options={people.map(({ id, displayName }) => ({ value: id, label: displayName }))}
+          value={by}
+          onChange={setBy}
+        />
+        <FilterChip<ReportPeriod>
+          label="Dates"
+          allLabel="All dates"
+          options={PERIODS}
+          value={period}
+          onChange={setPeriod}
+        />
+      </Stack>
+      <Entries key={JSON.stringify(filter)} filter={filter} />
+    </Screen>
+  );
+}

@@ -1,0 +1,179 @@
+import { foldText, type PayrollLayout, type StatementSummary } from "@team-mileage/domain";
+import { type ReactNode, useState } from "react";
+import { ServerRead, useAccount, useServerRead } from "../../data";
+import { navigate } from "../../navigation/navigate";
+import { Banner, Button, Checkbox, EmptyState, numberText, Row, Section, Stack, space } from "../../ui";
+import { type Decision, DecisionSheet } from "./decisions";
+import { DownloadButton } from "./download-button";
+import { ShowMore } from "./show-more";
+import { StatementRow } from "./statement-row";
+import { periodText, sumText } from "./statement-text";
+import { type Selection, useSelection } from "./use-selection";
+import { useStatements } from "./use-statements";
+
+interface QueueProps {
+  statements: readonly StatementSummary[];
+  onDecide(decision: Decision): void;
+}
+
+/** Those that need a look come first. */
+function inOrder(statements: readonly StatementSummary[]) {
+  const key = ({ status, flagged, member, from }: StatementSummary) =>
+    `${status === "submitted" && flagged > 0 ? 0 : 1} ${foldText(member)} ${from}`;
+  const keyed = statements.map((statement) => ({ statement, key: key(statement) }));
+  return keyed.sort((a, b) => (a.key < b.key ? -1 : 1)).map(({ statement }) => statement);
+}
+
+interface ChoosableProps extends Pick<QueueProps, "statements"> {
+  title: string;
+  selection: Selection;
+  actions: ReactNode;
+  notice?: ReactNode;
+}
+
+function Choosable({ title, statements, selection, actions, notice }: ChoosableProps) {
+  const { currency } = useAccount().team;
+  const { chosen } = selection;
+  const checkbox = (label: string, some: readonly StatementSummary[]) => (
+    <Checkbox
+      hideLabel
+      label={label}
+      checked={some.every(selection.has)}
+      onChange={(on) => selection.set(some, on)}
+    />
+  );
+  return (
+    <Stack gap="md" role="region" aria-label={title}>
+      <Section
+        title={title}
+        aside={
+          <Stack row wrap gap="sm" style={{ flexShrink: 1, paddingBottom: space.sm }}>
+            {actions}
+          </Stack>
+        }
+      >
+        {notice}
+        <Row
+          leading={checkbox(`Choose all ${title.toLowerCase()}`, statements)}
+          title={`${numberText(chosen.length)} of ${numberText(statements.length)} chosen`}
+          value={`${sumText(chosen, "due", currency)} due`}
+        />
+        <ShowMore items={inOrder(statements)} first={20}>
+          {(shown) =>
+            shown.map((statement) => (
+              <StatementRow
+                key={statement.id}
+                statement={statement}
+                checkbox={checkbox(`Choose ${statement.member}, ${periodText(statement)}`, [statement])}
+              />
+            ))
+          }
+        </ShowMore>
+      </Section>
+    </Stack>
+  );
+}
+
+function ToReview({ statements, onDecide }: QueueProps) {
+  const selection = useSelection(statements);
+  const { chosen } = selection;
+  const acting = (action: Decision["action"]) => ({
+    disabled: chosen.length === 0,
+    onPress: () => onDecide({ action, statements: chosen }),
+  });
+  return (
+    <Choosable
+      title="To review"
+      statements={statements}
+      selection={selection}
+      actions={
+        <>
+          <Button label={`Return ${numberText(chosen.length)}`} {...acting("return")} />
+          <Button kind="primary" label={`Approve ${numberText(chosen.length)}`} {...acting("approve")} />
+        </>
+      }
+    />
+  );
+}
+
+/** Says so where part of what is due must be paid as wages, and whether the file holds that part. */
+function WagesNotice({ statements }: Pick<QueueProps, "statements">) {
+  const { currency } = useAccount().team;
+  const layout = useServerRead<PayrollLayout>("/payroll/layout").data;
+  if (!layout || statements.every(({ wages }) => Number(wages) === 0)) return null;
+  const wages = `${sumText(statements, "wages", currency)} of this is above the IRS rate, and counts as wages.`;
+  if (layout.columns.some(({ field }) => field === "wages")) {
+    return <Banner tone="neutral" message={`${wages} The payroll file shows it apart.`} />;
+  }
+  return (
+    <Banner
+      message={`${wages} Your payroll file has no column for it.`}
+      action={{ label: "Change the file", onPress: () => navigate("Payroll") }}
+    />
+  );
+}
+
+function ToPay({ statements, onDecide, main }: QueueProps & { main: boolean }) {
+  const selection = useSelection(statements);
+  const { chosen } = selection;
+  return (
+    <Choosable
+      title="To pay"
+      statements={statements}
+      selection={selection}
+      notice={<WagesNotice statements={chosen} />}
+      actions={
+        <>
+          <DownloadButton
+            kind={main ? "primary" : "outlined"}
+            label="Payroll file"
+            disabled={chosen.length === 0}
+            path="/payroll/file"
+            body={{ statements: chosen.map(({ id }) => id) }}
+            onSaved={selection.pin}
+          />
+          <Button
+            label={`Mark ${numberText(chosen.length)} paid`}
+            disabled={chosen.length === 0}
+            onPress={() => onDecide({ action: "pay", statements: chosen })}
+          />
+        </>
+      }
+    />
+  );
+}
+
+export function Inbox() {
+  const submitted = useStatements({ status: "submitted" });
+  const approved = useStatements({ status: "approved" });
+  const [decision, setDecision] = useState<Decision | null>(null);
+  const data = submitted.data && approved.data && { toReview: submitted.data, toPay: approved.data };
+  const read = {
+    data,
+    error: submitted.error ?? approved.error,
+    dataUpdatedAt: Math.min(submitted.dataUpdatedAt, approved.dataUpdatedAt),
+    refetch: () => Promise.all([submitted.refetch(), approved.refetch()]),
+  };
+  return (
+    <>
+      <ServerRead read={read} what="the inbox">
+        {({ toReview, toPay }) => (
+          <>
+            {toReview.length > 0 && <ToReview statements={toReview} onDecide={setDecision} />}
+            {toPay.length > 0 && (
+              <ToPay statements={toPay} onDecide={setDecision} main={toReview.length === 0} />
+            )}
+            {toReview.length + toPay.length === 0 && (
+              <EmptyState
+                sketch="done"
+                title="Nothing to review or pay"
+                message="Statements that drivers submit arrive here. They are optional: reports and their e-mails work without them."
+              />
+            )}
+          </>
+        )}
+      </ServerRead>
+      {decision && <DecisionSheet decision={decision} onClose={() => setDecision(null)} />}
+    </>
+  );
+}

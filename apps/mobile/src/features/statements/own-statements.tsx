@@ -1,0 +1,119 @@
+import { monthOf, type OpenPeriod, type Page, periodSchema } from "@team-mileage/domain";
+import { useState } from "react";
+import { ServerRead, useAccount, useServerRead } from "../../data";
+import { navigate } from "../../navigation/navigate";
+import {
+  Button,
+  countText,
+  EmptyState,
+  FormMoment,
+  FormSubmit,
+  moneyText,
+  Row,
+  Section,
+  Sheet,
+  today,
+  useForm,
+} from "../../ui";
+import { ShowMore } from "./show-more";
+import { StatementRow } from "./statement-row";
+import { periodText } from "./statement-text";
+import { useStatements } from "./use-statements";
+
+function DatesSheet({ onClose }: { onClose(): void }) {
+  const form = useForm({
+    schema: periodSchema,
+    defaults: { ...monthOf(today(), -1) },
+    onSubmit(period) {
+      onClose();
+      navigate("SubmitStatement", period);
+    },
+  });
+  return (
+    <Sheet title="Submit other dates" onClose={onClose}>
+      <FormMoment form={form} name="from" mode="date" label="From" />
+      <FormMoment form={form} name="to" mode="date" label="To" />
+      <FormSubmit form={form} label="Review" />
+    </Sheet>
+  );
+}
+
+function PeriodRow({ period }: { period: OpenPeriod }) {
+  const { from, to, teamId, team, drives, corrections, total, currency } = period;
+  const facts = [
+    teamId !== useAccount().team.id && `For ${team}`,
+    drives > 0 && countText(drives, "drive"),
+    corrections > 0 && countText(corrections, "correction"),
+    to >= today() && "not over yet",
+  ];
+  return (
+    <Row
+      title={periodText(period)}
+      detail={facts.filter(Boolean).join(" · ")}
+      value={moneyText(total, currency)}
+      onPress={() => navigate("SubmitStatement", { from, to, team: teamId })}
+    />
+  );
+}
+
+export function OwnStatements() {
+  const { user, team } = useAccount();
+  const read = useStatements({ member: user.id });
+  const open = useServerRead<Page<OpenPeriod>>("/statements/periods").data?.items;
+  const [choosing, setChoosing] = useState(false);
+  // A team of one has nobody to claim from.
+  const periods = open?.filter(({ teamId }) => !team.solo || teamId !== team.id).reverse();
+
+  return (
+    <ServerRead read={read} what="your statements">
+      {(statements) => {
+        const returned = statements.filter(({ status }) => status === "returned");
+        const sent = statements.filter(({ status }) => status !== "returned");
+        const rows = (some: readonly (typeof statements)[number][]) =>
+          some.map((statement) => <StatementRow key={statement.id} statement={statement} own />);
+        return (
+          <>
+            {returned.length > 0 && <Section title="Returned to you">{rows(returned)}</Section>}
+            {!!periods?.length && (
+              <Section
+                title="Not submitted"
+                aside={
+                  !team.solo && <Button kind="link" label="Other dates" onPress={() => setChoosing(true)} />
+                }
+                note={
+                  statements.length === 0
+                    ? "Submit only if your team pays by statement. Its reports show your business drives either way."
+                    : undefined
+                }
+              >
+                <ShowMore items={periods} first={6}>
+                  {(shown) =>
+                    shown.map((period) => <PeriodRow key={period.teamId + period.from} period={period} />)
+                  }
+                </ShowMore>
+              </Section>
+            )}
+            {sent.length > 0 && (
+              <Section title="Submitted">
+                <ShowMore items={sent} first={24}>
+                  {rows}
+                </ShowMore>
+              </Section>
+            )}
+            {statements.length === 0 && periods?.length === 0 && (
+              <EmptyState
+                title="Nothing to submit"
+                message={
+                  team.solo
+                    ? "Statements claim drives from an employer. On your own, Reports has all that you need."
+                    : "Each month with business drives appears here, ready to review and submit."
+                }
+              />
+            )}
+            {choosing && <DatesSheet onClose={() => setChoosing(false)} />}
+          </>
+        );
+      }}
+    </ServerRead>
+  );
+}

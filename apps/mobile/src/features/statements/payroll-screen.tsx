@@ -1,0 +1,22 @@
+import type { Page, PayrollLayout, PayrollPerson } from "@team-mileage/domain";
+import { ServerRead, useServerRead } from "../../data";
+import { Screen } from "../../ui";
+import { PayrollColumns } from "./payroll-columns";
+import { PayrollPeople } from "./payroll-people";
+
+export default function PayrollScreen() {
+  const layout = useServerRead<PayrollLayout>("/payroll/layout");
+  const people = useServerRead<Page<PayrollPerson>>("/payroll/people");
+  return (
+    <Screen title="Payroll file">
+      <ServerRead read={layout} what="the payroll settings">
+        {(data) => <PayrollColumns layout={data} />}
+      </ServerRead>
+      {layout.data && (
+        <ServerRead read={people} what="the members">
+          {({ items }) => <PayrollPeople people={items} />}
+        </ServerRead>
+      )}
+    </Screen>
+  );
+}

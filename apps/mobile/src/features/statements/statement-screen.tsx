@@ -1,0 +1,92 @@
+import type { Statement } from "@team-mileage/domain";
+import { useState } from "react";
+import { ServerRead, useAccount, useServerRead } from "../../data";
+import { replace } from "../../navigation/navigate";
+import type { ScreenProps } from "../../navigation/screen-entry";
+import { Banner, Button, instantText, Key, Row, Screen, Section, Stack } from "../../ui";
+import { useLive } from "../reports/use-live";
+import { type Decision, DecisionSheet } from "./decisions";
+import { DownloadButton } from "./download-button";
+import { StatementBody } from "./statement-body";
+import { STATUS_KEYS } from "./statement-text";
+
+function Details({ statement }: { statement: Statement }) {
+  const { status, steps, selfApproved, lines } = statement;
+  const last = steps.at(-1);
+  const keys = (
+    <>
+      <Key {...STATUS_KEYS[status]} />
+      {selfApproved && <Key tone="warning" label="Self-approved" />}
+    </>
+  );
+  return (
+    <>
+      <StatementBody statement={statement} keys={keys}>
+        {last?.reason && <Banner tone="danger" title={`Returned by ${last.by}`} message={last.reason} />}
+        {lines.length === 0 && <Banner tone="neutral" message="This statement holds no drives." />}
+      </StatementBody>
+      <Section title="Steps">
+        {steps.map(({ status, at, by, reason }) => (
+          <Row
+            key={at + status}
+            title={`${STATUS_KEYS[status].label} by ${by}`}
+            detail={[instantText(Date.parse(at)), reason].filter(Boolean).join("\n")}
+          />
+        ))}
+      </Section>
+    </>
+  );
+}
+
+export default function StatementScreen({ params: { id } }: ScreenProps<"Statement">) {
+  const { user } = useAccount();
+  const path = `/statements/${encodeURIComponent(id)}`;
+  const read = useServerRead<Statement>(path);
+  const [decision, setDecision] = useState<Decision | null>(null);
+  useLive(path);
+
+  function actionsOn(statement: Statement) {
+    const { status, from, to, teamId } = statement;
+    const decide = (action: Decision["action"]) => () => setDecision({ action, statements: [statement] });
+    if (status === "returned" && statement.userId === user.id) {
+      const again = () => replace("SubmitStatement", { from, to, team: teamId });
+      return <Button kind="primary" label="Review and submit again" onPress={again} />;
+    }
+    if (user.role !== "admin" || user.teamId !== teamId || status === "returned") return null;
+    if (status === "submitted") {
+      return (
+        <>
+          <Button label="Return" onPress={decide("return")} />
+          <Button kind="primary" label="Approve" onPress={decide("approve")} />
+        </>
+      );
+    }
+    return (
+      <>
+        <DownloadButton label="Payroll file" path="/payroll/file" body={{ statements: [id] }} />
+        {status === "approved" && <Button kind="primary" label="Mark paid" onPress={decide("pay")} />}
+      </>
+    );
+  }
+
+  const actions = read.data && actionsOn(read.data);
+  return (
+    <Screen
+      title="Statement"
+      width="page"
+      actions={read.data && <DownloadButton kind="plain" label="PDF" path={`${path}/pdf`} />}
+      footer={
+        actions && (
+          <Stack row wrap gap="sm" justify="flex-end">
+            {actions}
+          </Stack>
+        )
+      }
+    >
+      <ServerRead read={read} what="the statement">
+        {(statement) => <Details statement={statement} />}
+      </ServerRead>
+      {decision && <DecisionSheet decision={decision} onClose={() => setDecision(null)} />}
+    </Screen>
+  );
+}
