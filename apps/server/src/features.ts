@@ -11,11 +11,13 @@ import { healthRoutes } from "./http/health.ts";
 import { openApiRoutes } from "./http/openapi.ts";
 import { webAppRoutes } from "./http/web-app.ts";
 import { liveRoutes } from "./live/routes.ts";
+import { relayRoutes } from "./mail/routes.ts";
 import { payrollRoutes } from "./payroll/routes.ts";
 import { preferenceRoutes } from "./preferences/routes.ts";
 import { programRoutes } from "./rates/program-routes.ts";
 import { purposeRoutes } from "./rates/purpose-routes.ts";
 import { repricingRoutes } from "./rates/repricing-routes.ts";
+import { reportJobRoutes } from "./report-jobs/routes.ts";
 import { reportRoutes } from "./reports/routes.ts";
 import { routingRoutes } from "./routing/routes.ts";
 import { statementReminders } from "./statements/reminders.ts";
@@ -47,6 +49,8 @@ export const FEATURES: ((app: Api, context: Context) => void | Promise<void>)[] 
   favoriteRoutes,
   preferenceRoutes,
   reportRoutes,
+  relayRoutes,
+  reportJobRoutes,
   liveRoutes,
   routingRoutes,
 ];

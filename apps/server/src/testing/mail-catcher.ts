@@ -1,5 +1,5 @@
 import { EventEmitter, once } from "node:events";
-import type { AddressInfo } from "node:net";
+import type { AddressInfo, Socket } from "node:net";
 import { type ParsedMail, simpleParser } from "mailparser";
 import { SMTPServer, type SMTPServerOptions } from "smtp-server";
 
@@ -51,6 +51,8 @@ export async function startMailCatcher(options: SMTPServerOptions = {}) {
   });
   // A sender that hangs up is part of what is being tested.
   server.on("error", () => {});
+  const sockets = new Set<Socket>();
+  server.server.on("connection", (socket) => sockets.add(socket.on("close", () => sockets.delete(socket))));
   await once(server.listen(0, "127.0.0.1"), "listening");
   const { port } = server.server.address() as AddressInfo;
 
@@ -70,6 +72,11 @@ export async function startMailCatcher(options: SMTPServerOptions = {}) {
       taken.set(address, index + 1);
       while (mailsTo(address).length <= index) await once(arrivals, "mail");
       return mailsTo(address)[index] as CaughtMail;
+    },
+
+    /** Drops every open connection without a word. */
+    hangUp() {
+      for (const socket of sockets) socket.destroy();
     },
 
     stop: () => new Promise<void>((resolve) => server.close(resolve)),

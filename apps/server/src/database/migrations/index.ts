@@ -2,10 +2,12 @@ import type { Migration } from "kysely/migration";
 import * as core from "./001-core.ts";
 import * as accounts from "./002-accounts.ts";
 import * as statements from "./003-statements.ts";
+import * as reportJobs from "./004-report-jobs.ts";
 
 /** Only ever appended to: a released migration never changes. */
 export const MIGRATIONS: Record<string, Migration> = {
   "001-core": core,
   "002-accounts": accounts,
   "003-statements": statements,
+  "004-report-jobs": reportJobs,
 };

@@ -1,0 +1,43 @@
+import { type Delivery, MINUTE_MS } from "@team-mileage/domain";
+import type { Outcome } from "../mail/deliver.ts";
+
+/** One try and three retries. The last outlasts greylisting and a relay's restart. */
+const RETRY_WAITS_MS = [MINUTE_MS, 10 * MINUTE_MS, 60 * MINUTE_MS];
+
+export interface StoredDelivery extends Omit<Delivery, "retryAt"> {
+  retryAt: number | null;
+  /** Used since the job was made or last resent. */
+  retries: number;
+  /** Stored before the message goes, so that whoever finds it after a crash knows not to send it again. */
+  inFlight: boolean;
+}
+
+export type Verdict = Outcome | { result: "failed" | "dropped"; detail: string };
+
+export const readDeliveries = (row: { deliveries: string }): StoredDelivery[] => JSON.parse(row.deliveries);
+
+export function newDelivery(address: string, at: number, attempts = 0): StoredDelivery {
+  return { address, state: "pending", attempts, detail: null, retryAt: at, retries: 0, inFlight: false };
+}
+
+export const isDue = ({ retryAt }: StoredDelivery, now: number) => retryAt !== null && retryAt <= now;
+
+export function afterAttempt(
+  delivery: StoredDelivery,
+  { result, detail }: Verdict,
+  now: number,
+): StoredDelivery {
+  const attempts = delivery.attempts + (result === "dropped" ? 0 : 1);
+  const tried = { ...delivery, attempts, detail, retryAt: null, inFlight: false };
+  if (result !== "deferred" && result !== "unreachable") return { ...tried, state: result };
+  const waitMs = RETRY_WAITS_MS[delivery.retries];
+  if (waitMs === undefined) return { ...tried, state: "failed" };
+  return { ...tried, retries: delivery.retries + 1, retryAt: now + waitMs };
+}
+
+/** The columns of a job that no process has. */
+export function atRest(deliveries: StoredDelivery[]) {
+  const retries = deliveries.flatMap(({ retryAt }) => retryAt ?? []);
+  const runAt = retries.length > 0 ? Math.min(...retries) : null;
+  return { deliveries: JSON.stringify(deliveries), runAt, claim: null };
+}
