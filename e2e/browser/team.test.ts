@@ -1,4 +1,5 @@
 import { IRS_RATES, yearOf } from "@team-mileage/domain";
+import { TestUser } from "@team-mileage/server/testing";
 import type { Page } from "playwright-core";
 import { expect, test } from "vitest";
 import { expectAccessible, screenshot, useApp } from "../support/index.ts";
@@ -60,7 +61,14 @@ test("an admin finds, promotes and removes members, replaces the code and edits 
 test("a solo driver follows an invite link, sees the team plainly, and leaves", async () => {
   const admin = await server.signUp("Team admin", { name: "Home care" });
   const solo = await server.signUp("Solo driver");
-  const page = await open(`join/${(await admin.get("/team")).inviteCode}`, { as: solo });
+  const page = await open(`join/${(await admin.get("/team")).inviteCode}`);
+  await press(page, "I already have an account");
+  await page.getByLabel("E-mail").fill(solo.email);
+  await page.getByLabel("Password").fill(TestUser.PASSWORD);
+  await press(page, "Sign in");
+  await page.getByRole("dialog", { name: "Join a team" }).waitFor();
+  // Loading the link while signed in leads to the same place.
+  await page.goto(`${server.url}/app/join/${(await admin.get("/team")).inviteCode}`);
   await press(page, "Continue");
   await page.getByRole("heading", { name: "Join Home care?" }).waitFor();
   await press(page, "Join");
@@ -96,6 +104,8 @@ test("entering a provisional year's rate offers the repricing", async () => {
   expect((await admin.get(`/drives/${id}`)).provisional).toBe(true);
   await expectAccessible(page);
   await screenshot(page, "repricing");
+  await press(page, "Back");
+  await press(page, "Preview repricing");
   await press(page, "Reprice 1 drive");
   await press(page, "Reprice");
   await page.getByRole("heading", { name: "Nothing to reprice" }).waitFor();

@@ -95,3 +95,20 @@ test("a former member keeps their own drives when the team's last account goes",
   expect(await driver.get(`/drives/${id}`)).toMatchObject({ purpose: "Business", value: "7.25" });
   expect((await everythingStored()).includes("Departing")).toBe(false);
 });
+
+test("an employer's approved statement outlives the account, and a solo one does not", async () => {
+  const admin = await server.signUp();
+  const [driver, solo] = [await admin.invite(), await server.signUp()];
+  const march = { from: "2026-03-01", to: "2026-03-31" };
+  const drive = await driver.addDrive({ purposeId: await admin.purposeId() });
+  const { id } = await driver.post("/statements", march);
+  const { total, lines } = await admin.post(`/statements/${id}/approve`);
+  await driver.patch(`/drives/${drive.id}`, { status: "personal" });
+  await solo.addDrive({ purposeId: await solo.purposeId(), notes: "Unshared claim" });
+  await solo.post(`/statements/${(await solo.post("/statements", march)).id}/approve`);
+
+  for (const user of [driver, solo]) expect((await erase(user)).status).toBe(204);
+  expect([total, lines.length]).toEqual(["7.25", 1]);
+  expect(await admin.get(`/statements/${id}`)).toMatchObject({ status: "approved", total, lines });
+  expect((await everythingStored()).includes("Unshared claim")).toBe(false);
+});

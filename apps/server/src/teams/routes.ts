@@ -1,11 +1,4 @@
-import {
-  type AdminTeam,
-  exactObject,
-  inviteCodeInput,
-  Problem,
-  type Team,
-  teamSettingsSchema,
-} from "@team-mileage/domain";
+import { type AdminTeam, inviteSchema, Problem, type Team, teamSettingsSchema } from "@team-mileage/domain";
 import { type Actor, findActor } from "../accounts/actor.ts";
 import { signInAgain } from "../accounts/sessions.ts";
 import type { Context } from "../context.ts";
@@ -18,8 +11,6 @@ import { addInvitedDriver, checkAnotherAdmin, countMembers, endMembership } from
 import { loadReportSettings } from "./report-settings.ts";
 import { saveSettings, zoneOf } from "./settings.ts";
 import { giveTeamOfOne } from "./team-of-one.ts";
-
-const inviteSchema = exactObject({ inviteCode: inviteCodeInput().required() });
 
 export function teamRoutes(app: Api, context: Context) {
   const { db, now, events } = context;

@@ -16,6 +16,8 @@ import { UNITS } from "../money/distance.ts";
 
 export const inviteCodeInput = () => textInput("Invite code", 20);
 
+export const inviteSchema = exactObject({ inviteCode: inviteCodeInput().required() });
+
 export const newTeamSchema = exactObject({
   name: nameInput("Team name").required(),
   timeZone: timeZoneInput().required(),

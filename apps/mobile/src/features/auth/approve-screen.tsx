@@ -59,7 +59,7 @@ function Request({ token }: { token: string }) {
         Someone asked to sign in as <Text strong>{email}</Text> from {device}, on{" "}
         {instantText(Date.parse(askedAt))}.
       </Text>
-      <MatchWord word={matchWord} caption="Approve only if your own screen shows these letters" />
+      <MatchWord word={matchWord} caption="Approve only if your own screen shows the same" />
       {answering.error && <Banner tone="danger" message={errorMessage(answering.error)} />}
       <Button
         kind="primary"

@@ -72,7 +72,7 @@ export function LinkWait({ email, link: { secret, matchWord }, onCancel }: LinkW
             We sent a link to <Text strong>{email}</Text>. Open it on any device within {LINK_MINUTES}{" "}
             minutes, and keep this screen open.
           </Text>
-          <MatchWord word={matchWord} caption="The link's page shows these same letters" />
+          <MatchWord word={matchWord} caption="The link's page shows these same characters" />
           <FormText
             form={form}
             name="code"

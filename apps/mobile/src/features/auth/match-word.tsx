@@ -1,6 +1,6 @@
 import { Plate, space, Text } from "../../ui";
 
-/** The letters that tie a sign-in link to the device that asked for it. */
+/** The characters that tie a sign-in link to the device that asked for it. */
 export function MatchWord({ word, caption }: { word: string; caption: string }) {
   return (
     <Plate style={{ padding: space.lg }}>

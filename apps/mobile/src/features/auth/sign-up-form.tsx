@@ -2,10 +2,8 @@ import { type Session, teamDefaults } from "@team-mileage/domain";
 import { useWatch } from "react-hook-form";
 import { lazy } from "yup";
 import { client, useAbout } from "../../data";
-import { navigate } from "../../navigation/navigate";
 import {
   Banner,
-  Button,
   deviceTimeZone,
   FormDecimal,
   FormSegmented,
@@ -116,9 +114,6 @@ export function SignUpForm({ inviteCode, linkSecret }: SignUpFormProps) {
         </>
       )}
       <FormSubmit form={form} label="Create account" />
-      {!linkSecret && (
-        <Button kind="plain" label="I already have an account" onPress={() => navigate("SignIn")} />
-      )}
     </Stack>
   );
 }

@@ -1,9 +1,9 @@
-import type { Program } from "@team-mileage/domain";
+import type { Program, RepricingPreview } from "@team-mileage/domain";
 import Calculator from "lucide-react-native/icons/calculator";
-import { useServerWrite } from "../../data";
+import { useServerRead, useServerWrite } from "../../data";
 import { navigate } from "../../navigation/navigate";
 import type { ScreenProps } from "../../navigation/screen-entry";
-import { Banner, Row, Screen, Section, toastError } from "../../ui";
+import { Banner, countText, Row, Screen, Section, toastError } from "../../ui";
 import { Columns } from "../team/columns";
 import { IrsPeriods } from "./irs-periods";
 import { Programs } from "./programs";
@@ -48,7 +48,22 @@ export default function RatesScreen({ params }: ScreenProps<"Rates">) {
   return (
     <Screen title="Rates and purposes" width={isAdmin ? "page" : "form"}>
       <RatesNotice />
+      {isAdmin && <StillProvisional />}
       {isAdmin ? <Columns side={side}>{rates}</Columns> : rates}
     </Screen>
+  );
+}
+
+const PROVISIONAL = { only: "provisional" } as const;
+
+/** Reminds an admin who entered the published rate but did not reprice. */
+function StillProvisional() {
+  const drives = useServerRead<RepricingPreview>("/repricing", PROVISIONAL).data?.drives;
+  if (!drives) return null;
+  return (
+    <Banner
+      message={`The published rate is in, but has not been applied to ${countText(drives, "provisional drive")}.`}
+      action={{ label: "Preview repricing", onPress: () => navigate("Repricing", PROVISIONAL) }}
+    />
   );
 }

@@ -1,6 +1,5 @@
-import { inviteCodeInput, type Team } from "@team-mileage/domain";
+import { inviteSchema, type Team } from "@team-mileage/domain";
 import { useState } from "react";
-import { object } from "yup";
 import { useLogbook, useServerWrite } from "../../data";
 import { setParams } from "../../navigation/navigate";
 import { Button, Confirm, FormSubmit, FormText, Sheet, Stack, Text, toast, useForm } from "../../ui";
@@ -38,14 +37,12 @@ export function Membership({ team, invite }: { team: Team; invite?: string }) {
   );
 }
 
-const schema = object({ inviteCode: inviteCodeInput().required() });
-
 function JoinSheet({ team, invite = "", onClose }: { team: Team; invite?: string; onClose(): void }) {
   const { api } = useLogbook();
   const write = useServerWrite();
   const [offered, setOffered] = useState<{ name: string }>();
   const form = useForm({
-    schema,
+    schema: inviteSchema,
     defaults: { inviteCode: invite },
     onSubmit: async (body) => setOffered(await api.request("POST", "/team/invitation", { body })),
   });
