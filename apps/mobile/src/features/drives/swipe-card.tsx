@@ -22,6 +22,13 @@ const THROW = 640;
 export const THROW_MS = 180;
 const SIGNS = { business: 1, personal: -1 };
 
+/** In a browser a drag ends in a click, which would press whatever part of the card was held. */
+function swallowClick() {
+  const swallow = (click: Event) => click.stopPropagation();
+  document.addEventListener("click", swallow, true);
+  setTimeout(() => document.removeEventListener("click", swallow, true));
+}
+
 interface SwipeCardProps {
   /** Where it lies: on top, next, or on its way out to one side. */
   place: "top" | "under" | Side;
@@ -55,6 +62,7 @@ export function SwipeCard({ place, worth, onSwipe, children }: SwipeCardProps) {
     },
     onDeactivate({ translationX, velocityX, canceled }) {
       held.set(false);
+      if (process.env.EXPO_OS === "web") swallowClick();
       const reach = Math.sign(translationX) * (translationX + velocityX * FLICK_S);
       const swiped = !canceled && reach >= THRESHOLD && Math.abs(translationX) >= THRESHOLD / 2;
       if (swiped) scheduleOnRN(onSwipe, translationX > 0 ? "business" : "personal");
