@@ -91,7 +91,12 @@ export async function drawDocument(document: PdfDocument): Promise<Buffer> {
     margin: 0,
     bufferPages: true,
     displayTitle: true,
-    info: { Title: printable(document.title), Creator: "Team Mileage" },
+    info: {
+      Title: printable(document.title),
+      Creator: "Team Mileage",
+      // The file's id derives from this, so with no time of day the same document gives the same bytes.
+      CreationDate: new Date(new Date().setUTCHours(0, 0, 0, 0)),
+    },
   }).addPage();
   const sheet = new Sheet(doc, new Pen(doc, await loadFaces(JSON.stringify(document).normalize())));
 

@@ -88,3 +88,8 @@ test("a document that fails frees its turn, and a flood is refused", async () =>
   await expect(renderPdf({} as PdfDocument)).rejects.toThrow();
   expect(`${(await renderPdf(withRows([]))).subarray(0, 5)}`).toBe("%PDF-");
 });
+
+test("the same document gives the same bytes", async () => {
+  const document = withRows([["北京", "Depot", "1"]]);
+  expect((await renderPdf(document)).equals(await renderPdf(document))).toBe(true);
+});

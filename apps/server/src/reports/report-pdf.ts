@@ -131,7 +131,7 @@ async function reportDocument(db: Database, scope: Scope, options: PdfOptions, t
     tables: totals.drives === 0 ? [] : [...breakdowns(summary, team), ...log],
     notes: rows && columns.includes("basis") ? [METHOD, BASES] : [METHOD],
   };
-  return { document, summary };
+  return { document, summary, rows };
 }
 
 export async function reportPdf(
@@ -147,13 +147,13 @@ export async function reportPdf(
   return renderPdf(async () => (await reportDocument(db, scope, options, today)).document);
 }
 
-/** A team's business drives of a period, for mail: itemised where the limit allows, with the totals that it prints. */
+/** A team's business drives of a period, for mail: itemised where the limit allows, with the totals and rows that it prints. */
 export async function teamReportPdf(
   { db, now }: Pick<Context, "db" | "now">,
   teamId: string,
   { from, to }: DateRange,
   title: string,
-): Promise<{ pdf: Buffer; fileName: string; summary: Summary }> {
+): Promise<{ pdf: Buffer; fileName: string; summary: Summary; rows: SharedRow[] | null }> {
   const team = await db.selectFrom("teams").selectAll().where("id", "=", teamId).executeTakeFirstOrThrow();
   const scope = { team, ...chooseDrives(db, { id: null, teamId, role: "admin" }, { from, to }) };
   const options: PdfOptions = {
@@ -161,6 +161,11 @@ export async function teamReportPdf(
     group: "member",
     detail: (await isTooLong(scope)) ? "summary" : "itemised",
   };
-  const { document, summary } = await reportDocument(db, scope, options, localDate(now(), team.timeZone));
-  return { pdf: await renderPdf(document), fileName: reportFileName(scope, "pdf"), summary };
+  const { document, summary, rows } = await reportDocument(
+    db,
+    scope,
+    options,
+    localDate(now(), team.timeZone),
+  );
+  return { pdf: await renderPdf(document), fileName: reportFileName(scope, "pdf"), summary, rows };
 }
