@@ -5,13 +5,14 @@ const { withAppDelegate } = require("expo/config-plugins");
 const LAUNCH = "super.application(application, didFinishLaunchingWithOptions: launchOptions)";
 
 // With scenes, every launch looks like a background one at this point. The wait lets a scene connect
-// first if one is coming, since only it knows a link that opened the app.
+// first if one is coming, since only it knows a link that opened the app. The dev menu's own
+// default is nil in a release build, which Swift would trap on.
 const START_WITHOUT_SCENE = `    DispatchQueue.main.asyncAfter(deadline: .now() + 1) {
       guard application.connectedScenes.isEmpty else { return }
       factory.rootViewFactory.initializeReactHost(
         launchOptions: launchOptions,
         bundleConfiguration: factory.bundleConfiguration,
-        devMenuConfiguration: factory.devMenuConfiguration ?? RCTDevMenuConfiguration.default()
+        devMenuConfiguration: factory.devMenuConfiguration ?? RCTDevMenuConfiguration()
       )
     }
 `;

@@ -1,0 +1,308 @@
+// A phone's operating system, around the app's real background code. Its delays and odds are assumptions.
+import { setImmediate } from "node:timers/promises";
+import { nodeSqlite } from "@team-mileage/client/testing";
+import { MINUTE_MS } from "@team-mileage/domain";
+import type { Chance } from "./chance.ts";
+import type { Geofence } from "./geofence.ts";
+import { Updates } from "./location-updates.ts";
+import { Receiver } from "./receiver.ts";
+import { Runtime, type TaskEvent } from "./runtime.ts";
+import { Tray } from "./tray.ts";
+import type { World } from "./world.ts";
+
+export type Os = "ios" | "android";
+
+const QUIRKS = {
+  /** iOS: JavaScript starts when the system relaunches the app with no screen. */
+  jsOnRelaunch: true,
+  /** iOS: the system relaunches an app that was swiped away. */
+  relaunchAfterSwipe: false,
+  /** Android: the foreground service comes back after the system has killed the app. */
+  serviceRestarts: true,
+  /** The periodic background task runs at all. */
+  turns: true,
+  motionSilent: false,
+  /** The share of geofence exits that never come. */
+  lostExits: 0.1,
+  falseExits: true,
+};
+export type Quirks = typeof QUIRKS;
+
+interface Task {
+  type: "location" | "fence" | "periodic" | "notification";
+  options?: object;
+  source?: Updates | Geofence;
+}
+
+const IOS_WAKE_MS = 10_000;
+const HEADLESS_LINGER_MS = 2_000;
+const HEADLESS_TIMERS_MS = 10 * MINUTE_MS;
+
+export class FakePhone {
+  readonly os: Os;
+  readonly world: World;
+  readonly chance: Chance;
+  readonly quirks: Quirks;
+  readonly settings = {
+    location: "always" as "always" | "whileUsing" | "unasked" | "refused",
+    precise: true,
+    locationOn: true,
+    motion: true,
+    notifications: true,
+    online: true,
+    mocked: false,
+    keychainLocked: false,
+    storageFull: false,
+  };
+
+  // What survives a kill.
+  readonly database = nodeSqlite();
+  readonly keychain = new Map<string, string>();
+  readonly tasks = new Map<string, Task>();
+  readonly tray = new Tray();
+  readonly receiver = new Receiver(this);
+  readonly significant;
+
+  /** True time. The app sees `clock`. */
+  time: number;
+  clockOffsetMs = 0;
+  inFront = false;
+  /** Android: from when the foreground service runs. */
+  serviceFrom = Number.POSITIVE_INFINITY;
+  /** Android's Doze: deliveries wait until then. */
+  heldUntil = 0;
+  runtime: Runtime | null = null;
+  /** Asked before and after each call to native code, by the call's kind. */
+  killsAt: (call: string) => boolean = () => false;
+  /** Called before each request, so that a server's clock can follow. */
+  onRequest = () => {};
+
+  gpsMs = 0;
+  kills = 0;
+  geocoded = 0;
+  /** What task handlers have thrown. */
+  readonly uncaught: unknown[] = [];
+
+  #process = false;
+  /** Switched off, swiped away or force-stopped: nothing launches the app but its owner. */
+  #barred = false;
+  #awakeUntil = 0;
+  #turnAt = 0;
+  #queue: (TaskEvent & { at: number })[] = [];
+  #stirred = false;
+  readonly #requests = new Set<Promise<unknown>>();
+
+  constructor(os: Os, world: World, chance: Chance, quirks: Partial<Quirks> = {}) {
+    this.os = os;
+    this.world = world;
+    this.chance = chance;
+    this.quirks = { ...QUIRKS, ...quirks };
+    this.time = world.startAt;
+    this.significant = { at: this.time, point: world.at(this.time).point, metres: 500 };
+  }
+
+  get clock(): number {
+    return this.time + this.clockOffsetMs;
+  }
+
+  get #updates(): Updates[] {
+    return [...this.tasks.values()].flatMap(({ source }) => (source instanceof Updates ? source : []));
+  }
+
+  get gpsOn(): boolean {
+    const powered = this.os === "android" || this.#process;
+    return powered && this.mayLocate(true) && this.#updates.some((updates) => updates.usesGps);
+  }
+
+  gpsHasFix = () => this.#updates.some((updates) => updates.hasFix);
+
+  get hasService(): boolean {
+    const held = [...this.tasks.values()].some(({ options }) => options && "foregroundService" in options);
+    return held && this.time >= this.serviceFrom;
+  }
+
+  /** iOS: the process exists and is not suspended. */
+  get isRunning(): boolean {
+    const kept = this.mayLocate(true) && this.#updates.some((updates) => updates.keepsAppRunning);
+    return this.#process && (this.inFront || kept || this.time < this.#awakeUntil);
+  }
+
+  /** With access only while in use, a session that began in front goes on, and nothing wakes the app. */
+  mayLocate(session: boolean): boolean {
+    const { location, locationOn } = this.settings;
+    if (this.#barred || !locationOn) return false;
+    const inUse = this.inFront || (session && (this.os === "ios" ? this.#process : this.hasService));
+    return location === "always" || (location === "whileUsing" && inUse);
+  }
+
+  fetch = (url: string, init: RequestInit) => {
+    if (!this.settings.online) throw new TypeError("Network request failed");
+    this.onRequest();
+    const request = fetch(url, init).then(async (response) => {
+      const { ok, status, headers } = response;
+      const text = await response.text();
+      return { ok, status, headers, text: async () => text, json: async () => JSON.parse(text) };
+    });
+    const tracked = request.catch(() => {}).then(() => this.#requests.delete(tracked));
+    this.#requests.add(tracked);
+    return request;
+  };
+
+  deliver(event: TaskEvent, delayMs = 0): void {
+    this.#queue.push({ ...event, at: Math.max(this.time + delayMs, this.heldUntil) });
+  }
+
+  /** A batch of fixes can be lost, overtaken or repeated. */
+  deliverUnreliably(event: TaskEvent): void {
+    const { happens, between } = this.chance;
+    if (this.os === "android" && this.time > this.heldUntil && !this.inFront && happens(0.0005)) {
+      this.heldUntil = this.time + between(1, 5) * MINUTE_MS;
+    }
+    if (happens(0.01)) return;
+    this.deliver(event, happens(0.01) ? between(5_000, 120_000) : 0);
+    if (happens(0.01)) this.deliver(event, between(0, 20_000));
+  }
+
+  /** Starts the process if need be, which restores its tasks, and gives it a few seconds. */
+  wake(): void {
+    this.#awakeUntil = this.time + IOS_WAKE_MS;
+    if (this.#process) return;
+    this.#process = true;
+    for (const { source } of this.tasks.values()) {
+      if (this.os === "ios" || !(source instanceof Updates)) source?.restore();
+    }
+  }
+
+  /** The system ends the process. Only the database, the keychain and the registrations remain. */
+  kill(): void {
+    if (this.#process) this.kills += 1;
+    this.#endRuntime();
+    this.#process = false;
+    this.inFront = false;
+    if (this.os === "ios") this.#queue = [];
+    if (!this.hasService) return;
+    const backAt = this.time + this.chance.between(2_000, 60_000);
+    this.serviceFrom = this.quirks.serviceRestarts ? backAt : Number.POSITIVE_INFINITY;
+  }
+
+  swipeAway(): void {
+    this.inFront = false;
+    if (this.os === "android") return;
+    this.kill();
+    this.#barred = !this.quirks.relaunchAfterSwipe;
+  }
+
+  /** A flat battery, or on Android a force stop. */
+  switchOff(): void {
+    this.kill();
+    this.#queue = [];
+    this.#barred = true;
+    this.serviceFrom = Number.POSITIVE_INFINITY;
+  }
+
+  /** As after an update too: the tasks are back, but Android's service is not. */
+  reboot(): void {
+    this.switchOff();
+    this.#barred = false;
+  }
+
+  /** The driver opens the app. Its screens would open the store, so this does. */
+  async open(): Promise<Runtime["app"]> {
+    this.#barred = false;
+    this.inFront = true;
+    this.wake();
+    const resumed = this.runtime;
+    this.runtime ??= new Runtime(this);
+    this.runtime.headless = false;
+    const { app } = this.runtime;
+    for (const listener of resumed?.appStateListeners ?? []) listener("active");
+    void app.client.open();
+    await this.settle();
+    return app;
+  }
+
+  leave(): void {
+    this.inFront = false;
+    this.#awakeUntil = this.time + IOS_WAKE_MS;
+    for (const listener of this.runtime?.appStateListeners ?? []) listener("background");
+  }
+
+  /** A button on a notification. Android tells the task and the listeners, so one tap can arrive twice. */
+  async tap(noticeId: string, button: string): Promise<void> {
+    const data = { actionIdentifier: button.toLowerCase(), notification: { request: { identifier: noticeId } } };
+    for (const [task, { type }] of this.tasks) if (type === "notification") this.deliver({ task, data });
+    this.wake();
+    if (this.os === "ios") this.tray.lastTap = data;
+    for (const listener of this.runtime?.tapListeners ?? []) listener(data);
+    if (this.os === "ios" && this.quirks.jsOnRelaunch) this.runtime ??= new Runtime(this);
+    await this.settle();
+    await this.runUntil(this.time + 2_000);
+  }
+
+  /** Lets the app's code run until it waits for time to pass. */
+  async settle(): Promise<void> {
+    await setImmediate();
+    while (this.#requests.size > 0) {
+      await Promise.all(this.#requests);
+      await setImmediate();
+    }
+  }
+
+  async runUntil(end: number): Promise<void> {
+    while (this.time < end) {
+      const { gpsOn } = this;
+      const busy = gpsOn || this.time < this.#awakeUntil || this.world.at(this.time + 10_000).mode !== null;
+      const stepMs = Math.min(busy ? 1_000 : 10_000, end - this.time);
+      if (gpsOn) this.gpsMs += stepMs;
+      this.time += stepMs;
+      for (const { source } of this.tasks.values()) source?.tick();
+      this.#giveTurn();
+      this.#dispatch();
+      this.#runTimers();
+      if (this.#stirred) await this.settle();
+      this.#stirred = false;
+      this.tray.showDue(this.clock);
+    }
+  }
+
+  #giveTurn() {
+    if (this.time < this.#turnAt) return;
+    this.#turnAt = this.time + this.chance.spread(15, this.os === "ios" ? 720 : 120) * MINUTE_MS;
+    if (!this.quirks.turns || !this.settings.online || this.#barred) return;
+    for (const [task, { type }] of this.tasks) if (type === "periodic") this.deliver({ task, data: {} });
+  }
+
+  /** Events that are due together overlap: none waits for the one before. */
+  #dispatch() {
+    if (!this.#queue.some(({ at }) => at <= this.time)) return;
+    const cold = !this.#process;
+    this.wake();
+    if (this.os === "ios" && !this.runtime && !this.quirks.jsOnRelaunch) return;
+    if (cold && this.os === "android") this.receiver.lastPassedAt = 0;
+    const due = this.#queue.filter(({ at }) => at <= this.time);
+    this.#queue = this.#queue.filter(({ at }) => at > this.time);
+    this.runtime ??= new Runtime(this);
+    const { runtime } = this;
+    for (const event of due) if (this.tasks.has(event.task)) runtime.handle(event);
+    this.#stirred = true;
+  }
+
+  #runTimers() {
+    const { runtime } = this;
+    if (!runtime) return;
+    const sinceChangeMs = this.time - runtime.changedAt;
+    const inEvent = runtime.unfinished > 0 && sinceChangeMs < HEADLESS_TIMERS_MS;
+    if (this.os === "ios" ? this.isRunning : this.inFront || inEvent) {
+      if (runtime.fireTimers()) this.#stirred = true;
+    } else if (this.os === "android" && runtime.headless && runtime.unfinished === 0) {
+      if (sinceChangeMs >= HEADLESS_LINGER_MS) this.#endRuntime();
+    }
+  }
+
+  #endRuntime() {
+    if (this.runtime) this.runtime.alive = false;
+    this.runtime = null;
+    // SQLite undoes a transaction whose connection is gone. With none open, it refuses.
+    this.database.execAsync("ROLLBACK").catch(() => {});
+  }
+}
