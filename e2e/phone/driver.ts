@@ -10,7 +10,13 @@ export const MONDAY = Date.UTC(2026, 5, 15, 12);
 export const HOME = { lat: 39.7392, lng: -104.9903 };
 
 /** Signs up a new driver, signs in on the phone, and leaves the app. */
-export async function signedInPhone(server: TestServer, os: Os, world: World, chance: Chance, quirks?: Partial<Quirks>) {
+export async function signedInPhone(
+  server: TestServer,
+  os: Os,
+  world: World,
+  chance: Chance,
+  quirks?: Partial<Quirks>,
+) {
   const phone = new FakePhone(os, world, chance, quirks);
   phone.onRequest = () => server.clock.set(phone.time);
   phone.onRequest();
@@ -30,5 +36,11 @@ export async function look(phone: FakePhone) {
   await logbook.load();
   const { drives } = logbook.snapshot();
   const status = app.trackingStatus.snapshot();
-  return { app, logbook, status, drives: drives.toReversed(), offers: app.missingLegs(drives, status.missed, 0) };
+  return {
+    app,
+    logbook,
+    status,
+    drives: drives.toReversed(),
+    offers: app.missingLegs(drives, status.missed, 0),
+  };
 }

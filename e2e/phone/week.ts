@@ -1,6 +1,6 @@
 // A field worker's week on the fake phone, scored against what really happened.
 import type { Drive } from "@team-mileage/client";
-import { DAY_MS, HOUR_MS, MINUTE_MS, type Point } from "@team-mileage/domain";
+import { DAY_MS, HOUR_MS, MINUTE_MS, metresBetween, type Point } from "@team-mileage/domain";
 import type { TestServer } from "@team-mileage/server/testing";
 import { HOME, look, MONDAY, signedInPhone } from "./driver.ts";
 import { Chance } from "./fake/chance.ts";
@@ -89,7 +89,8 @@ function plan(phone: FakePhone, chance: Chance, { eachMorning }: Hardship) {
     .sort((a, b) => a.at - b.at);
 }
 
-const sum = <Item>(items: Item[], of: (item: Item) => number) => items.reduce((total, it) => total + of(it), 0);
+const sum = <Item>(items: Item[], of: (item: Item) => number) =>
+  items.reduce((total, it) => total + of(it), 0);
 const overlapMs = (a: Pick<Trip, "startAt" | "endAt">, b: typeof a) =>
   Math.min(a.endAt, b.endAt) - Math.max(a.startAt, b.startAt);
 
@@ -130,25 +131,38 @@ export async function runWeek(server: TestServer, os: Os, seed: number, hardship
     world.trips.some((trip) => trip.mode === mode && overlapMs(drive.times, trip) > 0);
   const long = truth.filter(({ metres }) => metres > 1_000);
   const recorded = long.filter((trip) => during(trip).length > 0);
+  const lost = long.filter((trip) => during(trip).length === 0 && !isOffered(trip));
+  // From when the car had left the geofence until it next set off, the system told the app nothing.
+  function neverWoke(trip: Trip) {
+    const until = truth.find(({ startAt }) => startAt > trip.startAt)?.startAt ?? world.now;
+    return !phone.toldAt.some(
+      (at) => at < until && at > trip.startAt && metresBetween(world.at(at).point, trip.start) > 150,
+    );
+  }
   const cars = drives.filter(isOf("car"));
   const noticeAt = (drive: Drive) => phone.tray.history.find(({ id }) => id === drive.id)?.at;
 
   return {
     drives: long.length,
     recorded: recorded.length,
-    offered: long.filter((trip) => during(trip).length === 0 && isOffered(trip)).length,
-    doubled: drives.filter((drive, i) => drives.slice(i + 1).some(({ times }) => overlapMs(times, drive.times) > 0))
-      .length,
+    offered: long.length - recorded.length - lost.length,
+    neverWoken: lost.filter(neverWoke).length,
+    lost: lost.filter((trip) => !neverWoke(trip)).length,
+    doubled: drives.filter((drive, i) =>
+      drives.slice(i + 1).some(({ times }) => overlapMs(times, drive.times) > 0),
+    ).length,
     split: long.filter((trip) => during(trip).length > 1).length,
     merged: cars.filter(({ times }) => truth.filter((trip) => overlapMs(times, trip) > 0).length > 1).length,
     /** A bus looks like a car, and is left out of all these. */
     invented: drives.filter((drive) => !isOf("car")(drive) && !isOf("bus")(drive)).length,
     falseOffers: offers.filter(({ after, before }) =>
       world.trips.every(
-        (trip) => !["car", "bus"].includes(trip.mode) || overlapMs({ startAt: after, endAt: before }, trip) <= 0,
+        (trip) =>
+          !["car", "bus"].includes(trip.mode) || overlapMs({ startAt: after, endAt: before }, trip) <= 0,
       ),
     ).length,
-    falseAlarms: phone.tray.history.filter(({ id }) => ["starved", "silence", "fault", "off"].includes(id)).length,
+    falseAlarms: phone.tray.history.filter(({ id }) => ["starved", "silence", "fault", "off"].includes(id))
+      .length,
     trueM: sum(truth, ({ metres }) => metres),
     recordedM: sum(cars, ({ distance }) => distance.metres),
     bridgedM: sum(cars, ({ distance }) => distance.bridgedM ?? 0),
@@ -157,6 +171,6 @@ export async function runWeek(server: TestServer, os: Os, seed: number, hardship
     gpsMs: phone.gpsMs,
     gpsAllowanceMs: gpsAllowanceMs(world.trips),
     kills: phone.kills,
-    DEBUG: { truth, drives, offers, world, phone },
+    DEBUG: { lost: lost.filter((trip) => !neverWoke(trip)), truth, drives, offers, world, phone },
   };
 }

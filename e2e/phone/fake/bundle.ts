@@ -24,7 +24,14 @@ const { output } = await build({
   write: false,
 });
 
-export const runBundle = new Function("require", "exports", "Date", "setTimeout", "clearTimeout", output[0].code);
+export const runBundle = new Function(
+  "require",
+  "exports",
+  "Date",
+  "setTimeout",
+  "clearTimeout",
+  output[0].code,
+);
 
 // Reading the gazetteer takes real time, which the phone's clock knows nothing of.
 await places.nearby({ south: 0, north: 0, west: 0, east: 0 }, 1);

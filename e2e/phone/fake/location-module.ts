@@ -5,7 +5,7 @@ import type { FakePhone } from "./phone.ts";
 import type { Runtime } from "./runtime.ts";
 
 const ACTIVITIES = ["automotive", "cycling", "running", "walking", "stationary", "unknown"];
-const SENSED = { car: "automotive", bus: "automotive", bike: "cycling", walk: "walking" };
+const SENSED = { car: "automotive", bus: "automotive", bike: "cycling", run: "running", walk: "walking" };
 
 export function locationModule(phone: FakePhone, runtime: Runtime) {
   const native = runtime.native.bind(runtime);
@@ -28,7 +28,8 @@ export function locationModule(phone: FakePhone, runtime: Runtime) {
     const wantsService = os === "android" && options.foregroundService !== undefined;
     if (os === "ios" && !settings.locationOn) refuse("ERR_LOCATION_SERVICES_DISABLED");
     if (!allowed()) refuse("ERR_LOCATION_UNAUTHORIZED");
-    if (os === "android" && !wantsService && settings.location !== "always") refuse("ERR_LOCATION_BACKGROUND");
+    if (os === "android" && !wantsService && settings.location !== "always")
+      refuse("ERR_LOCATION_BACKGROUND");
     if (wantsService && !phone.inFront) refuse("ERR_FOREGROUND_SERVICE_START_NOT_ALLOWED");
     phone.tasks.set(name, { type: "location", options, source: new Updates(phone, name, options) });
     if (wantsService) phone.serviceFrom = phone.time;

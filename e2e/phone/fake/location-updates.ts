@@ -12,6 +12,8 @@ export interface UpdateOptions {
 }
 
 const HIGH = 4;
+/** Android's pace for an app with no service. */
+const THROTTLED_MS = 20 * MINUTE_MS;
 /** What Android takes where the options say nothing. */
 const ANDROID_DEFAULTS = {
   gps: { timeInterval: 2_000, distanceInterval: 50 },
@@ -22,8 +24,6 @@ export class Updates {
   readonly usesGps: boolean;
   /** iOS suspends an app whose updates are coarse or filtered. */
   readonly keepsAppRunning: boolean;
-  /** Registered, but delivering nothing until it is started again. */
-  stalled = false;
   readonly #phone: FakePhone;
   readonly #task: string;
   readonly #options: UpdateOptions;
@@ -39,7 +39,8 @@ export class Updates {
     this.#phone = phone;
     this.#task = task;
     const defaults = ANDROID_DEFAULTS[this.usesGps ? "gps" : "coarse"];
-    this.#options = phone.os === "android" ? { ...defaults, ...options } : { ...options, timeInterval: 1_000 };
+    this.#options =
+      phone.os === "android" ? { ...defaults, ...options } : { ...options, timeInterval: 1_000 };
   }
 
   /** The process has started anew, and what waited in its memory is gone. */
@@ -51,7 +52,7 @@ export class Updates {
 
   tick(): void {
     const phone = this.#phone;
-    if (this.stalled || !phone.mayLocate(this.usesGps)) return;
+    if (!phone.mayLocate(this.usesGps)) return;
     if (phone.os === "ios" && this.#isSignificantChange()) {
       phone.wake();
       this.#give(phone.receiver.coarse());
@@ -62,9 +63,11 @@ export class Updates {
       this.#nextAt = phone.time + (this.usesGps ? phone.chance.between(5_000, 30_000) : 3_000);
       this.#give(phone.receiver.cached);
     }
-    if (phone.time < this.#nextAt) return;
     const throttled = phone.os === "android" && !phone.inFront && !phone.hasService;
-    this.#nextAt = phone.time + (throttled ? 20 * MINUTE_MS : (this.#options.timeInterval ?? 0));
+    if (phone.time < this.#nextAt || (throttled && phone.time < phone.receiver.lastLookAt + THROTTLED_MS))
+      return;
+    phone.receiver.lastLookAt = phone.time;
+    this.#nextAt = phone.time + (this.#options.timeInterval ?? 0);
 
     const { point } = phone.world.at(phone.time);
     const filterM = this.#options.distanceInterval ?? 0;
@@ -78,7 +81,9 @@ export class Updates {
   }
 
   get hasFix(): boolean {
-    return this.usesGps && !this.#starting && (this.#lastGivenAt !== null || this.#phone.time >= this.#nextAt);
+    return (
+      this.usesGps && !this.#starting && (this.#lastGivenAt !== null || this.#phone.time >= this.#nextAt)
+    );
   }
 
   /** At least 500 m and five minutes from the last one, and often a good deal further. */

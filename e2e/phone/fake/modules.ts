@@ -1,7 +1,7 @@
 // The Expo modules and React Native, as far as the app's background code uses them.
 import { randomFillSync } from "node:crypto";
-import type { FakePhone } from "./phone.ts";
 import { locationModule } from "./location-module.ts";
+import type { FakePhone } from "./phone.ts";
 import type { Runtime } from "./runtime.ts";
 
 interface NoticeRequest {
@@ -19,7 +19,10 @@ function notificationsModule(phone: FakePhone, runtime: Runtime) {
     getPermissionsAsync: native("permission", () => ({ granted: phone.settings.notifications })),
     setNotificationChannelAsync: native("channel", () => {}),
     setNotificationCategoryAsync: native("category", (id: string, buttons: { buttonTitle: string }[]) => {
-      tray.categories.set(id, buttons.map((button) => button.buttonTitle));
+      tray.categories.set(
+        id,
+        buttons.map((button) => button.buttonTitle),
+      );
     }),
     scheduleNotificationAsync: native("notify", ({ identifier, content, trigger }: NoticeRequest) => {
       const buttons = tray.categories.get(content.categoryIdentifier ?? "") ?? [];
@@ -28,7 +31,10 @@ function notificationsModule(phone: FakePhone, runtime: Runtime) {
     cancelScheduledNotificationAsync: native("cancel", (id: string) => void tray.scheduled.delete(id)),
     dismissNotificationAsync: native("dismiss", (id: string) => void tray.shown.delete(id)),
     dismissAllNotificationsAsync: native("dismiss", () => tray.shown.clear()),
-    registerTaskAsync: native("register", (name: string) => void phone.tasks.set(name, { type: "notification" })),
+    registerTaskAsync: native(
+      "register",
+      (name: string) => void phone.tasks.set(name, { type: "notification" }),
+    ),
     addNotificationResponseReceivedListener: (listener: () => void) => runtime.tapListeners.add(listener),
     getLastNotificationResponse: () => tray.lastTap,
     clearLastNotificationResponse() {
@@ -58,9 +64,18 @@ function storageModules(phone: FakePhone, runtime: Runtime) {
       })),
     },
     "expo-secure-store": {
-      getItemAsync: native("keychain", unlocked((key: string) => keychain.get(key) ?? null)),
-      setItemAsync: native("keychain", unlocked((key: string, value: string) => void keychain.set(key, value))),
-      deleteItemAsync: native("keychain", unlocked((key: string) => void keychain.delete(key))),
+      getItemAsync: native(
+        "keychain",
+        unlocked((key: string) => keychain.get(key) ?? null),
+      ),
+      setItemAsync: native(
+        "keychain",
+        unlocked((key: string, value: string) => void keychain.set(key, value)),
+      ),
+      deleteItemAsync: native(
+        "keychain",
+        unlocked((key: string) => void keychain.delete(key)),
+      ),
     },
   };
 }
@@ -111,12 +126,12 @@ export function expoModules(phone: FakePhone, runtime: Runtime) {
       Pedometer: {
         getStepCountAsync: native("steps", (from: Date, to: Date) => {
           if (phone.os === "android" || !settings.motion) throw new Error("Step counts are not available");
-          let metres = 0;
+          let steps = 0;
           for (let time = from.getTime(); time < to.getTime(); time += 1000) {
             const { mode, speed } = phone.world.at(time - phone.clockOffsetMs);
-            if (mode === "walk") metres += speed;
+            steps += mode === "walk" ? speed / 0.75 : mode === "run" ? speed / 1.7 : 0;
           }
-          return { steps: Math.round(metres / 0.75) };
+          return { steps: Math.round(steps) };
         }),
       },
     },

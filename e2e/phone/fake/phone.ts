@@ -21,6 +21,8 @@ const QUIRKS = {
   serviceRestarts: true,
   /** The periodic background task runs at all. */
   turns: true,
+  /** JavaScript's timers fire when they may. If not, the app acts on events alone. */
+  timersRun: true,
   motionSilent: false,
   /** The share of geofence exits that never come. */
   lostExits: 0.1,
@@ -80,6 +82,8 @@ export class FakePhone {
   gpsMs = 0;
   kills = 0;
   geocoded = 0;
+  /** When the app's code was handed a location or a geofence's event. */
+  readonly toldAt: number[] = [];
   /** What task handlers have thrown. */
   readonly uncaught: unknown[] = [];
 
@@ -229,7 +233,10 @@ export class FakePhone {
 
   /** A button on a notification. Android tells the task and the listeners, so one tap can arrive twice. */
   async tap(noticeId: string, button: string): Promise<void> {
-    const data = { actionIdentifier: button.toLowerCase(), notification: { request: { identifier: noticeId } } };
+    const data = {
+      actionIdentifier: button.toLowerCase(),
+      notification: { request: { identifier: noticeId } },
+    };
     for (const [task, { type }] of this.tasks) if (type === "notification") this.deliver({ task, data });
     this.wake();
     if (this.os === "ios") this.tray.lastTap = data;
@@ -284,6 +291,7 @@ export class FakePhone {
     this.runtime ??= new Runtime(this);
     const { runtime } = this;
     for (const event of due) if (this.tasks.has(event.task)) runtime.handle(event);
+    if (due.some(({ task }) => this.tasks.get(task)?.source)) this.toldAt.push(this.time);
     this.#stirred = true;
   }
 
@@ -293,7 +301,7 @@ export class FakePhone {
     const sinceChangeMs = this.time - runtime.changedAt;
     const inEvent = runtime.unfinished > 0 && sinceChangeMs < HEADLESS_TIMERS_MS;
     if (this.os === "ios" ? this.isRunning : this.inFront || inEvent) {
-      if (runtime.fireTimers()) this.#stirred = true;
+      if (this.quirks.timersRun && runtime.fireTimers()) this.#stirred = true;
     } else if (this.os === "android" && runtime.headless && runtime.unfinished === 0) {
       if (sinceChangeMs >= HEADLESS_LINGER_MS) this.#endRuntime();
     }

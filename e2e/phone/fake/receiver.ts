@@ -13,6 +13,7 @@ export class Receiver {
   cached: Location | null = null;
   /** Android passes on no fix that is not newer than the last one given to any task. */
   lastPassedAt = 0;
+  lastLookAt = 0;
   /** When GPS gave a fix. */
   readonly exactAt: number[] = [];
   readonly #phone: FakePhone;
@@ -46,7 +47,12 @@ export class Receiver {
     if (world.at(time).sky === "none") return null;
     const accuracy = settings.precise ? chance.spread(50, 3_000) : 3_000;
     // A stated accuracy holds the truth two times in three.
-    return this.#locate((chance.normal() * accuracy) / 1.5, (chance.normal() * accuracy) / 1.5, accuracy, null);
+    return this.#locate(
+      (chance.normal() * accuracy) / 1.5,
+      (chance.normal() * accuracy) / 1.5,
+      accuracy,
+      null,
+    );
   }
 
   #locate(northM: number, eastM: number, accuracy: number | null, speed: number | null): Location {

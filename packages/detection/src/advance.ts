@@ -1,6 +1,6 @@
 import type { Fix } from "./fix.ts";
 import { follow, takeFix } from "./follow.ts";
-import { isCoarse, isFast } from "./movement.ts";
+import { accuracyOf, isFast } from "./movement.ts";
 import { check, end, forgetPosition, open, settle } from "./outing.ts";
 import { isReachable, isWellFormed } from "./screening.ts";
 import type { DetectorState } from "./state.ts";
@@ -11,7 +11,7 @@ import { THRESHOLDS } from "./thresholds.ts";
 export type DetectorEvent = {
   now: number;
 } & ( // In any order, late or repeated. They are judged by their own times, since more may be on their way.
-  | { type: "fixes"; fixes: readonly Fix[] }
+  | { type: "fixes"; fixes: readonly Fix[]; live?: boolean }
   // Time has passed: ends a drive whose last movement is old enough.
   | { type: "time" }
   // A reason to look, such as a geofence exit.
@@ -38,8 +38,10 @@ export function advance(before: DetectorState, event: DetectorEvent): Advance {
     for (const given of event.fixes.filter(isWellFormed).sort((a, b) => a.ts - b.ts)) {
       const fix = stamp(state, given);
       if (fix.ts > now + THRESHOLDS.clockSlackMs) continue;
-      if (!isCoarse(fix)) track.push(fix);
-      takeFix(state, fix);
+      const coarse =
+        accuracyOf(fix) > (event.live && awaitsGps(state, fix.ts) ? THRESHOLDS.wifiM : THRESHOLDS.coarseM);
+      if (!coarse) track.push(fix);
+      takeFix(state, fix, coarse);
     }
     return { state, track };
   }
@@ -53,6 +55,12 @@ export function advance(before: DetectorState, event: DetectorEvent): Advance {
   if (event.type === "start") pressStart(state, now);
   if (event.type === "stop") pressStop(state);
   return { state, track };
+}
+
+/** On a `live` phone, whose GPS follows `statusOf`: whether it is off, or has only just been switched on. */
+function awaitsGps({ stay, outing, checkUntil }: DetectorState, at: number): boolean {
+  const wokeAt = checkUntil - THRESHOLDS.checkMs;
+  return stay !== null && !outing && (at >= checkUntil || at < wokeAt + THRESHOLDS.warmUpMs);
 }
 
 function pressStart(state: DetectorState, now: number): void {

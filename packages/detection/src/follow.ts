@@ -4,7 +4,6 @@ import {
   accuracyOf,
   certainMetres,
   hasMoved,
-  isCoarse,
   isDriven,
   isFast,
   isHole,
@@ -19,10 +18,10 @@ import type { DetectorState } from "./state.ts";
 import { restsAt, wentSilent } from "./status.ts";
 import { THRESHOLDS } from "./thresholds.ts";
 
-export function takeFix(state: DetectorState, fix: Fix): void {
+export function takeFix(state: DetectorState, fix: Fix, coarse: boolean): void {
   const newest = state.leap ?? state.last;
   if (fix.ts < state.endedAt || (newest && fix.ts <= newest.ts)) return;
-  if (isCoarse(fix)) {
+  if (coarse) {
     takeCoarseFix(state, fix);
     return;
   }

@@ -1,6 +1,6 @@
 import { metresBetween } from "@team-mileage/domain";
 import type { Fix } from "./fix.ts";
-import { accuracyOf, certainMetres, isDriven, isOnFoot } from "./movement.ts";
+import { accuracyOf, certainMetres, isDriven, isOnFoot, speedBetween } from "./movement.ts";
 import { pairs } from "./series.ts";
 import { type Step, stepsOf } from "./steps.ts";
 import { THRESHOLDS } from "./thresholds.ts";
@@ -57,7 +57,9 @@ function legOf(track: Fix[], run: Step[], isFirst: boolean): Leg {
   const opening = run[0] as Step;
   // A hole that opens the first leg holds the rest before the drive as well, so it is left to `beginningOf`.
   const first = standstill(track, opening.hole && !isFirst ? opening.fromIndex : opening.toIndex, -1);
-  const last = standstill(track, (run.at(-1) as Step).toIndex, 1);
+  // The sensors still say automotive for the first minute of the walk from the car.
+  const closing = run.findLast(({ from, to }) => speedBetween(from, to) > THRESHOLDS.walkingSpeed);
+  const last = standstill(track, (closing ?? (run.at(-1) as Step)).toIndex, 1);
   // Some phones report a speed of 0 whenever they have none.
   const knowsSpeed = run.filter(({ to }) => (to.speed ?? 0) > 0).length > 0.8 * run.length;
   if (!knowsSpeed) return { first, last };

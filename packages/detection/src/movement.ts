@@ -8,7 +8,6 @@ const USUAL_ACCURACY_M = 10;
 export const accuracyOf = ({ accuracy }: Fix) =>
   accuracy !== null && accuracy > 0 ? accuracy : USUAL_ACCURACY_M;
 export const pointOf = ({ lat, lng }: Point): Point => ({ lat, lng });
-export const isCoarse = (fix: Fix) => accuracyOf(fix) > THRESHOLDS.coarseM;
 export const isOnFoot = ({ activity }: Fix) => activity === "walking" || activity === "running";
 
 export const secondsBetween = (a: Fix, b: Fix) => (b.ts - a.ts) / 1000;
@@ -28,14 +27,15 @@ export const isSharper = (fix: Fix, than: Fix) => accuracyOf(fix) * 2 < accuracy
 export const isHole = (a: Fix, b: Fix) =>
   b.ts - a.ts > THRESHOLDS.holeMs && certainMetres(a, b) > THRESHOLDS.fenceM;
 
-/** Whether a step was made at a vehicle's pace. A vague position can make a walker look fast. */
+/** Whether a step was made at a vehicle's pace. A vague position can make a phone on foot or at rest look fast. */
 export function isFast(a: Fix, b: Fix): boolean {
   if (b.ts - a.ts > THRESHOLDS.longestHoleMs) return false;
   if ((b.speed ?? 0) > THRESHOLDS.drivingSpeed && b.ts - a.ts <= THRESHOLDS.holeMs) return true;
-  const metres = isOnFoot(b) ? certainMetres(a, b) : metresBetween(a, b);
+  const metres = isOnFoot(b) || b.activity === "stationary" ? certainMetres(a, b) : metresBetween(a, b);
   return metres / secondsBetween(a, b) > THRESHOLDS.drivingSpeed;
 }
 
-/** Whether a step was made in a vehicle, at any pace. */
+/** Whether a step was made in a vehicle, at any pace. The sensors' word does not make a drive of indoor drift. */
 export const isDriven = (a: Fix, b: Fix) =>
-  isFast(a, b) || (b.activity === "automotive" && b.ts - a.ts < THRESHOLDS.stopAfterMs);
+  isFast(a, b) ||
+  (b.activity === "automotive" && accuracyOf(b) < THRESHOLDS.stepM && b.ts - a.ts < THRESHOLDS.stopAfterMs);

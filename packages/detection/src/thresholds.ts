@@ -30,6 +30,9 @@ export const THRESHOLDS = {
 
   /** A vaguer fix comes from cell towers: it can wake the detector, but measures nothing. */
   coarseM: 250,
+  /** The same until GPS has warmed up: Wi-Fi's first fixes on the road would carry the resting place along. */
+  wifiM: 50,
+  warmUpMs: 45_000,
   /** The least movement that counts, however exact two fixes claim to be. */
   stepM: 30,
   /** A phone that stays this close, beyond its stated error, is at rest. */

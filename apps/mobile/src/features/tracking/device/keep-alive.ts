@@ -7,8 +7,13 @@ import { Platform } from "react-native";
 /** Leaves time for a five-minute stop within the ten. They start anew once no event is unfinished. */
 const RENEW_MS = 4 * MINUTE_MS;
 const LONGEST_MS = 9.5 * MINUTE_MS;
+/** For overlapping events to finish before the next is held. */
+const PAUSE_MS = 3_000;
+/** Once GPS is off, the drive is still being named and sent. */
+const FILING_MS = 15_000;
 
 let wanted = false;
+let releasedAt = 0;
 let hold: { since: number; timer: ReturnType<typeof setTimeout>; finish(): void } | null = null;
 
 function release() {
@@ -16,13 +21,13 @@ function release() {
   clearTimeout(hold.timer);
   hold.finish();
   hold = null;
+  releasedAt = Date.now();
 }
 
-/** Once GPS is off, the event stays open a little longer: the drive is still being named and sent. */
 export function wantTimers(gpsOn: boolean): void {
-  if (wanted && !gpsOn && hold) {
+  if (hold && wanted !== gpsOn) {
     clearTimeout(hold.timer);
-    hold.timer = setTimeout(release, 15_000);
+    hold.timer = setTimeout(release, gpsOn ? hold.since + LONGEST_MS - Date.now() : FILING_MS);
   }
   wanted = gpsOn;
 }
@@ -32,7 +37,7 @@ export async function keepTimersAlive(): Promise<void> {
   if (Platform.OS !== "android") return;
   if (hold) {
     if (Math.abs(Date.now() - hold.since) > RENEW_MS) release();
-  } else if (wanted) {
+  } else if (wanted && Math.abs(Date.now() - releasedAt) > PAUSE_MS) {
     await new Promise<void>((finish) => {
       hold = { since: Date.now(), timer: setTimeout(release, LONGEST_MS), finish };
     });

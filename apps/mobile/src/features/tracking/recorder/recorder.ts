@@ -9,7 +9,7 @@ import { device } from "../device/device";
 import { blockerOf } from "../settings-check";
 import { classifyFromNotice, fileFinishedDrives } from "./after-drive";
 import { addToLog, kindOf } from "./event-log";
-import { type Journal, withEvent } from "./journal";
+import { withEvent } from "./journal";
 import { IDLE, trackingStatus } from "./status";
 import { type Step, step, steps } from "./step";
 import { warnOfFault, withdrawWarnings } from "./warnings";
@@ -48,14 +48,14 @@ async function attend(work: (logbook: Logbook) => Promise<unknown>): Promise<voi
 }
 
 /** A step, then what follows from it: the next look at the clock, and drives to file. */
-async function run(logbook: Logbook, given: Step): Promise<Journal> {
+async function run(logbook: Logbook, given: Step): Promise<void> {
   const journal = await step(logbook, given);
-  const { settleAt } = statusOf(journal.detector);
+  // Late fixes can leave an outing open whose end is already past.
+  const settleAt = statusOf(journal.detector).settleAt ?? (journal.detector.outing && Date.now());
   clearTimeout(timer);
   // Only a backup, for when no fix comes: timers stand still while the app is suspended.
   if (settleAt !== null) timer = setTimeout(settle, Math.max(settleAt - Date.now(), LEAST_WAIT_MS));
   if (journal.finished.length > 0 || journal.newNights.length > 0) await fileFinishedDrives(logbook);
-  return journal;
 }
 
 type Happening = DetectorEvent extends infer Event
@@ -71,14 +71,18 @@ const taking =
 
 const settle = () => attend((logbook) => run(logbook, { change: taking({ type: "time" }) }));
 
-async function takeFixes(logbook: Logbook, fixes: Fix[]) {
-  const { detector } = await run(logbook, { change: taking({ type: "fixes", fixes }) });
+async function senseMotion(logbook: Logbook) {
   const now = Date.now();
-  const fresh = fixes.some(({ ts }) => Math.abs(now - ts) < LEAST_WAIT_MS);
-  if (!fresh || statusOf(detector).gps === "parked" || Math.abs(now - motionReadAt) < MINUTE_MS) return;
+  if (trackingStatus.snapshot().gps === "parked" || Math.abs(now - motionReadAt) < MINUTE_MS) return;
   motionReadAt = now;
   const activity = await device.readMotion();
   if (activity) await run(logbook, { change: taking({ type: "motion", activity }) });
+}
+
+async function takeFixes(logbook: Logbook, fixes: Fix[]) {
+  await run(logbook, { change: taking({ type: "fixes", fixes, live: true }) });
+  // What the sensors say now is nothing to fixes that come late.
+  if (fixes.some(({ ts }) => Math.abs(Date.now() - ts) < LEAST_WAIT_MS)) await senseMotion(logbook);
 }
 
 /** The system sends no word of a changed setting, so each wake looks again. It also ends a drive that is over. */
@@ -110,7 +114,11 @@ async function review(logbook: Logbook, { log, restart, look }: Omit<Step, "chan
 
 export const listener: Listener = {
   fixes: (fixes) => attend((logbook) => takeFixes(logbook, fixes)),
-  leftFence: () => attend((logbook) => review(logbook, { log: "Left the resting place", look: true })),
+  leftFence: () =>
+    attend(async (logbook) => {
+      await review(logbook, { log: "Left the resting place", look: true });
+      await senseMotion(logbook);
+    }),
   failed: (code) => attend((logbook) => review(logbook, { log: `Location error ${code}` })),
   answered: (id, answer) => attend((logbook) => classifyFromNotice(logbook, id, answer)),
   turn: () =>

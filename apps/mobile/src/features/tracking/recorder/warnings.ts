@@ -38,6 +38,9 @@ export async function warnAbout(logbook: Logbook, before: Journal, after: Journa
 async function watchForStarving(before: Journal, after: Journal) {
   const [was, is] = [statusOf(before.detector).gps, statusOf(after.detector).gps];
   const sinceLastFix = (after.lastFixAt ?? 0) - (before.lastFixAt ?? 0);
+  const { motion } = after.detector;
+  // Underground no fix comes either, but there the phone lies still.
+  const liesStill = motion?.activity === "stationary" && motion.at !== before.detector.motion?.at;
   if (was === "parked" && is !== "parked") {
     await device.notify({
       id: IDS.starved,
@@ -45,7 +48,7 @@ async function watchForStarving(before: Journal, after: Journal) {
       body: "The phone is holding back its location until you do.",
       at: Date.now() + THRESHOLDS.checkMs,
     });
-  } else if (was !== "parked" && sinceLastFix > 0 && sinceLastFix < ON_TIME_MS) {
+  } else if (liesStill || (was !== "parked" && sinceLastFix > 0 && sinceLastFix < ON_TIME_MS)) {
     await device.withdraw(IDS.starved);
   }
 }

@@ -1,0 +1,77 @@
+import { offset } from "@team-mileage/detection/testing";
+import { expect, test } from "vitest";
+import { expectAccessible, screenshot, useApp } from "../support/index.ts";
+
+const { server, open } = await useApp();
+const DENVER = { lat: 39.7392, lng: -104.9903 };
+const positionAt = (northM: number) => {
+  const { lat, lng } = offset(DENVER, northM, 0);
+  return { latitude: lat, longitude: lng, accuracy: 5 };
+};
+
+test("acceptance check 11: location refused", async () => {
+  const driver = await server.signUp();
+  const page = await open("drives", { as: driver, permissions: [] });
+  const banner = page.getByRole("status").filter({ hasText: "Automatic detection is off" });
+  await banner.waitFor();
+  await screenshot(page, "tracking-refused");
+  await page.getByRole("button", { name: "Start recording" }).click();
+  await page.getByText("Recording needs your precise location.").waitFor();
+
+  // ADD_MANUAL
+  await banner.waitFor();
+  await expect.poll(async () => (await driver.get("/drives")).items).toMatchObject([{ distance: "10.00" }]);
+});
+
+test("a browser says once that it cannot record by itself, and records between Start and Stop", async () => {
+  const driver = await server.signUp();
+  const page = await open("drives", { as: driver, permissions: ["geolocation"], geolocation: positionAt(0) });
+  const note = page.getByText("Drives record themselves in the phone app.");
+  await note.waitFor();
+  await screenshot(page, "tracking-browser-note");
+  await page.getByRole("button", { name: "Got it" }).click();
+
+  await page.getByRole("button", { name: "Start recording" }).click();
+  await page.getByText("Keep this page open until you press Stop.").waitFor();
+  // Positions carry the real time, so this is a short drive at a motorway's speed.
+  for (let metres = 10; metres <= 200; metres += 10) {
+    await page.waitForTimeout(250);
+    await page.context().setGeolocation(positionAt(metres));
+    if (metres === 100) await page.reload();
+  }
+  await screenshot(page, "tracking-recording");
+  await page.getByRole("button", { name: "Stop recording" }).click();
+  await expect.poll(async () => (await driver.get("/drives")).items, { timeout: 20_000 }).toHaveLength(1);
+  const [drive] = (await driver.get("/drives")).items;
+  expect(drive).toMatchObject({ status: "unclassified", basis: "recorded" });
+  expect(Number(drive.distance)).toBeGreaterThan(0.1);
+  expect(Number(drive.distance)).toBeLessThan(0.14);
+  expect(await note.count()).toBe(0);
+
+  await page.getByRole("tab", { name: "Settings" }).click();
+  await page.getByRole("button", { name: "Tracking health" }).click();
+  await page.getByText("Stop pressed").waitFor();
+  await expectAccessible(page);
+  await screenshot(page, "tracking-health");
+  const [download] = await Promise.all([
+    page.waitForEvent("download"),
+    page.getByRole("button", { name: "Export the event log" }).click(),
+  ]);
+  const log = Buffer.concat(await (await download.createReadStream()).toArray()).toString();
+  expect(log).toMatch(/Start pressed.*Stop pressed/s);
+  expect(log).not.toMatch(/39\.7|104\.9|Denver/);
+});
+
+test("a leg that is missing between two recorded drives is offered, and can be declined", async () => {
+  const driver = await server.signUp();
+  // SEED_GAP
+  const page = await open("drives", { as: driver });
+  await page.getByText("Nothing was recorded from Client to Home.").waitFor();
+  await screenshot(page, "tracking-missing-leg");
+  await page.getByRole("button", { name: "Add the missing drive" }).click();
+  await page.getByRole("heading", { name: /Add a drive/ }).waitFor();
+  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByRole("button", { name: "I didn't drive" }).click();
+  await page.getByText("A drive may be missing").waitFor({ state: "hidden" });
+  expect((await driver.get("/drives")).items).toHaveLength(2);
+});
