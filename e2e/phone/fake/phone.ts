@@ -147,7 +147,7 @@ export class FakePhone {
       const text = await response.text();
       return { ok, status, headers, text: async () => text, json: async () => JSON.parse(text) };
     });
-    const tracked = request.catch(() => {}).then(() => this.#requests.delete(tracked));
+    const tracked: Promise<unknown> = request.catch(() => {}).then(() => this.#requests.delete(tracked));
     this.#requests.add(tracked);
     return request;
   };

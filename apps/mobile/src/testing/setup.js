@@ -10,6 +10,22 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
+// Both throw on import under the Android preset.
+jest.mock("expo-sensors", () => ({}));
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: {},
+  SchedulableTriggerInputTypes: {},
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  registerTaskAsync: jest.fn(),
+  setNotificationCategoryAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+}));
+
 jest.mock("../platform/store", () => ({ store: require("@team-mileage/client/testing").nodeStore() }));
 
 // The bottom sheet passes dependency lists that only the web needs, and Reanimated says so each time.

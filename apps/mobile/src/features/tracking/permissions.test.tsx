@@ -18,7 +18,6 @@ jest.mock("expo/fetch", () => ({ fetch: jest.fn() }));
 jest.mock("../../navigation/navigate");
 jest.mock("expo-location");
 jest.mock("expo-battery");
-jest.mock("expo-notifications");
 jest.mock("expo-intent-launcher");
 jest.mock("expo-background-task");
 jest.mock("expo-task-manager", () => ({ getRegisteredTasksAsync: async () => [] }));

@@ -71,7 +71,7 @@ export function TrackingNotices() {
     <Stack gap="sm">
       {fault && !off && <Banner tone="danger" title="Drives are not being recorded" message={fault} />}
       {off && <DetectionOffBanner blocker={off} fixable />}
-      <InProgress />
+      {recording && <InProgress />}
       {silent && (
         <Banner
           title={SILENCE.title}
