@@ -14,7 +14,7 @@ import { Log } from "./log";
 import { LogControls } from "./log-controls";
 import type { LogView } from "./log-filter";
 import { MonthSummary } from "./month-summary";
-import { AttentionNotice, RepricedNotice, SyncNotice } from "./notices";
+import { AttentionNotice, ReportReminder, RepricedNotice, SyncNotice } from "./notices";
 import { SelectionBar } from "./selection-bar";
 import { ToClassify } from "./to-classify";
 import { useLogFilter } from "./use-log-filter";
@@ -63,6 +63,7 @@ export default function DrivesScreen({ params }: ScreenProps<"Drives">) {
       <SyncNotice />
       <AttentionNotice />
       <RepricedNotice />
+      <ReportReminder />
     </>
   );
   const actions = (

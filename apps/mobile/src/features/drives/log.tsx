@@ -10,6 +10,9 @@ import type { Suggestions } from "./use-suggestions";
 /** The list lays out every line that it is given on each change, so it is given them as they are reached. */
 const PAGE = 100;
 
+/** An empty list that is covered and shown again asks about a line that is not there. */
+const isDrive = (line?: Day | Drive): line is Drive => !!line && "id" in line;
+
 interface LogProps {
   drives: readonly Drive[];
   suggestions: Suggestions;
@@ -46,10 +49,10 @@ export function Log({ drives, suggestions, selection, openId, header, footer, on
           if (above.current.selecting === !!selection) above.current.offset = nativeEvent.contentOffset.y;
         }}
         data={lines}
-        keyExtractor={(line) => ("id" in line ? line.id : line.date)}
-        getItemType={(line) => ("id" in line ? "drive" : "day")}
+        keyExtractor={(line) => (isDrive(line) ? line.id : line?.date)}
+        getItemType={(line) => (isDrive(line) ? "drive" : "day")}
         renderItem={({ item }) =>
-          "id" in item ? (
+          isDrive(item) ? (
             <DriveRow
               drive={item}
               suggestion={suggestions.get(item.id)}

@@ -1,7 +1,9 @@
+import { DAY_MS, type Page, REPORT_NAMES, type UpcomingReport } from "@team-mileage/domain";
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import CloudOff from "lucide-react-native/icons/cloud-off";
-import { useLogbook, useSnapshot, useSyncStatus } from "../../data";
+import { useLogbook, useServerRead, useSnapshot, useSyncStatus } from "../../data";
 import { navigate } from "../../navigation/navigate";
-import { Banner, countText, dateText, moneyText, toastError } from "../../ui";
+import { Banner, countText, dateText, instantText, moneyText, toastError } from "../../ui";
 
 /** Says when changes are not reaching the server. While all is well it says nothing. */
 export function SyncNotice() {
@@ -52,4 +54,27 @@ export function RepricedNotice() {
       action={{ label: "Got it", onPress: dismiss }}
     />
   );
+}
+
+const REMIND_MS = 3 * DAY_MS;
+
+/** In the last days before a report is mailed, counts the drives that it would go without. */
+export function ReportReminder() {
+  const pile = useSnapshot(({ unclassified }) => unclassified);
+  const { data } = useServerRead<Page<UpcomingReport>>("/report-jobs/upcoming");
+  for (const { period, from, to, dueAt } of data?.items ?? []) {
+    const due = Date.parse(dueAt);
+    if (due < Date.now() || due > Date.now() + REMIND_MS) continue;
+    const left = pile.filter(({ date }) => date >= from && date <= to).length;
+    if (left === 0) continue;
+    const report = `${REPORT_NAMES[period].toLowerCase()} report goes out ${instantText(due)}`;
+    return (
+      <Banner
+        tone="neutral"
+        icon={CalendarClock}
+        message={`Classify ${countText(left, "drive")} before the ${report}.`}
+      />
+    );
+  }
+  return null;
 }
