@@ -12,7 +12,8 @@ function syncWith(answer: (options: ExchangeOptions) => Promise<boolean>) {
   const exchange = vi.fn(answer);
   return { exchange, sync: new Sync(nodePlatform(), exchange) };
 }
-const waiting = (count: number) => ({ waiting: count, more: false, lastSyncAt: null }) as Progress;
+const waiting = (count: number, changes = count) =>
+  ({ changes, waiting: count, more: false, lastSyncAt: null }) as Progress;
 const replyOf =
   (status: number, headers = {}) =>
   async () => {
@@ -58,6 +59,16 @@ test("a request that hangs is given up as soon as the network returns", async ()
   sync.start();
   await vi.advanceTimersByTimeAsync(3_000);
   expect((await sync.syncNow()).connection).toBe("online");
+});
+
+test("a change made just as the last one is answered goes at once, not with the next poll", async () => {
+  const { sync, exchange } = syncWith(async () => false);
+  sync.observe(waiting(1));
+  sync.start();
+  await vi.advanceTimersByTimeAsync(1_000);
+  sync.observe(waiting(1, 2));
+  await vi.advanceTimersByTimeAsync(1_000);
+  expect(exchange).toHaveBeenCalledTimes(2);
 });
 
 test("a run of changes goes in one request, and a stopped sync sets no timer", async () => {

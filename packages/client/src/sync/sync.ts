@@ -49,6 +49,7 @@ export class Sync implements Observable<SyncStatus> {
   #request: { sentAt: number; controller: AbortController } | undefined;
   /** Someone asked while a request was under way, whose reply may be too old for them. */
   #again = false;
+  #changesSeen = 0;
   #failures = 0;
   #batchSize = BATCH_SIZE;
   #cancelTimer = () => {};
@@ -86,8 +87,10 @@ export class Sync implements Observable<SyncStatus> {
   }
 
   /** Takes note of a commit, by this tab or another. */
-  observe({ waiting, more, lastSyncAt }: Progress): void {
-    const grew = waiting > this.snapshot().waiting;
+  observe({ changes, waiting, more, lastSyncAt }: Progress): void {
+    // Not `waiting`: a reply and a new change that are read together leave that as it was.
+    const grew = changes > this.#changesSeen && waiting > 0;
+    this.#changesSeen = changes;
     this.#status.update({ waiting, pulling: more, lastSyncAt });
     if (!grew) return;
     if (this.#running) this.#again = true;
