@@ -1,6 +1,6 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { type Glyph, Icon } from "./icon";
 import { Text } from "./text";
 import { size, space, themedStyles } from "./theme";
@@ -21,14 +21,24 @@ interface RowProps {
   trailing?: ReactNode;
 }
 
+/** From this text size on, a name and its figure no longer fit side by side. */
+const STACKED_FROM = 1.5;
+
 /** A ruled line of the index: the name on the left, the figure on the right. */
 export function Row({ title, detail, value, icon, onPress, current, leading, trailing }: RowProps) {
   const styles = useStyles();
+  const stacked = useWindowDimensions().fontScale >= STACKED_FROM;
+  const figure = (
+    <View style={stacked ? styles.valueBeneath : styles.value}>
+      {typeof value === "string" ? <Text align={stacked ? "left" : "right"}>{value}</Text> : value}
+    </View>
+  );
   const content = (
     <>
       {icon && <Icon glyph={icon} color="textMuted" />}
       <View style={styles.words}>
         <Text strong={current}>{title}</Text>
+        {stacked && figure}
         {typeof detail === "string" ? (
           <Text variant="caption" color="textMuted">
             {detail}
@@ -37,9 +47,7 @@ export function Row({ title, detail, value, icon, onPress, current, leading, tra
           detail
         )}
       </View>
-      <View style={styles.value}>
-        {typeof value === "string" ? <Text align="right">{value}</Text> : value}
-      </View>
+      {!stacked && figure}
       {onPress && !trailing && <Icon glyph={ChevronRight} color="textMuted" size={18} />}
     </>
   );
@@ -77,5 +85,6 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.md,
   },
   words: { flex: 1, gap: 2 },
+  valueBeneath: { alignItems: "flex-start" },
   value: { maxWidth: "50%" },
 }));

@@ -1,7 +1,8 @@
 import type { HistoryEntry } from "@team-mileage/domain";
 import { useEffect } from "react";
+import { StyleSheet, View } from "react-native";
 import { ServerRead, useAccount, useServerRead, useSyncStatus } from "../../data";
-import { instantText, Row, Section } from "../../ui";
+import { instantText, Row, Section, space } from "../../ui";
 import { ACTIONS, changeText } from "./history-text";
 import type { DriveProps } from "./use-drive-edit";
 
@@ -29,16 +30,22 @@ export function DriveHistory({ drive }: DriveProps) {
   );
 
   return (
-    <Section title="History">
-      {unsent && <Row title="Changed on this device" detail="It joins the history once the server has it." />}
-      {offline && !read.data && !unsent && (
-        <Row title="Not loaded" detail="The history needs a connection." />
-      )}
-      {(read.data || !(offline || unsent)) && (
-        <ServerRead read={read} what="the history">
-          {({ items }) => items.map(entryRow).reverse()}
-        </ServerRead>
+    <Section
+      title="History"
+      note={unsent ? "What you changed on this device joins the history once the server has it." : undefined}
+    >
+      {!read.data && (offline || unsent) ? (
+        <Row title={unsent ? "Not on the server yet" : "The history needs a connection"} />
+      ) : (
+        <View style={styles.labelLast}>
+          <ServerRead read={read} what="the history">
+            {({ items }) => <View>{items.map(entryRow).reverse()}</View>}
+          </ServerRead>
+        </View>
       )}
     </Section>
   );
 }
+
+// The "offline" label would otherwise part the rows from their heading.
+const styles = StyleSheet.create({ labelLast: { flexDirection: "column-reverse", gap: space.sm } });

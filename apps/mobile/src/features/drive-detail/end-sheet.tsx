@@ -5,7 +5,7 @@ import { Controller, useWatch } from "react-hook-form";
 import { lazy, object } from "yup";
 import { useAccount, useFavorites, useLogbook } from "../../data";
 import { Banner, FormSubmit, FormSwitch, FormText, Sheet, toast, useForm } from "../../ui";
-import { favoritePlace } from "../favorites/favorite-place";
+import { favoritePlace, suggestedName } from "../favorites/favorite-place";
 import { FavoriteSheet } from "../favorites/favorite-sheet";
 import { type DistanceEntry, distanceEntryRule, NO_DISTANCE } from "../places/distance-entry";
 import { DistanceField } from "../places/distance-field";
@@ -67,13 +67,14 @@ export function EndSheet({ drive, which, onClose }: DriveSheetProps & { which: W
 
   function choose(chosen: Place, source: PlaceSource) {
     const changed = changedEnd(drive, was, chosen, source);
+    const name = form.getValues("name");
     const known = favoriteAt(changed.place, favorites);
     form.reset(
       {
         ...changed,
         distance: NO_DISTANCE,
         keep: !known,
-        name: form.getValues("name") || (chosen.address.split(",")[0] ?? ""),
+        name: name === suggestedName(place) || name === "" ? suggestedName(chosen) : name,
         private: changed.place.private || !!known?.private,
       },
       { keepDefaultValues: true },

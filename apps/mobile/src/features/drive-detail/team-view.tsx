@@ -3,7 +3,7 @@ import { favoriteAt, sharedLabel } from "@team-mileage/domain";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import { useAccount, useFavorites, useLogbook, useSnapshot } from "../../data";
 import { Card, Ends, Row, Section, Stack, SwitchField, toast, toastError } from "../../ui";
-import { favoritePlace } from "../favorites/favorite-place";
+import { favoritePlace, suggestedName } from "../favorites/favorite-place";
 import type { Which } from "./end-sheet";
 import type { DriveProps } from "./use-drive-edit";
 
@@ -52,7 +52,7 @@ function TownOnly({ drive, which }: DriveProps & { which: Which }) {
 
   async function hide(): Promise<Undoable[]> {
     if (favorite) return [await logbook.editFavorite(favorite.id, { private: true })];
-    const name = place.address.split(",")[0]?.slice(0, 100).trim() || "Private place";
+    const name = suggestedName(place) || "Private place";
     return [
       await logbook.addFavorite({ name, private: true, ...(await favoritePlace(place)) }),
       await logbook.editDrive(drive.id, { [which]: { ...place, private: true } }),

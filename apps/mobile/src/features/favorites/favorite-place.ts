@@ -1,5 +1,9 @@
-import { type FavoriteFields, metresBetween, type Place } from "@team-mileage/domain";
+import { type FavoriteFields, LIMITS, metresBetween, type Place } from "@team-mileage/domain";
 import { nearby } from "@team-mileage/places";
+
+/** "12 Elm St" for "12 Elm St, Boulder". */
+export const suggestedName = ({ address }: Place) =>
+  [...(address.split(",")[0] ?? "")].slice(0, LIMITS.nameLength).join("").trim();
 
 const MARGIN_DEGREES = 0.001;
 

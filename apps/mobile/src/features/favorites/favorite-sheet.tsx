@@ -1,5 +1,5 @@
 import type { Favorite } from "@team-mileage/client";
-import { DEFAULT_RADIUS_M, LIMITS, nameInput, type Place, radiusInput } from "@team-mileage/domain";
+import { DEFAULT_RADIUS_M, nameInput, type Place, radiusInput } from "@team-mileage/domain";
 import { Controller, useWatch } from "react-hook-form";
 import { mixed, object } from "yup";
 import { useAccount, useLogbook } from "../../data";
@@ -10,7 +10,6 @@ import {
   FormSubmit,
   FormSwitch,
   FormText,
-  numberText,
   Plate,
   Sheet,
   toast,
@@ -34,7 +33,6 @@ const schema = object({
   place: mixed().required("Choose the place."),
   radiusM: radiusRule,
 });
-const { min, max } = LIMITS.radiusM;
 
 /** Adds a favorite, or edits the one given. */
 export function FavoriteSheet({ favorite, onClose }: { favorite?: Favorite; onClose(): void }) {
@@ -116,7 +114,7 @@ export function FavoriteSheet({ favorite, onClose }: { favorite?: Favorite; onCl
             label="Radius"
             suffix="m"
             inputMode="numeric"
-            hint={`Drives that start or end this near take its name. ${min} to ${numberText(max)} m.`}
+            hint={"Drives that start or end this near take its name."}
           />
         </>
       )}

@@ -5,7 +5,7 @@ import { useAccount, useLogbook, useSnapshot, useVehicles } from "../../data";
 import { LeaveGuard } from "../../navigation/leave-guard";
 import { navigate } from "../../navigation/navigate";
 import type { ScreenProps } from "../../navigation/screen-entry";
-import { Button, deviceTimeZone, FormSubmit, Loading, Screen, toast, useForm } from "../../ui";
+import { Button, deviceTimeZone, FormSubmit, Loading, Screen, Text, toast, useForm } from "../../ui";
 import { useOfferedPurposes } from "../drives/purpose-sheet";
 import { NO_DISTANCE } from "../places/distance-entry";
 import { BLANK_DRIVE, drivesFrom, type ManualDrive, manualDriveSchema, repeatOf } from "./manual-drive";
@@ -67,6 +67,8 @@ function AddDrive({ params }: ScreenProps<"AddDrive">) {
     },
   });
 
+  const faulty = Object.keys(form.formState.errors).some((name) => name !== "root");
+
   function repeat(drive: Drive) {
     setRepeating(false);
     setRepeats(repeats + 1);
@@ -92,6 +94,12 @@ function AddDrive({ params }: ScreenProps<"AddDrive">) {
       }
       footer={
         <>
+          {/* The field at fault may have been scrolled out of view. */}
+          {faulty && (
+            <Text variant="caption" color="danger">
+              Not saved yet. See what is marked above.
+            </Text>
+          )}
           <ValuePreview form={form} />
           <FormSubmit form={form} label="Save drive" />
         </>

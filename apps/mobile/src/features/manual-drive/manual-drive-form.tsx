@@ -17,10 +17,11 @@ import { PlaceField } from "../places/place-field";
 import { FeeFields, KIND_OPTIONS, TimesFields, vehicleOptions } from "./drive-fields";
 import type { ManualDrive } from "./manual-drive";
 
+// In the order of the swipes.
 const STATUS_OPTIONS = [
-  { value: "business", label: "Business" },
   { value: "personal", label: "Personal" },
   { value: "unclassified", label: "Decide later" },
+  { value: "business", label: "Business" },
 ];
 
 export function ManualDriveForm({ form, purposes }: { form: Form<ManualDrive>; purposes: Purpose[] }) {
