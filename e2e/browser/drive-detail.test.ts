@@ -3,7 +3,17 @@ import { miles } from "@team-mileage/domain/testing";
 import { seedDrives } from "@team-mileage/server/testing";
 import type { Page } from "playwright-core";
 import { expect, test } from "vitest";
-import { button, choose, eventually, field, pickPlace, press, see, sheet, toggle } from "../support/controls.ts";
+import {
+  button,
+  choose,
+  eventually,
+  field,
+  pickPlace,
+  press,
+  see,
+  sheet,
+  toggle,
+} from "../support/controls.ts";
 import { expectAccessible, screenshot, useApp } from "../support/index.ts";
 import { aRound } from "../support/rounds.ts";
 
@@ -77,7 +87,8 @@ test("an edited address becomes a favorite for other drives, and a private one s
   const before = await drives();
   for (const { id } of before) await driver.patch(`/drives/${id}`, { status: "business", purposeId });
   await page.reload();
-  const labels = async () => (await reported()).map((it: any) => `${it.from} > ${it.to}`).sort();
+  const labels = async () =>
+    (await reported()).map((it: any) => `${it.startAddress} > ${it.endAddress}`).sort();
 
   await press(page, /^To Depot/);
   await pickPlace(page, "Address", "40 Yard Rd");
@@ -86,7 +97,11 @@ test("an edited address becomes a favorite for other drives, and a private one s
   await screenshot(page, "drive-end");
   await press(page, "Save");
   await eventually(labels).toEqual(["Home > Main yard", "Main yard > North clinic"]);
-  expect((await drives())[0]).toMatchObject({ endAddress: "40 Yard Rd", distance: before[0].distance, basis: "recorded" });
+  expect((await drives())[0]).toMatchObject({
+    endAddress: "40 Yard Rd",
+    distance: before[0].distance,
+    basis: "recorded",
+  });
 
   await toggle(page, "Only the town for the start").click();
   await toggle(page, "Only the town for the end").click();
@@ -97,7 +112,12 @@ test("an edited address becomes a favorite for other drives, and a private one s
 
 test("a destination changed offline gets an estimate or a prompt, never a zero", async () => {
   const { page, drives } = await openDetail(([first]) => [
-    { ...first!, origin: { source: "manual" }, route: null, distance: { metres: miles(8), basis: "estimated" } },
+    {
+      ...first!,
+      origin: { source: "manual" },
+      route: null,
+      distance: { metres: miles(8), basis: "estimated" },
+    },
   ]);
   await see(page, /^about 8\.00/);
   await press(page, /^To Depot/);
@@ -111,10 +131,12 @@ test("a destination changed offline gets an estimate or a prompt, never a zero",
   await see(page, "Distance must be a number above 0");
   await field(page, "New distance").fill("15");
   await press(page, "Save");
-  await see(page, "It joins the history once the server has it.");
+  await see(page, "joins the history once the server has it.");
   await screenshot(page, "drive-detail-offline");
   await page.context().setOffline(false);
-  await eventually(drives).toMatchObject([{ endAddress: "The old mill", distance: "15.00", basis: "edited" }]);
+  await eventually(drives).toMatchObject([
+    { endAddress: "The old mill", distance: "15.00", basis: "edited" },
+  ]);
 });
 
 test("two drives merge and split again at their stop, and the bin warns against counting one twice", async () => {
@@ -126,14 +148,19 @@ test("two drives merge and split again at their stop, and the bin warns against 
   await expectAccessible(page);
   await screenshot(page, "merge");
   await press(page, /^Merge into 20\.00/);
-  await eventually(drives).toMatchObject([{ distance: "20.00", parkingFee: "5.00", endAddress: "North clinic" }]);
+  await eventually(drives).toMatchObject([
+    { distance: "20.00", parkingFee: "5.00", endAddress: "North clinic" },
+  ]);
 
   await press(page, /^Split at a stop/);
   await see(page, /12\.00\smi, then 8\.00\smi/);
   await expectAccessible(page);
   await screenshot(page, "split");
   await press(page, "Split here");
-  await eventually(drives).toMatchObject([{ distance: "12.00" }, { distance: "8.00" }]);
+  await eventually(drives).toMatchObject([
+    { distance: "12.00", endAddress: "Depot" },
+    { distance: "8.00", startAddress: "Depot" },
+  ]);
 
   await page.goto(`${server.url}/app/bin`);
   await press(page, "Restore");
@@ -176,5 +203,8 @@ test("a drive of a former team offers that team's purposes", async () => {
   await see(page, "What Test team sees");
   await press(page, /^Purpose/);
   await choose(page, /^Training/);
-  await eventually(() => driver.get(`/drives/${id}`)).toMatchObject({ purposeId: training.id, rateApplied: "0.50" });
+  await eventually(() => driver.get(`/drives/${id}`)).toMatchObject({
+    purposeId: training.id,
+    rateApplied: "0.50",
+  });
 });

@@ -1,7 +1,17 @@
 import { seedDrives, type TestUser } from "@team-mileage/server/testing";
 import type { Page } from "playwright-core";
 import { expect, test } from "vitest";
-import { button, choose, eventually, field, pickPlace, press, see, sheet, toggle } from "../support/controls.ts";
+import {
+  button,
+  choose,
+  eventually,
+  field,
+  pickPlace,
+  press,
+  see,
+  sheet,
+  toggle,
+} from "../support/controls.ts";
 import { expectAccessible, screenshot, useApp } from "../support/index.ts";
 import { aRound } from "../support/rounds.ts";
 
@@ -47,7 +57,10 @@ test("acceptance check 2: manual drive", async () => {
   await see(value, "$12.00");
   expect(await value.innerText()).toMatch(/10\.00\smi × \$0\.70\/mi\s+\$7\.00\s+\+ parking\s+\$5\.00/);
   await see(page, "Typed by you");
-  await eventually(async () => (await admin.get("/reports")).totals).toMatchObject({ drives: 1, value: "12.00" });
+  await eventually(async () => (await admin.get("/reports")).totals).toMatchObject({
+    drives: 1,
+    value: "12.00",
+  });
 });
 
 test("acceptance check 10: offline drive, with the server restarted meanwhile", async () => {
@@ -79,7 +92,9 @@ test("in a German locale, 12,5 is twelve and a half", async () => {
   await choose(page, "Business");
   await see(page, /10,25\s\$/);
   await press(page, "Save drive");
-  await eventually(() => drivesOf(driver)).toMatchObject([{ distance: "12.50", tollFee: "1.50", value: "10.25" }]);
+  await eventually(() => drivesOf(driver)).toMatchObject([
+    { distance: "12.50", tollFee: "1.50", value: "10.25" },
+  ]);
 });
 
 test("a round trip between towns is estimated, and its fees count once", async () => {

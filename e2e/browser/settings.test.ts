@@ -10,7 +10,7 @@ const { server, open } = await useApp();
 async function addDrive(page: Page, to: string, date: string, time: string) {
   await page.getByRole("tab", { name: "Drives" }).click();
   await press(page, "Add a drive");
-  await pickPlace(page, "From", "Our depot", (await page.getByText("Our depot").count()) ? "Our depot" : undefined);
+  await pickPlace(page, "From", `Before ${to}`);
   await pickPlace(page, "To", to);
   await field(page, "Distance").fill("10");
   await page.getByLabel("Date").fill(date);
@@ -49,7 +49,9 @@ test("vehicles are added, made the default, archived and deleted, offline", asyn
   await screenshot(page, "vehicles");
 
   await page.context().setOffline(false);
-  await eventually(async () => (await user.get("/vehicles")).items.sort((a: any, b: any) => a.archived - b.archived)).toMatchObject([
+  await eventually(async () =>
+    (await user.get("/vehicles")).items.sort((a: any, b: any) => a.archived - b.archived),
+  ).toMatchObject([
     { name: "Van", plate: "KX 1234", isDefault: true },
     { name: first.name, archived: true },
   ]);
@@ -57,7 +59,8 @@ test("vehicles are added, made the default, archived and deleted, offline", asyn
 
 test("favorites are added, resized and deleted, and one found by its town claims no position", async () => {
   const user = await server.signUp();
-  const favorites = async () => (await user.get("/favorites")).items.sort((a: any, b: any) => a.name.localeCompare(b.name));
+  const favorites = async () =>
+    (await user.get("/favorites")).items.sort((a: any, b: any) => a.name.localeCompare(b.name));
   const page = await open("favorites", { as: user });
   await see(page, "No favorites yet");
   await screenshot(page, "favorites-empty");
@@ -122,6 +125,7 @@ test("a refused drive waits under Needs attention until it is edited or discarde
   const page = await open("sign-in");
   // A fast clock lets the device accept a start that the server finds to be in the future.
   await page.clock.setSystemTime(Date.now() + 5 * DAY_MS);
+  await page.reload();
   await signIn(page, user.email);
   const soon = addDays(localDate(Date.now(), "America/Denver"), 3);
   await addDrive(page, "East clinic", soon, "10:00");
@@ -132,7 +136,9 @@ test("a refused drive waits under Needs attention until it is edited or discarde
   await expectAccessible(page);
   await screenshot(page, "needs-attention");
 
-  await press(page, "Try all again");
+  const refusedAgain = page.waitForResponse((reply) => reply.request().postDataJSON()?.changes?.length > 0);
+  await button(page, "Try again").first().click();
+  await refusedAgain;
   await eventually(() => button(page, "Discard").count()).toBe(2);
   await button(page, "Discard").last().click();
   await press(sheet(page, "Discard this change?"), "Discard");
@@ -160,7 +166,9 @@ test("settings rename, export, and say what is unsent before signing out", async
   await button(page, /^Office lead/).waitFor();
 
   const [download] = await Promise.all([page.waitForEvent("download"), press(page, /^Export my data/)]);
-  expect(JSON.parse(readFileSync(await download.path(), "utf8")).drives).toMatchObject([{ notes: "A private errand" }]);
+  expect(JSON.parse(readFileSync(await download.path(), "utf8")).drives).toMatchObject([
+    { notes: "A private errand" },
+  ]);
 
   await press(page, /^Sync/);
   await see(page, "Nothing needs attention");
@@ -177,5 +185,6 @@ test("settings rename, export, and say what is unsent before signing out", async
   await press(page, "Sign out anyway");
   await page.context().setOffline(false);
   await signIn(page, user.email);
-  await eventually(() => user.get("/preferences")).toMatchObject({ detectionEnabled: false });
+  const otherDevice = await open("settings", { as: user });
+  await otherDevice.getByRole("switch", { name: "Automatic detection", checked: false }).waitFor();
 });

@@ -13,7 +13,8 @@ export const toggle = (scope: Scope, name: Name) => scope.getByRole("switch", { 
 export const sheet = (page: Page, name: Name) => page.getByRole("dialog", { name, exact: true });
 
 /** Waits for words on show. Covered screens stay in the page, hidden. */
-export const see = (scope: Scope, text: Name) => scope.getByText(text).filter({ visible: true }).first().waitFor();
+export const see = (scope: Scope, text: Name) =>
+  scope.getByText(text).filter({ visible: true }).first().waitFor();
 
 export const eventually = <Value>(read: () => Promise<Value>) => expect.poll(read, { timeout: 20_000 });
 
@@ -21,5 +22,8 @@ export const eventually = <Value>(read: () => Promise<Value>) => expect.poll(rea
 export async function pickPlace(page: Page, label: string, text: string, result = `Use “${text}”`) {
   await press(page, new RegExp(`^${label}: `));
   await field(page, "Name or address").fill(text);
-  await sheet(page, label).getByRole("button").filter({ has: page.getByText(result, { exact: true }) }).click();
+  await sheet(page, label)
+    .getByRole("button")
+    .filter({ has: page.getByText(result, { exact: true }) })
+    .click();
 }

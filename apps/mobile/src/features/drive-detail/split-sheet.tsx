@@ -1,5 +1,5 @@
-import { measuredMetres, ownLabel, type Place } from "@team-mileage/domain";
-import { useEffect, useState } from "react";
+import { measuredMetres, ownLabel, type Place, type Stop } from "@team-mileage/domain";
+import { useCallback, useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { object } from "yup";
 import { useAccount, useFavorites, useLogbook, usePlaces } from "../../data";
@@ -7,6 +7,7 @@ import {
   distanceText,
   durationText,
   FormSubmit,
+  Plate,
   RadioList,
   Sheet,
   Text,
@@ -15,70 +16,98 @@ import {
   toastError,
   useForm,
 } from "../../ui";
+import { RouteMap } from "../map/route-map";
 import type { DriveSheetProps } from "./use-drive-edit";
 
-export function SplitSheet({ drive, onClose }: DriveSheetProps) {
+/** The stops' places as they become known, and a way to wait for one. */
+function useStopPlaces(stops: Stop[]) {
   const logbook = useLogbook();
   const places = usePlaces();
-  const favorites = useFavorites();
-  const { unit } = useAccount().team;
-  const [stops] = useState(drive.route?.stops ?? []);
-  const [named, setNamed] = useState<Place[]>([]);
-  const { distance, times } = drive;
+  const [known, setKnown] = useState<Place[]>([]);
 
-  const form = useForm({
-    schema: object(),
-    defaults: { stop: 0 },
-    async onSubmit({ stop }) {
-      const at = stops[stop];
-      // Naming a stop also finds whether it is private, so the split waits for that.
-      const split = await logbook.splitDrive(
-        drive.id,
-        stop,
-        named[stop] ?? (at && (await places.reverse(at))),
-      );
-      onClose();
-      toast("Split into two drives. This is the first.", split);
+  const placeOf = useCallback(
+    async (stop: Stop) => {
+      // Where two drives were merged, the one taken in still has the address, and whether it is private.
+      const merged = logbook
+        .snapshot()
+        .deleted.find(({ times, start }) => times.startAt === stop.leftAt && start.point);
+      return merged?.start ?? (await places.reverse(stop));
     },
-  });
-  const chosen = useWatch({ control: form.control, name: "stop" });
+    [logbook, places],
+  );
 
   useEffect(() => {
     let current = true;
     // One at a time, since phones ration their geocoder.
-    (async () => {
+    async function nameAll() {
       for (const stop of stops) {
-        const place = await places.reverse(stop);
+        const place = await placeOf(stop);
         if (!current) return;
-        setNamed((before) => [...before, place]);
+        setKnown((before) => [...before, place]);
       }
-    })().catch(toastError);
+    }
+    nameAll().catch(toastError);
     return () => {
       current = false;
     };
-  }, [places, stops]);
+  }, [placeOf, stops]);
+
+  return { known, placeOf };
+}
+
+export function SplitSheet({ drive, onClose }: DriveSheetProps) {
+  const logbook = useLogbook();
+  const favorites = useFavorites();
+  const { unit } = useAccount().team;
+  const [stops] = useState(drive.route?.stops ?? []);
+  const { known, placeOf } = useStopPlaces(stops);
+  const { distance, times } = drive;
+
+  const form = useForm({
+    schema: object(),
+    defaults: { index: 0 },
+    async onSubmit({ index }) {
+      const place = known[index] ?? (await placeOf(stops[index] as Stop));
+      const split = await logbook.splitDrive(drive.id, index, place);
+      onClose();
+      toast("Split into two drives. This is the first.", split);
+    },
+  });
+  const chosen = useWatch({ control: form.control, name: "index" });
 
   const options = stops.map(({ arrivedAt, leftAt, metres }, index) => {
-    const place = named[index];
+    const place = known[index];
     const along = Math.round(distance.metres * (metres / measuredMetres(distance)));
+    const pause = `${timeText(arrivedAt, times.timeZone)} for ${durationText(leftAt - arrivedAt)}`;
     return {
       value: String(index),
       label: place ? ownLabel(place, favorites) : `Stop ${index + 1}`,
-      detail: `${timeText(arrivedAt, times.timeZone)} for ${durationText(leftAt - arrivedAt)} · ${distanceText(along, unit)}, then ${distanceText(distance.metres - along, unit)}`,
+      detail: `${pause} · ${distanceText(along, unit)}, then ${distanceText(distance.metres - along, unit)}`,
     };
   });
 
   return (
     <Sheet title="Split at a stop" onClose={onClose}>
-      <Text color="textMuted">
-        Each part can then be classified on its own. Fees and notes stay with the first.
-      </Text>
+      <Plate>
+        <RouteMap
+          label="Map of the drive and the chosen stop"
+          start={drive.start.point}
+          end={drive.end.point}
+          polyline={drive.route?.polyline}
+          stops={stops.slice(chosen, chosen + 1)}
+          unit={unit}
+          height={140}
+        />
+      </Plate>
       <RadioList
         label="Stop"
         options={options}
         value={String(chosen)}
-        onChange={(index) => form.setValue("stop", Number(index))}
+        onChange={(index) => form.setValue("index", Number(index))}
       />
+      <Text color="textMuted">
+        Each part can then be classified on its own. Fees and notes stay with the first.
+      </Text>
       <FormSubmit form={form} label="Split here" />
     </Sheet>
   );

@@ -6,5 +6,5 @@ import { Key } from "../../ui";
 export function SyncKey({ record }: { record: Pick<Vehicle, "waiting" | "problem"> }) {
   const online = useSyncStatus("connection") === "online";
   if (record.problem) return <Key tone="danger" label="Needs attention" />;
-  return record.waiting && !online && <Key tone="warning" label="Waiting" />;
+  return record.waiting && !online && <Key label="Waiting" />;
 }

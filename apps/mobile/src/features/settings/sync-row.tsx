@@ -1,6 +1,7 @@
+import { localDate } from "@team-mileage/domain";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { useSnapshot, useSyncStatus } from "../../data";
-import { countText, instantText, Key, Row } from "../../ui";
+import { countText, deviceTimeZone, instantText, Key, numberText, Row, timeText, today } from "../../ui";
 
 const STATES = {
   offline: "Offline",
@@ -14,16 +15,15 @@ export function SyncRow({ onPress }: { onPress?(): void }) {
   const waiting = useSyncStatus("waiting");
   const lastSyncAt = useSyncStatus("lastSyncAt");
   const refused = useSnapshot(({ needsAttention }) => needsAttention.length);
-  const detail = [
-    refused > 0 && `${countText(refused, "change")} refused`,
+  const sinceText = (at: number) =>
+    `Last synced ${localDate(at, deviceTimeZone()) === today() ? timeText(at) : instantText(at)}`;
+  const lines = [
     waiting > 0 && `${countText(waiting, "change")} waiting`,
-    lastSyncAt !== null && `Last synced ${instantText(lastSyncAt)}`,
-  ]
-    .filter(Boolean)
-    .join(" · ");
+    lastSyncAt && sinceText(lastSyncAt),
+  ];
 
   function state() {
-    if (refused > 0) return <Key tone="danger" label="Needs attention" />;
+    if (refused > 0) return <Key tone="danger" label={`${numberText(refused)} refused`} />;
     if (connection !== "online" && connection !== "unknown")
       return <Key tone="warning" label={STATES[connection]} />;
     return waiting > 0 || connection === "unknown" ? (
@@ -33,5 +33,13 @@ export function SyncRow({ onPress }: { onPress?(): void }) {
     );
   }
 
-  return <Row icon={RefreshCw} title="Sync" detail={detail} value={state()} onPress={onPress} />;
+  return (
+    <Row
+      icon={RefreshCw}
+      title="Sync"
+      detail={lines.filter(Boolean).join("\n")}
+      value={state()}
+      onPress={onPress}
+    />
+  );
 }
