@@ -2,6 +2,7 @@ import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import Car from "lucide-react-native/icons/car";
 import Clock from "lucide-react-native/icons/clock";
 import Download from "lucide-react-native/icons/download";
+import KeyRound from "lucide-react-native/icons/key-round";
 import Receipt from "lucide-react-native/icons/receipt";
 import Route from "lucide-react-native/icons/route";
 import Star from "lucide-react-native/icons/star";
@@ -87,6 +88,7 @@ export default function SettingsScreen() {
         <Row icon={Trash} title="Bin" value={countOrNothing(binned)} onPress={() => navigate("Bin")} />
       </Section>
       <Section title="Account">
+        <Row icon={KeyRound} title="Password" onPress={() => navigate("Password")} />
         <SignOutRow />
         <Row icon={UserX} title="Delete account" onPress={() => navigate("DeleteAccount")} />
       </Section>
