@@ -4,7 +4,8 @@ import { useSnapshot } from "../../data";
 import { OptionSheet, Row, Segmented, Stack } from "../../ui";
 import { PurposeSheet } from "../drives/purpose-sheet";
 import { useClassify } from "../drives/use-classify";
-import { KIND_OPTIONS, personalAs } from "../manual-drive/drive-fields";
+import { KIND_OPTIONS } from "../manual-drive/drive-fields";
+import { personalAs } from "../manual-drive/manual-drive";
 import type { DriveProps } from "./use-drive-edit";
 import { ValueCard } from "./value-card";
 

@@ -1,25 +1,11 @@
 // The groups of fields that adding a drive and editing one have in common.
 import type { Vehicle } from "@team-mileage/client";
-import { cents, feeInput, type PersonalKind, parseMoney } from "@team-mileage/domain";
 import type { Path } from "react-hook-form";
 import { FieldPair, type Form, FormDecimal, FormMoment, type Option, today } from "../../ui";
 import { PERSONAL_NAMES } from "../drives/drive-keys";
+import type { KindChoice } from "./manual-drive";
+import type { TypedFees } from "./typed-fees";
 import type { TypedTimes } from "./typed-times";
-
-export interface TypedFees {
-  parking: string | null;
-  tolls: string | null;
-}
-
-export const feesRules = () => ({
-  parking: feeInput("Parking").nullable(),
-  tolls: feeInput("Tolls").nullable(),
-});
-
-export const feesFrom = ({ parking, tolls }: TypedFees) => ({
-  parkingCents: parseMoney(parking ?? 0) ?? cents(0),
-  tollCents: parseMoney(tolls ?? 0) ?? cents(0),
-});
 
 export function FeeFields<Values extends TypedFees>(props: { form: Form<Values>; currency: string }) {
   const shared = { form: props.form, suffix: props.currency };
@@ -56,14 +42,9 @@ export const vehicleOptions = (vehicles: readonly Vehicle[], chosenId: string): 
     .filter(({ id, archived }) => !archived || id === chosenId)
     .map(({ id, name, plate }) => ({ value: id, label: name, detail: plate ?? undefined }));
 
-export type KindChoice = PersonalKind | "other";
-
 export const KIND_OPTIONS: Option<KindChoice>[] = [
   { value: "other", label: "Personal" },
   { value: "commute", label: PERSONAL_NAMES.commute, detail: "Between home and your usual workplace" },
   { value: "medical", label: PERSONAL_NAMES.medical, detail: "To get care" },
   { value: "charity", label: PERSONAL_NAMES.charity, detail: "Volunteering" },
 ];
-
-export const personalAs = (kind: KindChoice) =>
-  ({ status: "personal", ...(kind !== "other" && { kind }) }) as const;

@@ -7,6 +7,7 @@ import {
   LIMITS,
   MINUTE_MS,
   notesInput,
+  type PersonalKind,
   type Place,
   Problem,
   type Status,
@@ -19,8 +20,13 @@ import {
   enteredDistance,
   NO_DISTANCE,
 } from "../places/distance-entry";
-import { feesFrom, feesRules, type KindChoice, personalAs, type TypedFees } from "./drive-fields";
+import { feesFrom, feesRules, type TypedFees } from "./typed-fees";
 import { instantAfter, type TypedTimes, timesFrom, timesRules } from "./typed-times";
+
+export type KindChoice = PersonalKind | "other";
+
+export const personalAs = (kind: KindChoice): Classification =>
+  kind === "other" ? { status: "personal" } : { status: "personal", kind };
 
 export interface ManualDrive extends TypedTimes, TypedFees {
   start: Place | null;

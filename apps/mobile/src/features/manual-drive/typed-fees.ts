@@ -1,0 +1,16 @@
+import { cents, feeInput, parseMoney } from "@team-mileage/domain";
+
+export interface TypedFees {
+  parking: string | null;
+  tolls: string | null;
+}
+
+export const feesRules = () => ({
+  parking: feeInput("Parking").nullable(),
+  tolls: feeInput("Tolls").nullable(),
+});
+
+export const feesFrom = ({ parking, tolls }: TypedFees) => ({
+  parkingCents: parseMoney(parking ?? 0) ?? cents(0),
+  tollCents: parseMoney(tolls ?? 0) ?? cents(0),
+});
