@@ -141,7 +141,7 @@ test("repeating a recorded drive takes its places and distance, and is not calle
   await press(page, "Repeat an earlier drive");
   await expectAccessible(page);
   await screenshot(page, "repeat-drive");
-  await press(sheet(page, "Repeat a drive"), "Repeat Home to Depot");
+  await press(sheet(page, "Repeat a drive"), /^Home to Depot/);
   await see(page, "as on your recorded drives");
   await choose(page, "Personal");
   await press(page, /^Kind: /);

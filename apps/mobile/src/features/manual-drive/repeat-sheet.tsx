@@ -1,8 +1,9 @@
 import type { Drive } from "@team-mileage/client";
 import { foldText, ownLabel } from "@team-mileage/domain";
 import { useMemo, useState } from "react";
+import { View } from "react-native";
 import { useAccount, useDrives, useFavorites } from "../../data";
-import { countText, distanceText, Ends, Sheet, Stack, Text, TextField, Touchable } from "../../ui";
+import { countText, dateText, distanceText, Row, Sheet, space, Text, TextField } from "../../ui";
 
 const RECENT_DRIVES = 500;
 const MOST_SHOWN = 8;
@@ -29,18 +30,17 @@ export function RepeatSheet({ onChoose, onClose }: { onChoose(drive: Drive): voi
   return (
     <Sheet title="Repeat a drive" onClose={onClose}>
       {routes.length > MOST_SHOWN && <TextField label="Search" value={search} onChange={setSearch} />}
-      <Stack gap="md">
+      <View style={{ marginHorizontal: -space.lg }}>
         {shown.map(({ key, from, to, latest, count }) => (
-          <Touchable key={key} aria-label={`Repeat ${from} to ${to}`} onPress={() => onChoose(latest)}>
-            <Ends
-              from={from}
-              to={to}
-              fromAside={distanceText(latest.distance.metres, unit)}
-              toAside={countText(count, "time")}
-            />
-          </Touchable>
+          <Row
+            key={key}
+            title={`${from} to ${to}`}
+            detail={`${countText(count, "time")} · last on ${dateText(latest.date, "dayMonth")}`}
+            value={distanceText(latest.distance.metres, unit)}
+            onPress={() => onChoose(latest)}
+          />
         ))}
-      </Stack>
+      </View>
       {shown.length === 0 && <Text color="textMuted">Nothing matches.</Text>}
     </Sheet>
   );
