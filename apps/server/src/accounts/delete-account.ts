@@ -3,6 +3,7 @@ import { sql } from "kysely";
 import type { Context } from "../context.ts";
 import type { Database } from "../database/tables.ts";
 import { UserRecords } from "../records/user-records.ts";
+import { eraseTeamMail } from "../report-jobs/tables.ts";
 import { lockTeam } from "../teams/lock-team.ts";
 import { countMembers, endMembership } from "../teams/membership.ts";
 import { eraseRecords } from "./erase-records.ts";
@@ -47,6 +48,7 @@ async function withdrawFromEmptyTeam(trx: Database, userId: string, teamId: stri
     .where("userId", "!=", userId)
     .execute();
   await trx.deleteFrom("teamHistory").where("teamId", "=", teamId).execute();
+  await eraseTeamMail(trx, teamId);
   await trx.deleteFrom("memberships").where("teamId", "=", teamId).where("userId", "=", userId).execute();
   if (others.some(({ email }) => email !== null)) return;
 
