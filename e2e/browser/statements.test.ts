@@ -118,7 +118,7 @@ test("flagged statements wait for a look, and one that changes behind the dialog
 
   await button(page, "Back").click();
   await button(page, "History").click();
-  await shows(page, "Statement returned by Team admin");
+  await shows(page, "Statement returned");
   await look(page, "history");
   await button(page, /^Topic: /).click();
   await page.getByRole("radio", { name: "Drives" }).click();

@@ -9,8 +9,10 @@ import {
 import { type SqlBool, sql } from "kysely";
 import type { InferType } from "yup";
 import type { Actor } from "../accounts/actor.ts";
+import { isAmong } from "../database/among.ts";
 import type { Database } from "../database/tables.ts";
 import { joinHistory, readHistories } from "../drives/history.ts";
+import { pickedDrives } from "../drives/picked-drives.ts";
 import { selectShared } from "../drives/shared-drives.ts";
 import { visibleDrives } from "../drives/visibility.ts";
 import { readCursor, toPage } from "../http/paging.ts";
@@ -92,7 +94,17 @@ export async function readEntries({ db, team, drives, teamRows }: HistoryScope, 
     entries.set(` ${position}`, { ...entry, ...rest });
   }
 
-  const named = drives.where("drives.id", "in", ["", ...new Set(places.map(({ driveId }) => driveId))]);
+  const keys = db
+    .selectFrom("drives")
+    .select(["id as pickedId", "userId as pickedUserId"])
+    .where(
+      isAmong(
+        db,
+        "id",
+        places.map(({ driveId }) => driveId),
+      ),
+    );
+  const named = pickedDrives(db, drives, keys);
   const current = new Map(
     (await selectShared(named).execute()).map((drive) => [drive.userId + drive.id, drive]),
   );

@@ -16,6 +16,7 @@ import { lockTeam } from "../teams/lock-team.ts";
 import { recordTeamHistory } from "../teams/team-history.ts";
 import { draftStatement, type PeriodRequest } from "./drafts.ts";
 import { type Figures, readContents } from "./ledger.ts";
+import { noteSettled } from "./settled.ts";
 import type { StatementRow } from "./tables.ts";
 import { loadTerms } from "./terms.ts";
 
@@ -108,7 +109,7 @@ export function approveStatement({ db, now }: Clocked, admin: User, { id, versio
     const row = await lockStatement(trx, admin, id, "submitted");
     const { teamId, userId } = row;
     await UserRecords.lock(trx, userId);
-    const { lines, figures } = await readContents(trx, await loadTerms(trx, teamId), row);
+    const { lines, figures, settlesAll = false } = await readContents(trx, await loadTerms(trx, teamId), row);
     if (version !== undefined && String(version) !== String(figures.version)) {
       throw new Problem(
         "conflict",
@@ -127,6 +128,7 @@ export function approveStatement({ db, now }: Clocked, admin: User, { id, versio
       return { ...place, cents, wagesCents, shown: JSON.stringify(shown) };
     });
     await insertRows(trx, "statementLines", frozen);
+    await noteSettled(trx, teamId, userId, settlesAll);
 
     const approved = { ...row, selfApproved: flag(userId === admin.id), figures: JSON.stringify(figures) };
     return takeStep(trx, approved, { status: "approved", at: now(), user: admin });

@@ -13,8 +13,10 @@ import {
 } from "@team-mileage/domain";
 import { expressionBuilder, sql } from "kysely";
 import type { Database, Tables } from "../database/tables.ts";
+import { type DriveKeys, pickedDrives } from "../drives/picked-drives.ts";
 import { type SharedRow, selectShared } from "../drives/shared-drives.ts";
 import { visibleDrives } from "../drives/visibility.ts";
+import { unsettledKeys } from "./settled.ts";
 import type { Terms } from "./terms.ts";
 
 export interface Difference {
@@ -45,7 +47,7 @@ async function findOverlaps(db: Database, teamId: string, drives: SharedRow[]): 
 }
 
 /** Business drives that are worth something else than was approved, and new ones of any period submitted or in `draft`. */
-async function findClaims(db: Database, terms: Terms, userIds: string[], draft?: DateRange) {
+async function findClaims(db: Database, terms: Terms, keys: DriveKeys, draft?: DateRange) {
   const eb = expressionBuilder<Tables, "drives">();
   const approved = (column: "cents" | "wagesCents") =>
     eb
@@ -65,7 +67,7 @@ async function findClaims(db: Database, terms: Terms, userIds: string[], draft?:
   );
   const inPeriod = draft ? eb.or([eb.between("date", draft.from, draft.to), submitted]) : submitted;
 
-  const rows = await selectShared(sharedWith(db, terms.id))
+  const rows = await selectShared(pickedDrives(db, sharedWith(db, terms.id), keys))
     .select(["estimatedM", "mocked", sql<number>`case when route is null then 0 else 1 end`.as("recorded")])
     .select([approved("cents").as("approvedCents"), approved("wagesCents").as("approvedWagesCents")])
     .select(
@@ -77,7 +79,6 @@ async function findClaims(db: Database, terms: Terms, userIds: string[], draft?:
         .whereRef("entry.version", "=", "drives.sharedSince")
         .as("sharedAt"),
     )
-    .where("drives.userId", "in", userIds)
     .where("reimbursed", "=", 0)
     // The comparison is null for a drive that was never approved or has no rate.
     .where(sql<boolean>`coalesce(${approved("cents")} <> "valueCents", ${inPeriod})`)
@@ -107,17 +108,19 @@ async function findClaims(db: Database, terms: Terms, userIds: string[], draft?:
 }
 
 /** Approved drives that are no longer claimed. All that is shown of them comes from the ledger, none from the drive. */
-async function findReversals(db: Database, teamId: string, userIds: string[]): Promise<Difference[]> {
+async function findReversals(db: Database, teamId: string, keys: DriveKeys): Promise<Difference[]> {
   const stillClaimed = sharedWith(db, teamId)
     .select("drives.id")
     .where("drives.id", "=", sql.ref<string>("line.driveId"))
     .where("drives.userId", "=", sql.ref<string>("line.userId"))
     .where("reimbursed", "=", 0);
   const rows = await db
-    .selectFrom("statementLines as line")
+    .selectFrom(keys.as("picked"))
+    .crossJoin("statementLines as line")
     .select(["userId", "driveId as id", "cents", "wagesCents", "shown"])
     .where("teamId", "=", teamId)
-    .where("userId", "in", userIds)
+    .whereRef("userId", "=", "pickedUserId")
+    .whereRef("driveId", "=", "pickedId")
     .where((eb) => eb.not(eb.exists(stillClaimed)))
     .orderBy("approval", "desc")
     .execute();
@@ -130,10 +133,8 @@ async function findReversals(db: Database, teamId: string, userIds: string[]): P
 
 /** By driver, oldest first. */
 export async function findDifferences(db: Database, terms: Terms, userIds: string[], draft?: DateRange) {
-  const all = [
-    ...(await findClaims(db, terms, userIds, draft)),
-    ...(await findReversals(db, terms.id, userIds)),
-  ];
+  const keys = unsettledKeys(db, terms.id, userIds, draft);
+  const all = [...(await findClaims(db, terms, keys, draft)), ...(await findReversals(db, terms.id, keys))];
   all.sort((a, b) => a.drive.startAt - b.drive.startAt || (a.drive.id < b.drive.id ? -1 : 1));
   return Map.groupBy(all, ({ drive }) => drive.userId);
 }

@@ -41,6 +41,8 @@ export interface Figures extends Units {
 export interface Contents {
   lines: Line[];
   figures: Figures;
+  /** Approving it leaves the driver no correction or late drive outstanding. */
+  settlesAll?: boolean;
 }
 
 /** A statement that is not approved, or the draft of one. */
@@ -98,10 +100,8 @@ function shareOut(differences: Difference[], statements: StatementRow[], terms: 
   });
   const balance = balanceAfter(closed.map(({ figures }) => JSON.parse(figures ?? "")));
   return queue.map((open, index) => {
-    return [
-      open.id,
-      toContents(taken.get(open) ?? [], index === 0 ? balance : NOTHING, open, terms),
-    ] as const;
+    const contents = toContents(taken.get(open) ?? [], index === 0 ? balance : NOTHING, open, terms);
+    return [open.id, { ...contents, settlesAll: index === 0 && contents.figures.waiting === 0 }] as const;
   });
 }
 

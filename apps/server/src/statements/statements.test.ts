@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, test } from "vitest";
 import { NO_PDF_TOOLS, pdfText } from "../pdf/testing.ts";
 import { TestUser } from "../testing/index.ts";
 import { useServer } from "../testing/use-server.ts";
+import { listStatements } from "./read.ts";
 import { month, on, teamAt } from "./testing/team.ts";
 
 const server = await useServer();
@@ -114,6 +115,28 @@ describe("a statement's life", () => {
     expect(await admin.post("/statements/pay", { statements })).toMatchObject(outcome(fine, stale));
   });
 
+  test("the inbox makes as many queries for six statements as for one", async () => {
+    const { admin, drive, submit } = await teamAt(server, "0.70");
+    async function queriesAfter(drivers: number) {
+      for (let count = 0; count < drivers; count += 1) {
+        const driver = await admin.invite();
+        await drive({}, driver);
+        await submit(3, driver);
+      }
+      let queries = 0;
+      const counted = server.context.db.withPlugin({
+        transformQuery: ({ node }) => node,
+        async transformResult({ result }) {
+          queries += 1;
+          return result;
+        },
+      });
+      await listStatements(counted, admin.session.user, { size: 100 });
+      return queries;
+    }
+    expect(await queriesAfter(1)).toBe(await queriesAfter(5));
+  });
+
   test("the months left to submit are listed, with corrections in the first", async () => {
     const { driver, drive, close } = await teamAt(server, "0.70");
     const { id } = await drive();
@@ -213,6 +236,15 @@ describe("after March is paid 14.00 for 20 mi", () => {
     ]);
   });
 
+  test("a correction outlives the approval of a statement that did not take it", async () => {
+    const { admin, edit, drive, submit, close } = await paidMarch();
+    for (const date of ["2026-04-20", "2026-05-20"]) await drive(on(date));
+    const april = await submit(4);
+    await edit({ distance: 15 });
+    expect(amounts(await close(5))).toEqual(["drive 7.00"]);
+    expect(amounts(await admin.get(`/statements/${april.id}`))).toEqual(["adjustment -3.50", "drive 7.00"]);
+  });
+
   test.skipIf(NO_PDF_TOOLS)("the PDF shows the lines, the correction and the total", async () => {
     const { driver, edit, drive, close } = await paidMarch();
     await edit({ distance: 15 });
@@ -291,6 +323,20 @@ describe("a member who is gone", () => {
     expect((await driver.request("DELETE", "/me", { password: TestUser.PASSWORD })).status).toBe(204);
     expect(await admin.get(`/statements/${march.id}`)).toEqual(march);
     expect(await admin.post("/payroll/file")).toBe(file);
+  });
+
+  test("a statement left open by a deleted account still takes back what is no longer claimed", async () => {
+    const { admin, driver, drive, close, submit } = await teamAt(server, "0.70");
+    const { id } = await drive();
+    await close(3);
+    await driver.patch(`/drives/${id}`, { status: "personal" });
+    await drive({ ...on("2026-04-10"), distance: 30 });
+    const april = await submit(4);
+    await driver.request("DELETE", "/me", { password: TestUser.PASSWORD });
+    expect(amounts(await admin.post(`/statements/${april.id}/approve`))).toEqual([
+      "reversal -7.00",
+      "drive 21.00",
+    ]);
   });
 
   test("a solo driver's statements are erased with their account", async () => {

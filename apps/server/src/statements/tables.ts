@@ -37,6 +37,7 @@ declare module "../database/tables.ts" {
   interface Tables {
     statements: StatementRow;
     statementLines: StatementLineRow;
+    settledDrives: { teamId: string; userId: string; throughVersion: number };
     statementReminders: { teamId: string; month: string; userId: string };
   }
 }

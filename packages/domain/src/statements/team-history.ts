@@ -21,14 +21,14 @@ export interface TeamHistoryEntry extends Omit<HistoryEntry, "action"> {
   driveId: string | null;
 }
 
-const FIELD_LABELS: Record<HistoryField, string> = {
+export const HISTORY_FIELD_LABELS: Record<HistoryField, string> = {
   status: "Classification",
   purpose: "Purpose",
   date: "Date",
   startAt: "Start time",
   endAt: "End time",
-  start: "Start",
-  end: "End",
+  start: "Start address",
+  end: "End address",
   distance: "Distance",
   basis: "Basis",
   vehicle: "Vehicle",
@@ -43,7 +43,7 @@ const FIELD_LABELS: Record<HistoryField, string> = {
 
 /** "Distance: 20.00 mi to 15.00 mi" */
 export function changeText({ field, from, to }: HistoryEntry["changes"][number]): string {
-  const label = FIELD_LABELS[field];
-  if (from === null) return to === null ? `${label} renamed` : `${label}: ${to}`;
+  const label = HISTORY_FIELD_LABELS[field];
+  if (from === null) return to === null ? `${label} changed` : `${label}: ${to}`;
   return `${label}: ${from} to ${to ?? "none"}`;
 }

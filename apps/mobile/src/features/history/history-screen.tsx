@@ -11,9 +11,10 @@ import {
 } from "@team-mileage/domain";
 import { useState } from "react";
 import { ServerRead, useAccount, useServerRead } from "../../data";
-import { dateText, EmptyState, FilterChip, Row, Screen, Section, Stack, Text, timeText } from "../../ui";
+import { EmptyState, FilterChip, Row, Screen, Stack, timeText } from "../../ui";
 import { ACTIONS } from "../drive-detail/history-text";
 import { DownloadButton } from "../statements/download-button";
+import { ByDay } from "./by-day";
 import { OlderAndNewer, useCursors } from "./older-and-newer";
 
 type Filter = Partial<Record<"topic" | "by" | "from" | "to", string>>;
@@ -34,7 +35,6 @@ function Entries({ filter }: { filter: Filter }) {
   const { timeZone } = useAccount().team;
   const cursors = useCursors();
   const read = useServerRead<Page<TeamHistoryEntry>>("/history", { ...filter, cursor: cursors.current });
-  const dayOf = ({ at }: TeamHistoryEntry) => localDate(Date.parse(at), timeZone);
 
   function row(entry: TeamHistoryEntry, index: number) {
     // A drive's first entry lists every field. The export has them all.
@@ -44,9 +44,14 @@ function Entries({ filter }: { filter: Filter }) {
     return (
       <Row
         key={`${index} ${entry.at}`}
-        title={`${titleOf(entry)} by ${entry.by}`}
-        detail={[entry.details, changes.map(changeText).join(" · ")].filter(Boolean).join("\n")}
-        value={<Text color="textMuted">{timeText(Date.parse(entry.at), timeZone)}</Text>}
+        title={titleOf(entry)}
+        detail={[
+          `${timeText(Date.parse(entry.at), timeZone)}, by ${entry.by}`,
+          entry.details,
+          changes.map(changeText).join(" · "),
+        ]
+          .filter(Boolean)
+          .join("\n")}
       />
     );
   }
@@ -62,11 +67,9 @@ function Entries({ filter }: { filter: Filter }) {
               message="Changes to business drives, rates, statements and the team appear here."
             />
           )}
-          {[...new Set(items.map(dayOf))].map((day) => (
-            <Section key={day} title={dateText(day, "full")}>
-              {items.filter((entry) => dayOf(entry) === day).map(row)}
-            </Section>
-          ))}
+          <ByDay items={items} instantOf={({ at }) => at}>
+            {row}
+          </ByDay>
           <OlderAndNewer cursors={cursors} next={next} />
         </>
       )}
@@ -87,7 +90,7 @@ export default function HistoryScreen() {
     <Screen
       title="History"
       width="page"
-      actions={<DownloadButton label="Export CSV" path="/history/export" query={filter} />}
+      actions={<DownloadButton label="Export CSV" path="/history/export" request={{ query: filter }} />}
     >
       <Stack row wrap gap="sm">
         <FilterChip<HistoryTopic>

@@ -1,34 +1,37 @@
 import Download from "lucide-react-native/icons/download";
 import { type ComponentProps, useState } from "react";
-import { useLogbook } from "../../data";
-import { saveFile } from "../../platform/files";
+import { type DownloadRequest, useDownload } from "../../data/use-download";
 import { Button, toastError } from "../../ui";
 
 interface DownloadProps extends Pick<ComponentProps<typeof Button>, "label" | "kind" | "disabled"> {
   path: string;
-  query?: Record<string, string | undefined>;
-  /** Makes the request a POST. */
-  body?: object;
+  request?: DownloadRequest;
   onSaved?(): void;
 }
 
-/** Fetches a file, then opens the share sheet on a phone and downloads in a browser. */
-export function DownloadButton({ path, query, body, onSaved, ...button }: DownloadProps) {
-  const { api } = useLogbook();
+export function DownloadButton({ path, request, onSaved, ...button }: DownloadProps) {
+  const download = useDownload();
   const [busy, setBusy] = useState(false);
-  async function download() {
-    const {
-      bytes,
-      type,
-      fileName = "download",
-    } = await api.download(body ? "POST" : "GET", path, { query, body });
-    await saveFile(fileName, type.replace(/;.*/, ""), bytes);
-    onSaved?.();
-  }
   async function start() {
     setBusy(true);
-    await download().catch(toastError);
+    await download(path, request).then(onSaved, toastError);
     setBusy(false);
   }
   return <Button {...button} icon={Download} busy={busy} onPress={start} />;
+}
+
+export function PayrollButton({
+  ids,
+  ...button
+}: { ids: string[] } & Pick<DownloadProps, "kind" | "onSaved">) {
+  const request = { body: { statements: ids }, forImport: true };
+  return (
+    <DownloadButton
+      {...button}
+      label="Payroll file"
+      disabled={ids.length === 0}
+      path="/payroll/file"
+      request={request}
+    />
+  );
 }

@@ -4,7 +4,7 @@ import { ServerRead, useAccount, useServerRead } from "../../data";
 import { navigate } from "../../navigation/navigate";
 import { Banner, Button, Checkbox, EmptyState, numberText, Row, Section, Stack, space } from "../../ui";
 import { type Decision, DecisionSheet } from "./decisions";
-import { DownloadButton } from "./download-button";
+import { PayrollButton } from "./download-button";
 import { ShowMore } from "./show-more";
 import { StatementRow } from "./statement-row";
 import { periodText, sumText } from "./statement-text";
@@ -52,7 +52,6 @@ function Choosable({ title, statements, selection, actions, notice }: ChoosableP
           </Stack>
         }
       >
-        {notice}
         <Row
           leading={checkbox(`Choose all ${title.toLowerCase()}`, statements)}
           title={`${numberText(chosen.length)} of ${numberText(statements.length)} chosen`}
@@ -70,6 +69,7 @@ function Choosable({ title, statements, selection, actions, notice }: ChoosableP
           }
         </ShowMore>
       </Section>
+      {notice}
     </Stack>
   );
 }
@@ -124,12 +124,9 @@ function ToPay({ statements, onDecide, main }: QueueProps & { main: boolean }) {
       notice={<WagesNotice statements={chosen} />}
       actions={
         <>
-          <DownloadButton
+          <PayrollButton
             kind={main ? "primary" : "outlined"}
-            label="Payroll file"
-            disabled={chosen.length === 0}
-            path="/payroll/file"
-            body={{ statements: chosen.map(({ id }) => id) }}
+            ids={chosen.map(({ id }) => id)}
             onSaved={selection.pin}
           />
           <Button

@@ -1,9 +1,10 @@
 import { FLAG_LABELS, LINE_LABELS, type StatementLine, type StatementPreview } from "@team-mileage/domain";
-import { useLogbook } from "../../data";
+import { useAccount, useLogbook } from "../../data";
 import { navigate } from "../../navigation/navigate";
 import {
   type Column,
   dateText,
+  deviceTimeZone,
   distanceText,
   Key,
   moneyText,
@@ -15,6 +16,7 @@ import {
   Table,
   Text,
   Touchable,
+  timesText,
   useWide,
 } from "../../ui";
 import { ShowMore } from "./show-more";
@@ -51,6 +53,12 @@ function Remarks({
     ]
       .filter(Boolean)
       .join(" · "),
+    (flags.includes("speed") || flags.includes("overlap")) &&
+      timesText({
+        startAt: Date.parse(drive.startAt),
+        endAt: Date.parse(drive.endAt),
+        timeZone: deviceTimeZone(),
+      }),
     kind === "reversal" && `${approved}.`,
     kind === "adjustment" && `${approved}, and it is now worth ${moneyText(drive.value ?? "0", currency)}.`,
     drive.notes,
@@ -79,7 +87,7 @@ export function StatementLines({ title, lines, statement }: LinesProps) {
   const { currency, unit, userId } = statement;
   const money = (amount?: string | null) =>
     amount && Number(amount) !== 0 ? moneyText(amount, currency) : "";
-  const isOwn = logbook.snapshot().account?.user.id === userId;
+  const isOwn = useAccount().user.id === userId;
   const opener = ({ drive }: StatementLine) =>
     isOwn && drive && logbook.drive(drive.id) ? () => navigate("DriveDetail", { id: drive.id }) : undefined;
 

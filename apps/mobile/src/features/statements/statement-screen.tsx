@@ -6,7 +6,7 @@ import type { ScreenProps } from "../../navigation/screen-entry";
 import { Banner, Button, instantText, Key, Row, Screen, Section, Stack } from "../../ui";
 import { useLive } from "../reports/use-live";
 import { type Decision, DecisionSheet } from "./decisions";
-import { DownloadButton } from "./download-button";
+import { DownloadButton, PayrollButton } from "./download-button";
 import { StatementBody } from "./statement-body";
 import { STATUS_KEYS } from "./statement-text";
 
@@ -63,7 +63,7 @@ export default function StatementScreen({ params: { id } }: ScreenProps<"Stateme
     }
     return (
       <>
-        <DownloadButton label="Payroll file" path="/payroll/file" body={{ statements: [id] }} />
+        <PayrollButton ids={[id]} />
         {status === "approved" && <Button kind="primary" label="Mark paid" onPress={decide("pay")} />}
       </>
     );

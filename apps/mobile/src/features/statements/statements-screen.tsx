@@ -1,7 +1,7 @@
 import { useAccount } from "../../data";
 import { navigate, setParams } from "../../navigation/navigate";
 import type { ScreenProps } from "../../navigation/screen-entry";
-import { Button, Screen, Segmented } from "../../ui";
+import { Button, Screen, Segmented, Stack } from "../../ui";
 import { useLive } from "../reports/use-live";
 import { Inbox } from "./inbox";
 import { OwnStatements } from "./own-statements";
@@ -40,12 +40,14 @@ export default function StatementsScreen({ params }: ScreenProps<"Statements">) 
         </>
       }
     >
-      <Segmented
-        label="Show"
-        options={VIEWS}
-        value={value}
-        onChange={(view) => setParams<"Statements">({ view })}
-      />
+      <Stack style={{ maxWidth: 420 }}>
+        <Segmented
+          label="Show"
+          options={VIEWS}
+          value={value}
+          onChange={(view) => setParams<"Statements">({ view })}
+        />
+      </Stack>
       <Content />
     </Screen>
   );

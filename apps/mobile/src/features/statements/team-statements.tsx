@@ -1,19 +1,18 @@
-import { localDate, type Page, type StatementSummary } from "@team-mileage/domain";
-import { ServerRead, useAccount, useServerRead } from "../../data";
-import { dateText, EmptyState, Section } from "../../ui";
+import type { Page, StatementSummary } from "@team-mileage/domain";
+import { ServerRead, useServerRead } from "../../data";
+import { EmptyState } from "../../ui";
+import { ByDay } from "../history/by-day";
 import { OlderAndNewer, useCursors } from "../history/older-and-newer";
 import { StatementRow } from "./statement-row";
 
 /** Every statement of the team, by the day of its last step. */
 export function TeamStatements() {
-  const { timeZone } = useAccount().team;
   const cursors = useCursors();
   const read = useServerRead<Page<StatementSummary>>(
     "/statements",
     { cursor: cursors.current },
     { keepPrevious: true },
   );
-  const dayOf = ({ steps }: StatementSummary) => localDate(Date.parse(steps.at(-1)?.at ?? ""), timeZone);
   return (
     <ServerRead read={read} what="the statements">
       {({ items, next }) => (
@@ -24,15 +23,9 @@ export function TeamStatements() {
               message="Drivers submit them from their own Statements tab."
             />
           )}
-          {[...new Set(items.map(dayOf))].map((day) => (
-            <Section key={day} title={dateText(day, "full")}>
-              {items
-                .filter((statement) => dayOf(statement) === day)
-                .map((statement) => (
-                  <StatementRow key={statement.id} statement={statement} />
-                ))}
-            </Section>
-          ))}
+          <ByDay items={items} instantOf={({ steps }) => steps.at(-1)?.at ?? ""}>
+            {(statement) => <StatementRow key={statement.id} statement={statement} />}
+          </ByDay>
           <OlderAndNewer cursors={cursors} next={next} />
         </>
       )}

@@ -35,6 +35,14 @@ create table "statementLines" (
 );
 create index "linesByStatement" on "statementLines" ("statementId", position);
 
+create table "settledDrives" (
+  "teamId" text not null,
+  "userId" text not null,
+  "throughVersion" bigint not null,
+  primary key ("userId", "teamId"),
+  foreign key ("userId", "teamId") references memberships on delete cascade
+);
+
 create table "statementReminders" (
   "teamId" text not null,
   month text not null,
