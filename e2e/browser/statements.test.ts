@@ -96,11 +96,13 @@ test("flagged statements wait for a look, and one that changes behind the dialog
   await drive(south!, "2026-12-10", { distance: 140, endAt: "2026-12-10T16:30:00Z" });
   await drive(south!, "2026-12-14", { tollFee: "2.50", endAddress: "1200 Seventeenth Street, Denver" });
   await drive(east!, "2026-12-10", { distance: 212 });
+  await drive(await admin.invite("West route driver"), "2026-12-10");
   for (const driver of [north, south]) await driver!.post("/statements", DECEMBER);
   await admin.post(`/statements/${(await east!.post("/statements", DECEMBER)).id}/approve`);
 
   const page = await open("statements", { as: admin, size: "desktop" });
   await shows(page, "$8.48 of this is above the IRS rate");
+  await shows(page, "Not submitted for December 2026");
   await look(page, "statements-inbox");
   await button(page, "Approve 1").click();
   await north!.patch(`/drives/${edited.id}`, { distance: 30 });
@@ -117,6 +119,9 @@ test("flagged statements wait for a look, and one that changes behind the dialog
   await shows(page, "1 statement returned.");
 
   await button(page, "Back").click();
+  await page.getByRole("radio", { name: "All" }).click();
+  await button(page, /^South route driver.*Returned/).waitFor();
+  await look(page, "statements-all");
   await button(page, "History").click();
   await shows(page, "Statement returned");
   await look(page, "history");

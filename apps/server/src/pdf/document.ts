@@ -38,5 +38,3 @@ export interface PdfDocument {
   /** Small print at the end. */
   notes: string[];
 }
-
-export { paperFor } from "@team-mileage/domain";

@@ -1,9 +1,10 @@
-import type { StatementStatus, User } from "@team-mileage/domain";
+import { Problem, type StatementStatus, type User } from "@team-mileage/domain";
 import type { FastifyBaseLogger } from "fastify";
 import pLimit from "p-limit";
 import type { Config } from "../config.ts";
 import type { Context } from "../context.ts";
-import { operatorRelay } from "../mail/relay.ts";
+import type { Relay } from "../mail/relay.ts";
+import { reportRelay } from "../mail/team-relay.ts";
 import { periodName } from "../pdf/wording.ts";
 import { describeStep } from "./actions.ts";
 import type { StatementRow } from "./tables.ts";
@@ -28,15 +29,23 @@ export function logFailure(log: FastifyBaseLogger, error: unknown): void {
   log.warn({ code, responseCode }, "statement mail was not sent");
 }
 
+/** The relay that the team's reports go through. Null where mail is not set up. */
+export function relayOf(context: Context, teamId: string): Promise<Relay | null> {
+  return reportRelay(context, teamId).catch((error) =>
+    error instanceof Problem ? null : Promise.reject(error),
+  );
+}
+
 /** Mail about statements is a courtesy. It goes out after the reply, and no failure reaches the action. */
-export function statementMail({ db, config }: Context, log: FastifyBaseLogger) {
-  const relay = operatorRelay(config);
+export function statementMail(context: Context, log: FastifyBaseLogger) {
+  const { db, config } = context;
   const inTurn = pLimit(CONNECTIONS);
-  function send(to: string, subject: string, text: string) {
-    inTurn(() => relay?.sendMail({ to, subject, text })).catch((error) => logFailure(log, error));
-  }
 
   async function announce(actor: User, rows: StatementRow[], { teamId, status }: StatementRow) {
+    const relay = await relayOf(context, teamId);
+    if (!relay) return;
+    const send = (to: string, subject: string, text: string) =>
+      void inTurn(() => relay.sendMail({ to, subject, text })).catch((error) => logFailure(log, error));
     const people = await db
       .selectFrom("memberships")
       .innerJoin("users", "users.id", "memberships.userId")
@@ -73,7 +82,7 @@ export function statementMail({ db, config }: Context, log: FastifyBaseLogger) {
   return {
     /** Tells drivers and admins of one action on statements of one team. */
     async tell(actor: User, rows: StatementRow[]): Promise<void> {
-      if (relay && rows[0]) await announce(actor, rows, rows[0]).catch((error) => logFailure(log, error));
+      if (rows[0]) await announce(actor, rows, rows[0]).catch((error) => logFailure(log, error));
     },
     stop: () => inTurn.clearQueue(),
   };

@@ -1,12 +1,11 @@
-import { addDays, DAY_MS, instantAt, localDate, monthOf } from "@team-mileage/domain";
+import { addDays, DAY_MS, instantAt, localDate, monthOf, type Team } from "@team-mileage/domain";
 import type { FastifyBaseLogger } from "fastify";
 import type { Context } from "../context.ts";
 import type { Database } from "../database/tables.ts";
 import type { Api } from "../http/api.ts";
-import { operatorRelay } from "../mail/relay.ts";
 import { monthName } from "../pdf/wording.ts";
 import { schedule } from "../schedule.ts";
-import { logFailure, mailText } from "./mail.ts";
+import { logFailure, mailText, relayOf } from "./mail.ts";
 
 /** A team that has had no statement for this long is taken to want reports only. */
 const IN_USE_MS = 100 * DAY_MS;
@@ -44,51 +43,53 @@ function findUnreminded(db: Database, teamId: string, lastDay: string, dueAt: nu
     .execute();
 }
 
+async function remindTeam(
+  context: Context,
+  team: Pick<Team, "id" | "name" | "timeZone">,
+  log: FastifyBaseLogger,
+) {
+  const { db, config, now } = context;
+  const today = localDate(now(), team.timeZone);
+  const { to } = monthOf(today, -1);
+  const dueAt = instantAt(addDays(to, 1), "08:00", team.timeZone);
+  if (now() < dueAt || today > addDays(to, CATCH_UP_DAYS)) return;
+  const relay = await relayOf(context, team.id);
+  const drivers = relay ? await findUnreminded(db, team.id, to, dueAt) : [];
+  if (!relay || drivers.length === 0) return;
+  // While the relay is down nothing is claimed, so a later run sends them.
+  await relay.verify();
+
+  const month = monthName(to);
+  const words = `${month} is over. Classify what is left of its drives, then submit your statement to ${team.name}.`;
+  const message = {
+    subject: `Submit your mileage for ${month}`,
+    text: mailText(config, "statements", words),
+  };
+  for (const { id: userId, email } of drivers) {
+    const claimed = await db
+      .insertInto("statementReminders")
+      .values({ teamId: team.id, month: to, userId })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning("userId")
+      .executeTakeFirst();
+    if (claimed && email)
+      await relay.sendMail({ ...message, to: email }).catch((error) => logFailure(log, error));
+  }
+}
+
 /** From 08:00 team time on the 1st, reminds each driver once. Any number of processes may run it at once. */
-export async function remindDrivers({ db, config, now }: Context, log: FastifyBaseLogger): Promise<void> {
-  const relay = operatorRelay(config);
-  if (!relay) return;
+export async function remindDrivers(context: Context, log: FastifyBaseLogger): Promise<void> {
+  const { db, now } = context;
+  const inUse = db
+    .selectFrom("statements")
+    .select("teamId")
+    .where("changedAt", ">", now() - IN_USE_MS);
   const teams = await db
     .selectFrom("teams")
     .select(["id", "name", "timeZone"])
-    .where(
-      "id",
-      "in",
-      db
-        .selectFrom("statements")
-        .select("teamId")
-        .where("changedAt", ">", now() - IN_USE_MS),
-    )
+    .where("id", "in", inUse)
     .execute();
-
-  for (const { id: teamId, name, timeZone } of teams) {
-    const today = localDate(now(), timeZone);
-    const { to } = monthOf(today, -1);
-    const dueAt = instantAt(addDays(to, 1), "08:00", timeZone);
-    if (now() < dueAt || today > addDays(to, CATCH_UP_DAYS)) continue;
-    const drivers = await findUnreminded(db, teamId, to, dueAt);
-    // While the relay is down nothing is claimed, so a later run sends them.
-    if (drivers.length > 0) await relay.verify();
-
-    const month = monthName(to);
-    const text = `${month} is over. Classify what is left of its drives, then submit your statement to ${name}.`;
-    for (const { id: userId, email } of drivers) {
-      const claimed = await db
-        .insertInto("statementReminders")
-        .values({ teamId, month: to, userId })
-        .onConflict((conflict) => conflict.doNothing())
-        .returning("userId")
-        .executeTakeFirst();
-      if (!claimed || !email) continue;
-      await relay
-        .sendMail({
-          to: email,
-          subject: `Submit your mileage for ${month}`,
-          text: mailText(config, "statements", text),
-        })
-        .catch((error) => logFailure(log, error));
-    }
-  }
+  for (const team of teams) await remindTeam(context, team, log).catch((error) => logFailure(log, error));
 }
 
 export function statementReminders(app: Api, context: Context) {

@@ -24,6 +24,7 @@ import { findStatement, listStatements } from "./read.ts";
 import { statementDocument } from "./statement-pdf.ts";
 import type { StatementRow } from "./tables.ts";
 import { loadTerms } from "./terms.ts";
+import { findUnsubmitted } from "./unsubmitted.ts";
 
 const listQuery = exactObject({
   status: string().oneOf(STATEMENT_STATUSES),
@@ -82,6 +83,12 @@ export function statementRoutes(app: Api, context: Context) {
     "/statements/periods",
     { schema: { summary: "The months that you have yet to submit" } },
     async ({ actor }) => ({ items: await listOpenPeriods(db, actor.user, now()), next: null }),
+  );
+
+  app.get(
+    "/statements/unsubmitted",
+    { config: ADMIN, schema: { summary: "Who has business drives of last month on no statement" } },
+    ({ actor }) => findUnsubmitted(db, actor, now()),
   );
 
   app.get(

@@ -2,10 +2,11 @@ import {
   FLAG_LABELS,
   LINE_LABELS,
   localDate,
+  paperFor,
   type Statement,
   type StatementLine,
 } from "@team-mileage/domain";
-import { type PdfDocument, type PdfRow, type PdfTable, paperFor } from "../pdf/document.ts";
+import type { PdfDocument, PdfRow, PdfTable } from "../pdf/document.ts";
 import { grouped, longDate, periodName } from "../pdf/wording.ts";
 
 const capitalized = (word: string) => word.charAt(0).toUpperCase() + word.slice(1);

@@ -137,6 +137,20 @@ describe("a statement's life", () => {
     expect(await queriesAfter(1)).toBe(await queriesAfter(5));
   });
 
+  test("once a team uses statements, its admin sees who has not submitted last month", async () => {
+    const { admin, drive, submit } = await teamAt(server, "0.70");
+    const colleague = await admin.invite("Night driver");
+    await drive(on("2026-11-10"));
+    await drive(on("2026-11-10"), colleague);
+    await colleague.addDrive(on("2026-11-11"));
+    expect((await admin.get("/statements/unsubmitted")).members).toEqual([]);
+    await submit(11);
+    expect(await admin.get("/statements/unsubmitted")).toEqual({
+      ...month(11),
+      members: [{ id: colleague.id, name: "Night driver", drives: 1, value: "7.00" }],
+    });
+  });
+
   test("the months left to submit are listed, with corrections in the first", async () => {
     const { driver, drive, close } = await teamAt(server, "0.70");
     const { id } = await drive();

@@ -91,6 +91,11 @@ export interface OpenPeriod extends DateRange, Pick<StatementSummary, "teamId" |
   total: string;
 }
 
+/** The members whose business drives of a month are on no statement, or on a returned one. */
+export interface Unsubmitted extends DateRange {
+  members: { id: string; name: string; drives: number; value: string }[];
+}
+
 /** A bulk action answers for each statement, so that one refusal holds up no other. */
 export interface BulkOutcome {
   done: string[];

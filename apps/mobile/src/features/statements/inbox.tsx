@@ -5,6 +5,7 @@ import { navigate } from "../../navigation/navigate";
 import { Banner, Button, Checkbox, EmptyState, numberText, Row, Section, Stack, space } from "../../ui";
 import { type Decision, DecisionSheet } from "./decisions";
 import { PayrollButton } from "./download-button";
+import { NotSubmitted } from "./not-submitted";
 import { ShowMore } from "./show-more";
 import { StatementRow } from "./statement-row";
 import { periodText, sumText } from "./statement-text";
@@ -170,6 +171,7 @@ export function Inbox() {
           </>
         )}
       </ServerRead>
+      <NotSubmitted />
       {decision && <DecisionSheet decision={decision} onClose={() => setDecision(null)} />}
     </>
   );
