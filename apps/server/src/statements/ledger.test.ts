@@ -132,7 +132,13 @@ test("whatever happens over many months, payments equal the drives' value and no
       await approve(await admin.get(`/statements/${statement.id}`));
     for (const user of drivers) {
       await user.addDrive({ purposeId, ...on("2026-12-01"), parkingFee: 9000 });
-      await approve(await user.post("/statements", { from: "2026-01-01", to: "2026-12-31" }));
+      // Months already approved are not submitted again, so their corrections must find their own way.
+      for (let number = 1; number <= 12; number += 1) {
+        const { from } = month(number);
+        if ([...approved.values()].some((each) => each.userId === user.id && each.from === from)) continue;
+        const { status, body } = await user.request("POST", "/statements", month(number));
+        if (status !== 409) await approve(body);
+      }
     }
     await admin.post("/statements/pay", { statements: [...approved.keys()].map((id) => ({ id })) });
 
