@@ -2,8 +2,8 @@ import { setImmediate } from "node:timers/promises";
 import { pageOf, type SharedRow, selectShared, toDrivePage } from "../drives/shared-drives.ts";
 import type { Scope } from "./scope.ts";
 
-/** About 10 ms of work, which is as long as an export keeps other requests waiting. */
-const ROWS_PER_PAGE = 1_000;
+/** A few milliseconds of work. At twice this, pages outlive V8's young generation and a long export takes 120 MB more. */
+const ROWS_PER_PAGE = 500;
 
 /** Every drive, oldest first, a page at a time. Nothing is held open in the database between pages. */
 export async function* drivePages({ drives, onward }: Scope): AsyncGenerator<SharedRow[]> {
