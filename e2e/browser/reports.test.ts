@@ -131,3 +131,24 @@ test("an open report follows a driver's changes, also across a restart of the se
   await driver.patch(`/drives/${drive.id}`, { status: "personal" });
   await page.getByRole("heading", { name: "No business drives here" }).waitFor();
 });
+
+test("a swipe made offline is noted as waiting, and counted once it has synced", async () => {
+  const solo = await server.signUp();
+  await solo.addDrive({ startAt: new Date(Date.now() - 3_600_000).toISOString() });
+  const page = await open("reports", { as: solo });
+  await total(page, "0.00 mi");
+  await page.getByRole("tab", { name: "Drives" }).click();
+  await page.getByRole("group", { name: "Next drive to classify" }).waitFor();
+  await page.context().setOffline(true);
+  await page.keyboard.press("ArrowRight");
+  await press(page, "Done");
+  await page.getByRole("tab", { name: "Reports" }).click();
+  const note = page.getByText(/^1 change of yours is waiting to sync/);
+  await note.waitFor();
+  await total(page, "0.00 mi");
+  await screenshot(page, "reports-waiting");
+
+  await page.context().setOffline(false);
+  await total(page, "10.00 mi");
+  await note.waitFor({ state: "hidden" });
+});
