@@ -31,11 +31,15 @@ export async function startPostgres({ durable }: { durable: boolean }) {
   const port = await freePort();
   const options = `-p ${port} -h 127.0.0.1 -k ${folder} -c max_connections=200 -c fsync=${durable}`;
   run("initdb", "-U", "postgres", "-A", "trust", "-E", "UTF8", "--no-locale", "--no-sync");
-  run("pg_ctl", "-w", "-l", "log", "-o", options, "start");
+  const resume = () => run("pg_ctl", "-w", "-l", "log", "-o", options, "start");
+  const pause = () => run("pg_ctl", "-w", "-m", "immediate", "stop");
+  resume();
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    pause,
+    resume,
     stop() {
-      run("pg_ctl", "-w", "-m", "immediate", "stop");
+      pause();
       rmSync(folder, { recursive: true });
     },
   };
