@@ -8,18 +8,25 @@ export interface Actor {
   team: Omit<Team, "solo">;
 }
 
-/** Null once the session has ended. */
-export async function findActor(db: Database, sessionId: string): Promise<Actor | null> {
-  const row = await db
+const compileQuery = (db: Database) =>
+  db
     .selectFrom("sessions")
     .innerJoin("users", "users.id", "sessions.userId")
     .innerJoin("memberships", "memberships.userId", "users.id")
     .innerJoin("teams", "teams.id", "memberships.teamId")
     .select(["users.id", "email", "displayName", "teamId", "role"])
     .select(["name", "unit", "currency", "timeZone", "activeProgramId"])
-    .where("sessions.id", "=", sessionId)
+    .where("sessions.id", "=", "")
     .where("leftAt", "is", null)
-    .executeTakeFirst();
+    .compile();
+// Every request asks this, and building the query takes as long as answering it.
+const queries = new WeakMap<Database, ReturnType<typeof compileQuery>>();
+
+/** Null once the session has ended. */
+export async function findActor(db: Database, sessionId: string): Promise<Actor | null> {
+  const query = queries.get(db) ?? compileQuery(db);
+  queries.set(db, query);
+  const [row] = (await db.executeQuery({ ...query, parameters: [sessionId] } as typeof query)).rows;
   if (!row?.email) return null;
   const { id, email, displayName, teamId, role, ...team } = row;
   return { sessionId, user: { id, email, displayName, teamId, role }, team: { id: teamId, ...team } };

@@ -1,7 +1,8 @@
 import { MINUTE_MS } from "@team-mileage/domain";
-import { expect, test } from "vitest";
+import { expect, inject, test } from "vitest";
+import { startTestServer } from "../testing/test-server.ts";
 import { TestUser } from "../testing/test-user.ts";
-import { useServer } from "../testing/use-server.ts";
+import { newDatabaseUrl, useServer } from "../testing/use-server.ts";
 
 const server = await useServer({ TRUST_PROXY: "127.0.0.1" });
 const strict = await useServer({ NEW_TEAMS: "closed", REQUESTS_PER_MINUTE: "5" });
@@ -77,3 +78,21 @@ test("with no relay, asking for a link says that mail is not set up", async () =
     );
   }
 });
+
+if (inject("postgresUrl")) {
+  test("two processes share one user's request limit", async () => {
+    const env = { DATABASE_URL: await newDatabaseUrl(), SECRET: "s".repeat(32), REQUESTS_PER_MINUTE: "40" };
+    const servers = [await startTestServer(env), await startTestServer(env)];
+    const at = Date.now();
+    for (const { clock } of servers) clock.set(at);
+    const { session } = await servers[0]!.signUp();
+    const statuses = [];
+    for (let n = 0; n < 70; n += 1) {
+      statuses.push((await new TestUser(servers[n % 2]!.url, session).request("GET", "/me")).status);
+    }
+    await Promise.all(servers.map(({ stop }) => stop()));
+    // Each process learns of the other's count every second request, so each can let one more through.
+    expect(statuses.filter((status) => status === 200)).toHaveLength(42);
+    expect(statuses.at(-1)).toBe(429);
+  });
+}

@@ -6,13 +6,14 @@ import { migrate } from "../database/migrate.ts";
 import { openDatabase } from "../database/open.ts";
 import { openSqliteFile, sqliteFile } from "../database/sqlite.ts";
 import type { Database } from "../database/tables.ts";
+import { markMailUnknown } from "../report-jobs/restore.ts";
 import { beginNewEpoch } from "../sync/installation.ts";
 import { backUp, backupFile, backupFolder, removeSqliteFile } from "./backup.ts";
 import { copyTables } from "./copy-tables.ts";
 import { requirePostgresUnused, requireSqliteUnused } from "./require-stopped.ts";
 
 /** Turns a copy of a backup into a database that a server can start on. Gives when the backup was taken. */
-async function prepare(copy: Database, file: string): Promise<number> {
+async function prepare(copy: Database, file: string, now: number): Promise<number> {
   let takenAt: number;
   try {
     const [check] = (await sql<{ quick_check: string }>`pragma quick_check(1)`.execute(copy)).rows;
@@ -28,6 +29,7 @@ async function prepare(copy: Database, file: string): Promise<number> {
   await sql`drop table backup`.execute(copy);
   await migrate(copy);
   await beginNewEpoch(copy);
+  await markMailUnknown(copy, takenAt, now);
   return takenAt;
 }
 
@@ -66,7 +68,7 @@ export async function restore(config: Config, file: string, now: number) {
     const copy = openSqliteFile(draft);
     let takenAt: number;
     try {
-      takenAt = await prepare(copy, file);
+      takenAt = await prepare(copy, file, now);
       if (config.databaseUrl) await intoPostgres(config, copy, replaced, now);
     } finally {
       await copy.destroy();

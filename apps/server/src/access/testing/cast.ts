@@ -1,4 +1,5 @@
 import { DAY_MS } from "@team-mileage/domain";
+import { planJobs } from "../../report-jobs/plan.ts";
 import type { TestServer } from "../../testing/test-server.ts";
 import type { TestUser } from "../../testing/test-user.ts";
 
@@ -46,6 +47,15 @@ export async function gatherCast(server: TestServer) {
     addBusinessDrive,
     addVehicle: () => owner.post("/vehicles", { name: PRIVATE.text }),
     addFavorite: () => owner.post("/favorites", { name: PRIVATE.text, lat: 1, lng: 1 }),
+
+    /** A weekly report that fell due, with no relay to take it. */
+    async addReportJob() {
+      await admin.patch("/team", { weeklyReport: true, reportRecipients: ["desk@example.com"] });
+      server.clock.advance(7 * DAY_MS);
+      await planJobs(server.context.db, server.clock.now());
+      await admin.patch("/team", { weeklyReport: false });
+      return (await admin.get("/report-jobs")).items[0];
+    },
 
     /** A statement of the owner's, for a day that no other has. */
     async addStatement(...steps: ("approve" | "pay")[]) {

@@ -37,6 +37,7 @@ const aDrive = (cast: Cast) => cast.addBusinessDrive();
 const aVehicle = (cast: Cast) => cast.addVehicle();
 const aFavorite = (cast: Cast) => cast.addFavorite();
 const aPurpose = ({ admin }: Cast) => admin.post("/purposes", { name: randomUUID(), ratePerUnit: "0.5" });
+const aReportJob = (cast: Cast) => cast.addReportJob();
 const submitted = (cast: Cast) => cast.addStatement();
 const approved = (cast: Cast) => cast.addStatement("approve");
 const inBulk =
@@ -202,8 +203,23 @@ export const EXPECTATIONS: Record<string, Expectation> = {
   "GET /history": { statuses: ownTeamsAdmin() },
   "GET /history/export": { statuses: ownTeamsAdmin() },
 
+  "GET /team/relay": { statuses: ownTeamsAdmin() },
+  // This operator allows no relay of a team's own, and has set up none.
+  "PUT /team/relay": {
+    statuses: ownTeamsAdmin(400),
+    call: body({ host: "127.0.0.1", port: 1, security: "none", username: "", sender: email }),
+  },
+  "DELETE /team/relay": { statuses: ownTeamsAdmin(204) },
+  "POST /team/relay/test": { statuses: ownTeamsAdmin(409) },
+  "GET /report-jobs": { statuses: ownTeamsAdmin() },
+  "POST /report-jobs": { statuses: ownTeamsAdmin(409), call: body({ period: "week" }) },
+  "GET /report-jobs/upcoming": { statuses: signedIn() },
+  "GET /report-jobs/{id}": { statuses: thisTeamsAdmin(), call: withId(aReportJob) },
+  "POST /report-jobs/{id}/resend": { statuses: thisTeamsAdmin(409), call: withId(aReportJob) },
+
   "GET /statements": { statuses: ownersReport, call: aboutOwner() },
   "GET /statements/periods": { statuses: signedIn() },
+  "GET /statements/unsubmitted": { statuses: ownTeamsAdmin() },
   // The former member has a drive left to claim; the colleague and the admin have none.
   "GET /statements/preview": {
     statuses: [200, 200, 200, 200, 403, 401],
