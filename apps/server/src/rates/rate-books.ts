@@ -1,5 +1,6 @@
 import type { Program, Purpose, RateBook } from "@team-mileage/domain";
 import type { Database, ProgramRow, PurposeRow } from "../database/tables.ts";
+import { loadEmployments } from "../teams/employment.ts";
 
 export function toProgram({ id, name, rateSource, rates }: ProgramRow): Program {
   return { id, name, rateSource, rates: JSON.parse(rates) };
@@ -45,6 +46,7 @@ export async function loadMemberBooks(db: Database, userId: string): Promise<Mem
     .orderBy("createdAt")
     .orderBy("name")
     .execute();
+  const employments = await loadEmployments(db, userId);
 
   return teams.map(({ leftAt, ...team }) => {
     const known = (row: ProgramRow | PurposeRow) =>
@@ -55,6 +57,7 @@ export async function loadMemberBooks(db: Database, userId: string): Promise<Mem
         ...team,
         programs: programs.filter(known).map(toProgram),
         purposes: purposes.filter(known).map(toPurpose),
+        employment: employments.get(team.teamId),
       },
     };
   });

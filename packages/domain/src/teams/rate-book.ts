@@ -1,4 +1,12 @@
 import type { Program, Purpose } from "../money/rates.ts";
+import type { LocalDate } from "../time/calendar.ts";
+
+/** The dates whose business drives a member claims from a team, and so can't deduct. Both ends are included. */
+export interface Employment {
+  from: LocalDate;
+  /** Null while the team has other members. */
+  to: LocalDate | null;
+}
 
 /** All that is needed to value a team's drives. */
 export interface RateBook {
@@ -8,6 +16,8 @@ export interface RateBook {
   activeProgramId: string;
   programs: Program[];
   purposes: Purpose[];
+  /** Absent for a team that only ever had this member. */
+  employment?: Employment;
 }
 
 export interface PurposeEntry {
