@@ -23,6 +23,7 @@ import { routingRoutes } from "./routing/routes.ts";
 import { statementReminders } from "./statements/reminders.ts";
 import { statementRoutes } from "./statements/routes.ts";
 import { syncRoutes } from "./sync/routes.ts";
+import { taxYearRoutes } from "./tax-year/routes.ts";
 import { teamRoutes } from "./teams/routes.ts";
 import { vehicleRoutes } from "./vehicles/routes.ts";
 
@@ -51,6 +52,7 @@ export const FEATURES: ((app: Api, context: Context) => void | Promise<void>)[] 
   reportRoutes,
   relayRoutes,
   reportJobRoutes,
+  taxYearRoutes,
   liveRoutes,
   routingRoutes,
 ];

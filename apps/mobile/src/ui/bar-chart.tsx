@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Button } from "./button";
 import { Table } from "./table";
 import { Text } from "./text";
-import { space, themedStyles } from "./theme";
+import { type Color, space, themedStyles, useColors } from "./theme";
 
 export interface Bar {
   /** Unique, and whole: "March 2026". */
@@ -11,6 +11,8 @@ export interface Bar {
   /** Beneath the bar: "Mar". */
   shortLabel?: string;
   value: number;
+  /** Splits the bar, from the top down. The screen says what each color means. */
+  parts?: readonly { value: number; color: Color }[];
 }
 
 interface BarChartProps {
@@ -32,6 +34,7 @@ function scaleTop(highest: number): number {
 /** Flat bars on grid lines, with the same figures as a table one press away. */
 export function BarChart({ label, bars, format }: BarChartProps) {
   const styles = useStyles();
+  const colors = useColors();
   const [asTable, setAsTable] = useState(false);
   const [width, setWidth] = useState(320);
   const top = scaleTop(Math.max(0, ...bars.map(({ value }) => value)));
@@ -62,12 +65,18 @@ export function BarChart({ label, bars, format }: BarChartProps) {
             <View style={[styles.gridLine, { top: HEIGHT / 2 }]} />
             {bars.map((bar, index) => (
               <View key={bar.label} style={styles.slot}>
-                <View
-                  style={[
-                    styles.bar,
-                    { height: bar.value > 0 ? Math.max(2, (HEIGHT * bar.value) / top) : 0 },
-                  ]}
-                />
+                {(bar.parts ?? [{ value: bar.value, color: "business" as const }]).map(
+                  ({ value, color }) =>
+                    value > 0 && (
+                      <View
+                        key={color}
+                        style={[
+                          styles.bar,
+                          { height: Math.max(2, (HEIGHT * value) / top), backgroundColor: colors[color] },
+                        ]}
+                      />
+                    ),
+                )}
                 {index % labelEvery === 0 && (
                   <View style={styles.label}>
                     <Text
@@ -108,7 +117,7 @@ const useStyles = themedStyles((colors) => ({
   },
   gridLine: { position: "absolute", left: 0, right: 0, height: 1, backgroundColor: colors.grid },
   slot: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
-  bar: { width: "68%", maxWidth: 48, backgroundColor: colors.business },
+  bar: { width: "68%", maxWidth: 48 },
   label: { position: "absolute", top: HEIGHT + space.xs, width: LABEL_WIDTH },
   toggle: { alignSelf: "flex-end" },
 }));

@@ -5,6 +5,7 @@ export * from "./chip";
 export * from "./choice";
 export * from "./ends";
 export * from "./error-message";
+export * from "./figures";
 export * from "./fonts";
 export * from "./form/bound-fields";
 export * from "./form/choice-fields";

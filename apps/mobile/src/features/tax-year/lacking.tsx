@@ -1,0 +1,76 @@
+import type { Drive } from "@team-mileage/client";
+import { LACK_NAMES, LACKS, type Lack, type TaxLine } from "@team-mileage/domain";
+import { useState } from "react";
+import { View } from "react-native";
+import { useAccount } from "../../data";
+import { navigate } from "../../navigation/navigate";
+import { Banner, countText, dateText, distanceText, Key, Row, Section, Text } from "../../ui";
+import { DistanceSheet, NotesSheet } from "../drive-detail/edit-sheets";
+import { EndSheet } from "../drive-detail/end-sheet";
+import { useDriveName } from "../drives/drive-ends";
+import { LongList } from "../imports/long-list";
+
+const REMEDIES: Record<Lack, string> = {
+  classification: "They count as other distance until you say what they were.",
+  destination: "Give the address or a name for where the drive ended.",
+  distance: "Enter how far you drove.",
+  purpose: "“Business” does not say what a drive was for. Add a note that does.",
+};
+
+/** The drives that lack something that a log must hold. Pressing one opens the form that mends it. */
+export function Lacking({ lines }: { lines: readonly TaxLine<Drive>[] }) {
+  const { unit } = useAccount().team;
+  const [mending, setMending] = useState<{ drive: Drive; lack: Lack }>();
+  const lacking = lines.filter(({ lacks }) => lacks.length > 0);
+  const sheet = mending && { drive: mending.drive, onClose: () => setMending(undefined) };
+
+  function mend(drive: Drive, lack: Lack) {
+    // Telling business from personal takes the map, which the drive's own screen has.
+    if (lack === "classification") navigate("DriveDetail", { id: drive.id });
+    else setMending({ drive, lack });
+  }
+
+  if (lines.length === 0) return null;
+  if (lacking.length === 0) {
+    return <Banner tone="business" message="Every drive has what a log must hold." />;
+  }
+  return (
+    <Section title="To complete your log" aside={countText(lacking.length, "drive")}>
+      {LACKS.map((lack) => {
+        const drives = lacking.flatMap(({ drive, lacks }) => (lacks.includes(lack) ? [drive] : []));
+        return (
+          drives.length > 0 && (
+            <View key={lack} role="group" aria-label={LACK_NAMES[lack]}>
+              <Row
+                title={LACK_NAMES[lack]}
+                detail={REMEDIES[lack]}
+                value={<Key tone="warning" label={countText(drives.length, "drive")} />}
+              />
+              <LongList
+                items={drives}
+                first={2}
+                what={LACK_NAMES[lack]}
+                row={(drive) => <LackingRow key={drive.id} drive={drive} onPress={() => mend(drive, lack)} />}
+              />
+            </View>
+          )
+        );
+      })}
+      {sheet && mending.lack === "destination" && <EndSheet {...sheet} which="end" />}
+      {sheet && mending.lack === "distance" && <DistanceSheet {...sheet} unit={unit} />}
+      {sheet && mending.lack === "purpose" && <NotesSheet {...sheet} />}
+    </Section>
+  );
+}
+
+function LackingRow({ drive, onPress }: { drive: Drive; onPress(): void }) {
+  const { unit } = useAccount().team;
+  return (
+    <Row
+      title={useDriveName(drive)}
+      detail={dateText(drive.date, "day")}
+      value={<Text color="textMuted">{distanceText(drive.distance.metres, unit)}</Text>}
+      onPress={onPress}
+    />
+  );
+}

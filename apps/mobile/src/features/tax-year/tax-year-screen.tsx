@@ -1,0 +1,166 @@
+import { isItemised, LIMITS, NOT_TAX_ADVICE, workOutTaxYear } from "@team-mileage/domain";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import Download from "lucide-react-native/icons/download";
+import { useDeferredValue, useMemo, useState } from "react";
+import { useAccount, useDrives, useFavorites, useLogbook, useSnapshot, useVehicles } from "../../data";
+import { navigate, setParams } from "../../navigation/navigate";
+import type { ScreenProps } from "../../navigation/screen-entry";
+import { saveFile } from "../../platform/files";
+import {
+  Banner,
+  Button,
+  Chip,
+  countText,
+  Loading,
+  OptionSheet,
+  Screen,
+  Stack,
+  SwitchField,
+  Text,
+  toast,
+  toastError,
+  today,
+  useWide,
+} from "../../ui";
+import { Claims } from "./claims";
+import { Deductions, YearFigures } from "./figures";
+import { Lacking } from "./lacking";
+import { VehicleYearSection } from "./vehicle-year";
+import { usualTaxYear, yearOptions } from "./years";
+
+export default function TaxYearScreen({ params }: ScreenProps<"TaxYear">) {
+  // A year's figures from only the recent drives would be wrong, not merely incomplete.
+  return useSnapshot(({ loaded }) => loaded === "all") ? (
+    <Year params={params} />
+  ) : (
+    <Screen title="Tax year" width="page">
+      <Loading label="Loading your drives" />
+    </Screen>
+  );
+}
+
+function Year({ params }: ScreenProps<"TaxYear">) {
+  const account = useAccount();
+  const [vehicles, favorites] = [useVehicles(), useFavorites()];
+  const drives = useDeferredValue(useDrives());
+  const wide = useWide();
+  const years = useMemo(() => yearOptions(drives, today()), [drives]);
+  const year = Number(
+    years.find(({ value }) => value === params.year)?.value ?? usualTaxYear(drives, today()),
+  );
+  const ownFirm = params.ownFirm === "true";
+  const { taxYear, lines } = useMemo(
+    () => workOutTaxYear({ ...account, year, drives, vehicles, favorites, ownFirm }),
+    [account, year, drives, vehicles, favorites, ownFirm],
+  );
+
+  const { user, team } = account;
+  const mayBeOwnFirm =
+    user.role === "admin" &&
+    (taxYear.ownFirm ||
+      lines.some(({ use, drive }) => use === "claimed" && drive.teamId === team.id && !drive.reimbursed));
+  const pdf = (
+    <PdfButton
+      year={year}
+      ownFirm={taxYear.ownFirm}
+      tooLong={lines.filter(({ use }) => isItemised(use)).length > LIMITS.pdfRows}
+    />
+  );
+
+  return (
+    <Screen
+      title="Tax year"
+      width="page"
+      actions={
+        <Stack row gap="sm">
+          <YearChip year={year} options={years} />
+          {wide && pdf}
+        </Stack>
+      }
+      footer={wide ? undefined : pdf}
+    >
+      {lines.length === 0 && (
+        <Banner
+          tone="neutral"
+          message={`No drives in ${year}. Choose another year, or bring them in from another app.`}
+          action={{ label: "Import drives", onPress: () => navigate("Import") }}
+        />
+      )}
+      <YearFigures taxYear={taxYear} />
+      <Stack row={wide} gap={wide ? "xxl" : "xl"} align={wide ? "flex-start" : "stretch"}>
+        <Stack gap="xl" fill={wide}>
+          <Lacking key={year} lines={lines} />
+          <Deductions deductions={taxYear.deductions} />
+          <Claims taxYear={taxYear} />
+          {mayBeOwnFirm && (
+            <SwitchField
+              label={`${team.name} is my own business`}
+              hint={`Turn this on only if it paid you nothing for your ${year} drives. They then count as yours.`}
+              value={taxYear.ownFirm}
+              onChange={(on) => setParams<"TaxYear">({ year: `${year}`, ownFirm: on ? "true" : undefined })}
+            />
+          )}
+        </Stack>
+        <Stack gap="xl" fill={wide}>
+          {taxYear.vehicles.map((vehicle) => (
+            <VehicleYearSection key={vehicle.id} figures={vehicle} year={year} unit={taxYear.unit} />
+          ))}
+        </Stack>
+      </Stack>
+      <Text variant="caption" color="textMuted">
+        {`Only you can see this page. ${NOT_TAX_ADVICE}`}
+      </Text>
+    </Screen>
+  );
+}
+
+function YearChip({ year, options }: { year: number; options: ReturnType<typeof yearOptions> }) {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Chip
+        label={`${year}`}
+        spokenLabel={`Year: ${year}`}
+        icon={ChevronDown}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <OptionSheet
+          label="Year"
+          options={options}
+          value={`${year}`}
+          onChange={(chosen) => setParams<"TaxYear">({ year: chosen, ownFirm: undefined })}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function PdfButton({ year, ownFirm, tooLong }: { year: number; ownFirm: boolean; tooLong: boolean }) {
+  const logbook = useLogbook();
+  const [busy, setBusy] = useState(false);
+
+  async function save() {
+    // The server draws the PDF, so it must first have what this page was worked out from.
+    await logbook.sync.now();
+    const query = { format: "pdf", ownFirm: `${ownFirm}`, detail: tooLong ? "summary" : "itemised" };
+    const { bytes, type } = await logbook.api.download("GET", `/tax-year/${year}`, { query });
+    const { drives, vehicles } = logbook.snapshot();
+    const unsent = [...drives, ...vehicles].some(({ waiting, problem }) => waiting || problem);
+    await saveFile(`tax-year-${year}.pdf`, type, bytes);
+    if (unsent)
+      toast("The PDF lacks changes that have not reached the server. See Needs attention in Settings.");
+    else if (tooLong)
+      toast(`With over ${countText(LIMITS.pdfRows, "drive")}, the PDF holds the figures alone.`);
+  }
+
+  function start() {
+    setBusy(true);
+    save()
+      .catch(toastError)
+      .finally(() => setBusy(false));
+  }
+
+  return <Button kind="primary" label="Export PDF" icon={Download} busy={busy} onPress={start} />;
+}

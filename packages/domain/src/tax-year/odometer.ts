@@ -1,0 +1,104 @@
+import { string } from "yup";
+import { divideRounding, parseDecimal } from "../money/decimal.ts";
+import { toHundredths, type Unit } from "../money/distance.ts";
+import { Problem } from "../problem.ts";
+import type { OdometerReading, VehicleFields } from "../records/vehicle.ts";
+import { addDays, type DateRange, daysBetween, type LocalDate } from "../time/calendar.ts";
+
+type Odometer = Pick<VehicleFields, "odometer" | "inServiceOn">;
+
+export const yearRange = (year: number): DateRange => ({ from: `${year}-01-01`, to: `${year}-12-31` });
+
+const earlier = (a: LocalDate, b: LocalDate) => (daysBetween(a, b) > 0 ? a : b);
+const later = (a: LocalDate, b: LocalDate) => (daysBetween(a, b) > 0 ? b : a);
+const byDate = (a: OdometerReading, b: OdometerReading) => daysBetween(b.date, a.date) || a.metres - b.metres;
+
+/** The days between two readings, and how far the odometer moved in them. */
+interface Stretch extends DateRange {
+  startM: number;
+  endM: number;
+}
+
+/**
+ * The stretches that touch a year, oldest first. A reading is taken after its day's drives, but for one on
+ * 1 January or the in-service date, which comes before them. An odometer that went back says nothing.
+ */
+function stretchesIn({ odometer, inServiceOn }: Odometer, year: DateRange): Stretch[] {
+  const opens = (date: LocalDate) =>
+    date.endsWith("-01-01") || date === inServiceOn ? date : addDays(date, 1);
+  const marks = [...new Map([...odometer].sort(byDate).map(({ date, metres }) => [opens(date), metres]))];
+  return marks
+    .flatMap(([from, startM], index) => {
+      const [next, endM] = marks[index + 1] ?? [];
+      return next && endM !== undefined ? [{ from, to: addDays(next, -1), startM, endM }] : [];
+    })
+    .filter(({ from, to, startM, endM }) => from <= year.to && to >= year.from && startM <= endM);
+}
+
+/** The dates whose drives a tax year needs: its own, and those between readings that lie across New Year. */
+export function taxYearSpan(year: number, vehicles: readonly Odometer[]): DateRange {
+  const range = yearRange(year);
+  const ranges = [range, ...vehicles.flatMap((vehicle) => stretchesIn(vehicle, range))];
+  return { from: ranges.map(({ from }) => from).reduce(earlier), to: ranges.map(({ to }) => to).reduce(later) };
+}
+
+/** "whole": readings open and close the year. "part": they leave days out, or lie across New Year. */
+export type OdometerCover = "whole" | "part" | "none";
+
+const dayCount = ({ from, to }: DateRange) => daysBetween(from, to) + 1;
+
+/**
+ * How far a vehicle went in a year beyond its logged drives, in hundredths of the unit. It is negative where
+ * the log holds more than the odometer. A stretch across New Year gives each year its share by days.
+ */
+export function unloggedDistance(
+  vehicle: Odometer,
+  year: number,
+  logged: readonly { date: LocalDate; hundredths: number }[],
+  unit: Unit,
+): { hundredths: number; cover: OdometerCover } {
+  const range = yearRange(year);
+  const stretches = stretchesIn(vehicle, range);
+  let [hundredths, daysInside] = [0, 0];
+  for (const stretch of stretches) {
+    const { from, to, startM, endM } = stretch;
+    const missing = logged.reduce(
+      (left, drive) => (from <= drive.date && drive.date <= to ? left - drive.hundredths : left),
+      toHundredths(endM, unit) - toHundredths(startM, unit),
+    );
+    const days = dayCount({ from: later(from, range.from), to: earlier(to, range.to) });
+    hundredths += Math.sign(missing) * divideRounding(Math.abs(missing) * days, dayCount(stretch));
+    if (days === dayCount(stretch)) daysInside += days;
+  }
+  const { inServiceOn } = vehicle;
+  const beganLater = inServiceOn !== null && inServiceOn > range.from && stretches[0]?.from === inServiceOn;
+  const whole = daysInside === dayCount(beganLater ? { ...range, from: inServiceOn } : range);
+  return { hundredths, cover: stretches.length === 0 ? "none" : whole ? "whole" : "part" };
+}
+
+const MOST_READING = 2_000_000;
+
+export const readingInput = () =>
+  string()
+    .required("Enter the reading.")
+    .test("range", `The reading must be 0 to ${MOST_READING.toLocaleString("en-US")}.`, (typed) => {
+      const hundredths = parseDecimal(typed ?? "0", 2, true) ?? -1;
+      return hundredths >= 0 && hundredths <= MOST_READING * 100;
+    });
+
+/** The readings with one more, oldest first. It replaces one of the same date, and must fit between the rest. */
+export function withReading(
+  readings: readonly OdometerReading[],
+  reading: OdometerReading,
+): OdometerReading[] {
+  const others = readings.filter(({ date }) => date !== reading.date);
+  const fault = (words: string) =>
+    new Problem("invalid", `${words} Check the figure and the date.`, "reading");
+  if (others.some(({ date, metres }) => date < reading.date && metres > reading.metres)) {
+    throw fault("An earlier reading is higher.");
+  }
+  if (others.some(({ date, metres }) => date > reading.date && metres < reading.metres)) {
+    throw fault("A later reading is lower.");
+  }
+  return [...others, reading].sort(byDate);
+}

@@ -1,0 +1,94 @@
+// What one drive is for tax: its use, what it deducts, and what its record lacks.
+import type { DriveFields } from "../drives/drive.ts";
+import type { Valuation } from "../drives/valuation.ts";
+import { toHundredths } from "../money/distance.ts";
+import { IRS_RATES } from "../money/irs-rates.ts";
+import { type Cents, cents, mileageCents } from "../money/money.ts";
+import { publishedRateOn, type RateInForce, type RatePeriod, withPeriod } from "../money/rates.ts";
+import { favoriteAt, sharedLabel, UNNAMED_PLACE } from "../places/place.ts";
+import type { FavoriteFields } from "../records/favorite.ts";
+import type { RateBook } from "../teams/rate-book.ts";
+import { foldText } from "../text.ts";
+import type { LocalDate } from "../time/calendar.ts";
+
+export const TAX_CURRENCY = "USD";
+
+export const DEDUCTIBLE_USES = ["business", "medical", "charity"] as const;
+export type DeductibleUse = (typeof DEDUCTIBLE_USES)[number];
+
+/** "claimed" is business that an employer pays for. "business" is the driver's own. */
+export type TaxUse = DeductibleUse | "claimed" | "commute" | "personal" | "unclassified";
+
+export const LACKS = ["classification", "destination", "distance", "purpose"] as const;
+export type Lack = (typeof LACKS)[number];
+
+export interface TaxDrive extends DriveFields, Pick<Valuation, "teamId" | "rate"> {
+  id: string;
+  date: LocalDate;
+}
+
+export interface Deduction {
+  use: DeductibleUse;
+  rate: RateInForce;
+  mileageCents: Cents;
+  feeCents: Cents;
+}
+
+export const isDeductible = (use: TaxUse): use is DeductibleUse => DEDUCTIBLE_USES.some((one) => one === use);
+
+/** Whether a use must be in the log drive by drive. Of the others, only the miles are asked for. */
+export const isItemised = (use: TaxUse) => use === "claimed" || isDeductible(use);
+
+/** Whether a drive moved its vehicle's odometer. */
+export const wasDriven = ({ classification, deletedAt }: DriveFields) =>
+  deletedAt === null && !(classification.status === "personal" && classification.kind === "notDriving");
+
+/** `book` is that of the drive's team. A business drive whose team is unknown is never taken for deductible. */
+export function taxUse({ classification, reimbursed, date }: TaxDrive, book: RateBook | undefined): TaxUse {
+  if (classification.status === "unclassified") return "unclassified";
+  if (classification.status === "personal") {
+    const { kind } = classification;
+    return kind === undefined || kind === "notDriving" ? "personal" : kind;
+  }
+  if (reimbursed || !book) return "claimed";
+  const { employment } = book;
+  return employment && employment.from <= date && date <= (employment.to ?? date) ? "claimed" : "business";
+}
+
+/** The IRS's business rates, with the periods that were entered or corrected in a team's IRS program. */
+export function businessTable(book: RateBook): RatePeriod[] {
+  const entered = book.programs.flatMap(({ rateSource, rates }) => (rateSource === "irs" ? rates : []));
+  return entered.reduce(withPeriod, IRS_RATES.business);
+}
+
+/** Miles at the table's rate for the drive's date, whatever its purpose pays, rounded as any value is. */
+export function deduct(drive: TaxDrive, use: DeductibleUse, table: RatePeriod[]): Deduction | null {
+  const rate = publishedRateOn(table, drive.date);
+  if (!rate) return null;
+  const inDollars = (drive.rate?.currency ?? TAX_CURRENCY) === TAX_CURRENCY;
+  return {
+    use,
+    rate,
+    mileageCents: mileageCents(drive.distance.metres, rate, TAX_CURRENCY),
+    feeCents: cents(inDollars ? drive.parkingCents + drive.tollCents : 0),
+  };
+}
+
+/** What a log must hold of a drive and this one does not. An employer decides what a claim's purpose must say. */
+export function lacksOf(
+  drive: TaxDrive,
+  use: TaxUse,
+  purposeName: string,
+  favorites: readonly FavoriteFields[],
+): Lack[] {
+  if (use === "unclassified") return ["classification"];
+  if (!isItemised(use)) return [];
+  const lacks: Lack[] = [];
+  const unnamed = sharedLabel({ ...drive.end, private: false }, 0, []) === UNNAMED_PLACE;
+  if (unnamed && !favoriteAt(drive.end, favorites)) lacks.push("destination");
+  if (toHundredths(drive.distance.metres, "mi") === 0) lacks.push("distance");
+  if (use === "business" && drive.notes.trim() === "" && foldText(purposeName) === "business") {
+    lacks.push("purpose");
+  }
+  return lacks;
+}
