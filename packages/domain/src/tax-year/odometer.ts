@@ -39,7 +39,10 @@ function stretchesIn({ odometer, inServiceOn }: Odometer, year: DateRange): Stre
 export function taxYearSpan(year: number, vehicles: readonly Odometer[]): DateRange {
   const range = yearRange(year);
   const ranges = [range, ...vehicles.flatMap((vehicle) => stretchesIn(vehicle, range))];
-  return { from: ranges.map(({ from }) => from).reduce(earlier), to: ranges.map(({ to }) => to).reduce(later) };
+  return {
+    from: ranges.map(({ from }) => from).reduce(earlier),
+    to: ranges.map(({ to }) => to).reduce(later),
+  };
 }
 
 /** "whole": readings open and close the year. "part": they leave days out, or lie across New Year. */

@@ -223,7 +223,7 @@ test("drives that lack something are named, but not those that a log need not li
   ]);
 });
 
-test("whatever the drives, the parts add up and no business drive is both claimed and deducted", () => {
+test("whatever the drives, the parts add up and no business drive is both claimed and deducted", async () => {
   const kinds = [
     BUSINESS,
     BUSINESS,
@@ -243,7 +243,7 @@ test("whatever the drives, the parts add up and no business drive is both claime
     );
   const rateBooks = [aRateBook({ employment: { from: "2026-09-01", to: null } })];
   const sum = (...decimals: string[]) => decimals.reduce((total, one) => total + parseDecimal(one, 2)!, 0);
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(anyDrive, { maxLength: 40 }), fc.nat(3_000), (drives, moved) => {
       const odometer = readings({ "2026-01-01": 500, "2026-12-31": 500 + moved });
       const { car, own, claims, deductions } = yearOf(drives, { odometer }, { rateBooks });
