@@ -72,7 +72,6 @@ test("a solo driver completes the year offline, and the PDF then agrees with the
   await addReading(page, "3500");
   await sees(page, /^An earlier reading is higher/);
   await expectAccessible(page);
-  await screenshot(page, "tax-year-reading");
   await page.getByLabel("Reading").fill("35000");
   await press(page, "Save reading");
   await sees(totals(page), "60.0%");
@@ -88,8 +87,6 @@ test("a solo driver completes the year offline, and the PDF then agrees with the
   await page.getByRole("group", { name: "No destination" }).getByRole("button").click();
   await page.getByRole("dialog", { name: "End" }).waitFor();
   await press(page, "Close");
-  await page.getByText("Add an odometer reading").scrollIntoViewIfNeeded();
-  await screenshot(page, "tax-year-vehicle");
 
   await page.context().setOffline(false);
   const [file] = await Promise.all([page.waitForEvent("download"), press(page, "Export PDF")]);
@@ -103,10 +100,9 @@ test("a solo driver completes the year offline, and the PDF then agrees with the
 });
 
 test("drives for a team are set apart, until its admin says that it is their own business", async () => {
-  server.clock.set("2026-01-02T18:00:00Z");
-  const admin = await server.signUp();
-  await admin.invite();
-  server.clock.set(Date.now());
+  const founder = await server.signUp();
+  const admin = await founder.invite();
+  await founder.patch(`/team/members/${admin.id}`, { role: "admin" });
   await driveAYear(admin);
   const page = await open("tax-year?year=2026", { as: admin, size: "desktop" });
   await page.getByRole("heading", { name: "Claimed from an employer" }).waitFor();

@@ -116,7 +116,7 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: 1,
   },
   gridLine: { position: "absolute", left: 0, right: 0, height: 1, backgroundColor: colors.grid },
-  slot: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
+  slot: { flex: 1, alignItems: "center", justifyContent: "flex-end", gap: 1 },
   bar: { width: "68%", maxWidth: 48 },
   label: { position: "absolute", top: HEIGHT + space.xs, width: LABEL_WIDTH },
   toggle: { alignSelf: "flex-end" },

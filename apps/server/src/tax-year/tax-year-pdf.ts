@@ -148,7 +148,9 @@ export function taxYearDocument(
     warnings: [
       ...warnings(loaded),
       ...(taxYear.ownFirm
-        ? [`The driver states that ${team.name} is their own business and did not reimburse them.`]
+        ? [
+            `The driver states that ${team.name} is their own business and did not reimburse the drives deducted here.`,
+          ]
         : []),
     ],
     tables: [...summaryTables(taxYear), ...(itemised ? logTables(loaded) : [])],

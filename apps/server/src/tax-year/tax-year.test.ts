@@ -135,6 +135,7 @@ test("a founder's drives are claimed while the team has others, unless it is the
   expect(await split(founder, "?ownFirm=true")).toEqual(["321.00"]);
   await founder.post("/statements", { from: "2026-02-01", to: "2026-02-28" });
   expect(await split(founder)).toEqual(["300.00", "Test team 21.00"]);
+  expect(await split(founder, "?ownFirm=true")).toEqual(["320.00", "Test team 1.00"]);
 });
 
 test("a driver who was made admin still claims all that they drove for the team", async () => {

@@ -3,8 +3,8 @@ import type { Database } from "../database/tables.ts";
 
 /**
  * When each of a user's teams stood to them as an employer, by team id. A team that never had another
- * member is left out. One that the user began alone counts from the day on which someone else joined,
- * or from the start of their own first statement if that is earlier.
+ * member is left out. For an admin it counts from the day on which someone else joined them to the day on
+ * which they were left alone, and always over their own statements.
  */
 export async function loadEmployments(db: Database, userId: string): Promise<Map<string, Employment>> {
   const teams = await db
@@ -18,30 +18,34 @@ export async function loadEmployments(db: Database, userId: string): Promise<Map
         .onRef("other.userId", "!=", "mine.userId"),
     )
     .select(["mine.teamId", "mine.role", "mine.joinedAt", "mine.leftAt", "timeZone"])
-    .select(({ fn, selectFrom }) => [
-      fn.count<number>("other.userId").as("others"),
-      fn.count<number>("other.leftAt").as("gone"),
-      fn.min<number>("other.joinedAt").as("firstJoinedAt"),
-      fn.max<number>("other.leftAt").as("lastLeftAt"),
-      selectFrom("statements")
-        .select((statements) => statements.fn.min<string | null>("from").as("from"))
+    .select(({ fn, selectFrom }) => {
+      const statements = selectFrom("statements")
         .where("statements.userId", "=", userId)
-        .whereRef("statements.teamId", "=", "mine.teamId")
-        .as("firstClaimed"),
-    ])
+        .whereRef("statements.teamId", "=", "mine.teamId");
+      return [
+        fn.count<number>("other.userId").as("others"),
+        fn.count<number>("other.leftAt").as("gone"),
+        fn.min<number>("other.joinedAt").as("firstJoinedAt"),
+        fn.max<number>("other.leftAt").as("lastLeftAt"),
+        statements.select((eb) => eb.fn.min("from").as("from")).as("claimedFrom"),
+        statements.select((eb) => eb.fn.max("to").as("to")).as("claimedTo"),
+      ];
+    })
     .where("mine.userId", "=", userId)
     .groupBy(["mine.teamId", "mine.role", "mine.joinedAt", "mine.leftAt", "timeZone"])
     .execute();
 
   const employments = new Map<string, Employment>();
-  for (const { teamId, role, timeZone, ...team } of teams) {
+  for (const { teamId, role, timeZone, claimedFrom, claimedTo, ...team } of teams) {
     if (role !== "admin") employments.set(teamId, { from: EARLIEST_DATE, to: null });
     if (team.others === 0) continue;
     const grew = team.joinedAt < team.firstJoinedAt ? localDate(team.firstJoinedAt, timeZone) : EARLIEST_DATE;
     const leftAlone = team.gone === team.others && team.lastLeftAt <= (team.leftAt ?? team.lastLeftAt);
+    const shrank = leftAlone ? localDate(team.lastLeftAt, timeZone) : null;
     employments.set(teamId, {
-      from: team.firstClaimed && team.firstClaimed < grew ? team.firstClaimed : grew,
-      to: leftAlone ? localDate(team.lastLeftAt, timeZone) : null,
+      from: claimedFrom && claimedFrom < grew ? claimedFrom : grew,
+      to: shrank && claimedTo && claimedTo > shrank ? claimedTo : shrank,
+      ...(claimedFrom && claimedTo && { statements: { from: claimedFrom, to: claimedTo } }),
     });
   }
   return employments;

@@ -36,7 +36,7 @@ export interface TaxYearInput<Drive extends TaxDrive> {
   drives: readonly Drive[];
   vehicles: readonly (VehicleFields & { id: string })[];
   favorites: readonly FavoriteFields[];
-  /** An admin's word that the team is their own business and paid them nothing for the year's drives. */
+  /** An admin's word that the team is their own business and pays for no drive outside their statements. */
   ownFirm?: boolean;
 }
 
@@ -249,7 +249,7 @@ export function workOutTaxYear<Drive extends TaxDrive>(input: TaxYearInput<Drive
   const ownFirm = input.ownFirm === true && input.user.role === "admin";
   const books = new Map(rateBooks.map((book) => [book.teamId, book]));
   const current = books.get(team.id);
-  if (ownFirm && current) books.set(team.id, { ...current, employment: undefined });
+  if (ownFirm && current) books.set(team.id, { ...current, employment: current.employment?.statements });
   // Only an admin's own table is trusted: an employer's may have been edited to what it pays.
   const trusted = input.user.role === "admin" ? current : undefined;
   const tables = { ...IRS_RATES, ...(trusted && { business: businessTable(trusted) }) };

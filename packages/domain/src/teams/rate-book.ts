@@ -1,11 +1,13 @@
 import type { Program, Purpose } from "../money/rates.ts";
-import type { LocalDate } from "../time/calendar.ts";
+import type { DateRange, LocalDate } from "../time/calendar.ts";
 
 /** The dates whose business drives a member claims from a team, and so can't deduct. Both ends are included. */
 export interface Employment {
   from: LocalDate;
   /** Null while the team has other members. */
   to: LocalDate | null;
+  /** From the start of their first statement to the end of their last. Absent if they submitted none. */
+  statements?: DateRange;
 }
 
 /** All that is needed to value a team's drives. */

@@ -23,6 +23,7 @@ import {
   today,
   useColors,
 } from "../../ui";
+import { StillArriving } from "../tax-year/still-arriving";
 import { yearOptions } from "../tax-year/years";
 import { SpendTable, STATUS_LOOKS } from "./spend-table";
 import { spending } from "./spending";
@@ -61,6 +62,7 @@ export default function SpendScreen({ params }: ScreenProps<"Spend">) {
           />
         )}
       </Stack>
+      <StillArriving />
       {spent.inOtherCurrencies > 0 && (
         <Banner
           tone="neutral"
@@ -99,8 +101,8 @@ function Spending({ spent, currency }: { spent: ReturnType<typeof spending>; cur
           { label: "Tolls", text: moneyText(all.tolls, currency) },
         ]}
       />
-      <View>
-        <Stack row wrap role="group" aria-label="By classification">
+      <Stack gap="sm">
+        <Stack row wrap style={{ rowGap: space.xs }} role="group" aria-label="By classification">
           {statuses.map((status) => (
             <Stack key={status} row gap="sm">
               <View
@@ -126,7 +128,7 @@ function Spending({ spent, currency }: { spent: ReturnType<typeof spending>; cur
           }))}
           format={(amount) => moneyText(cents(Math.round(amount)), currency)}
         />
-      </View>
+      </Stack>
       <Section title="By vehicle">
         <SpendTable
           by="Vehicle"

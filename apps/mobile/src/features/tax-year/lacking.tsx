@@ -4,14 +4,14 @@ import { useState } from "react";
 import { View } from "react-native";
 import { useAccount } from "../../data";
 import { navigate } from "../../navigation/navigate";
-import { Banner, countText, dateText, distanceText, Key, Row, Section, Text } from "../../ui";
+import { Banner, countText, dateText, distanceText, Row, Section, space, Text, themedStyles } from "../../ui";
 import { DistanceSheet, NotesSheet } from "../drive-detail/edit-sheets";
 import { EndSheet } from "../drive-detail/end-sheet";
 import { useDriveName } from "../drives/drive-ends";
 import { LongList } from "../imports/long-list";
 
 const REMEDIES: Record<Lack, string> = {
-  classification: "They count as other distance until you say what they were.",
+  classification: "A drive counts as other distance until you say what it was.",
   destination: "Give the address or a name for where the drive ended.",
   distance: "Enter how far you drove.",
   purpose: "“Business” does not say what a drive was for. Add a note that does.",
@@ -20,6 +20,7 @@ const REMEDIES: Record<Lack, string> = {
 /** The drives that lack something that a log must hold. Pressing one opens the form that mends it. */
 export function Lacking({ lines }: { lines: readonly TaxLine<Drive>[] }) {
   const { unit } = useAccount().team;
+  const styles = useStyles();
   const [mending, setMending] = useState<{ drive: Drive; lack: Lack }>();
   const lacking = lines.filter(({ lacks }) => lacks.length > 0);
   const sheet = mending && { drive: mending.drive, onClose: () => setMending(undefined) };
@@ -41,11 +42,13 @@ export function Lacking({ lines }: { lines: readonly TaxLine<Drive>[] }) {
         return (
           drives.length > 0 && (
             <View key={lack} role="group" aria-label={LACK_NAMES[lack]}>
-              <Row
-                title={LACK_NAMES[lack]}
-                detail={REMEDIES[lack]}
-                value={<Key tone="warning" label={countText(drives.length, "drive")} />}
-              />
+              <View style={styles.lack}>
+                <Text
+                  strong
+                  color="warning"
+                >{`${LACK_NAMES[lack]}: ${countText(drives.length, "drive")}`}</Text>
+                <Text variant="caption">{REMEDIES[lack]}</Text>
+              </View>
               <LongList
                 items={drives}
                 first={2}
@@ -74,3 +77,7 @@ function LackingRow({ drive, onPress }: { drive: Drive; onPress(): void }) {
     />
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  lack: { paddingHorizontal: space.lg, paddingVertical: space.sm, backgroundColor: colors.warningTint },
+}));

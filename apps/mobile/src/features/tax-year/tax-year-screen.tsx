@@ -25,6 +25,7 @@ import {
 import { Claims } from "./claims";
 import { Deductions, YearFigures } from "./figures";
 import { Lacking } from "./lacking";
+import { StillArriving } from "./still-arriving";
 import { VehicleYearSection } from "./vehicle-year";
 import { usualTaxYear, yearOptions } from "./years";
 
@@ -79,6 +80,7 @@ function Year({ params }: ScreenProps<"TaxYear">) {
       }
       footer={wide ? undefined : pdf}
     >
+      <StillArriving />
       {lines.length === 0 && (
         <Banner
           tone="neutral"
@@ -89,17 +91,17 @@ function Year({ params }: ScreenProps<"TaxYear">) {
       <YearFigures taxYear={taxYear} />
       <Stack row={wide} gap={wide ? "xxl" : "xl"} align={wide ? "flex-start" : "stretch"}>
         <Stack gap="xl" fill={wide}>
-          <Lacking key={year} lines={lines} />
           <Deductions deductions={taxYear.deductions} />
           <Claims taxYear={taxYear} />
           {mayBeOwnFirm && (
             <SwitchField
               label={`${team.name} is my own business`}
-              hint={`Turn this on only if it paid you nothing for your ${year} drives. They then count as yours.`}
+              hint={`Turn this on only if it paid you nothing for your ${year} drives. They then count as yours, but for those that your statements cover.`}
               value={taxYear.ownFirm}
               onChange={(on) => setParams<"TaxYear">({ year: `${year}`, ownFirm: on ? "true" : undefined })}
             />
           )}
+          <Lacking key={year} lines={lines} />
         </Stack>
         <Stack gap="xl" fill={wide}>
           {taxYear.vehicles.map((vehicle) => (
@@ -143,7 +145,7 @@ function PdfButton({ year, ownFirm, tooLong }: { year: number; ownFirm: boolean;
 
   async function save() {
     // The server draws the PDF, so it must first have what this page was worked out from.
-    await logbook.sync.now();
+    await logbook.sync.syncNow();
     const query = { format: "pdf", ownFirm: `${ownFirm}`, detail: tooLong ? "summary" : "itemised" };
     const { bytes, type } = await logbook.api.download("GET", `/tax-year/${year}`, { query });
     const { drives, vehicles } = logbook.snapshot();
