@@ -200,6 +200,7 @@ export const EXPECTATIONS: Record<string, Expectation> = {
   "GET /reports/choices": { statuses: ownersReport, call: aboutOwner() },
   "GET /reports/export": { statuses: ownersReport, call: aboutOwner("&format=csv") },
   "GET /reports/live": { statuses: signedIn() },
+  "GET /tax-year/{year}": { statuses: signedIn(), call: () => ({ params: { year: "2026" } }) },
   "GET /history": { statuses: ownTeamsAdmin() },
   "GET /history/export": { statuses: ownTeamsAdmin() },
 
