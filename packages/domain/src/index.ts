@@ -37,6 +37,7 @@ export * from "./statements/team-history.ts";
 export * from "./sync/merge.ts";
 export * from "./sync/protocol.ts";
 export * from "./sync/schemas.ts";
+export * from "./tax-year/figures.ts";
 export * from "./tax-year/odometer.ts";
 export * from "./tax-year/tax-line.ts";
 export * from "./tax-year/tax-year.ts";

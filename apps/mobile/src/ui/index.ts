@@ -18,6 +18,7 @@ export * from "./format";
 export * from "./icon";
 export * from "./key";
 export * from "./locale";
+export * from "./long-list";
 export * from "./option-sheet";
 export * from "./plate";
 export * from "./progress-bar";

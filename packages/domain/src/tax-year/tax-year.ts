@@ -6,11 +6,12 @@ import { IRS_RATES } from "../money/irs-rates.ts";
 import { cents, formatMoney, formatRate } from "../money/money.ts";
 import type { RatePeriod } from "../money/rates.ts";
 import type { FavoriteFields } from "../records/favorite.ts";
-import type { OdometerReading, VehicleFields } from "../records/vehicle.ts";
+import type { VehicleFields } from "../records/vehicle.ts";
 import { indexPurposes, type RateBook } from "../teams/rate-book.ts";
 import { type Team, teamDefaults, type User } from "../teams/team.ts";
-import { addDays, type DateRange, type LocalDate, yearOf } from "../time/calendar.ts";
-import { type OdometerCover, unloggedDistance, yearRange } from "./odometer.ts";
+import { addDays, yearOf } from "../time/calendar.ts";
+import type { Claim, DeductionSums, TaxYear, UseDeduction, VehicleYear } from "./figures.ts";
+import { unloggedDistance, yearRange } from "./odometer.ts";
 import {
   businessTable,
   DEDUCTIBLE_USES,
@@ -49,68 +50,6 @@ export interface TaxLine<Drive extends TaxDrive = TaxDrive> {
   purpose: string;
   deduction: Deduction | null;
   lacks: Lack[];
-}
-
-/** Distances and amounts here are decimals, such as "12.00". */
-export interface VehicleYear {
-  id: string;
-  name: string;
-  inServiceOn: LocalDate | null;
-  /** The year's, and one of the day before or after it. */
-  readings: OdometerReading[];
-  odometer: OdometerCover;
-  total: string;
-  /** Claimed drives included. */
-  business: string;
-  claimed: string;
-  commuting: string;
-  /** The total less business and commuting. */
-  other: string;
-  unclassified: string;
-  /** What the odometer shows beyond the log, and the other way round. At most one is above zero. */
-  unlogged: string;
-  overLogged: string;
-  /** Per cent, to one decimal. Null for a vehicle that did not move. */
-  businessShare: string | null;
-}
-
-export interface DeductionSums {
-  drives: number;
-  distance: string;
-  mileage: string;
-  fees: string;
-  total: string;
-  provisional: boolean;
-}
-
-export interface UseDeduction extends DeductionSums {
-  use: DeductibleUse;
-  periods: (DeductionSums & DateRange & { rate: string })[];
-}
-
-/** The drives claimed from one team, or with no name those that were paid before they were imported. */
-export interface Claim {
-  teamId: string | null;
-  employer: string | null;
-  drives: number;
-  distance: string;
-  value: string;
-  currency: string;
-}
-
-export interface TaxYear {
-  year: number;
-  unit: Unit;
-  /** Of all vehicles together. */
-  business: string;
-  total: string;
-  businessShare: string | null;
-  vehicles: VehicleYear[];
-  /** Business, then medical and charity where there are such drives. Null outside the US, and before the table's first year. */
-  deductions: UseDeduction[] | null;
-  claims: Claim[];
-  /** Whether `ownFirm` was asked for and allowed. */
-  ownFirm: boolean;
 }
 
 const sum = <Item>(items: readonly Item[], amountOf: (item: Item) => number) =>

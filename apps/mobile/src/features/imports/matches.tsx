@@ -1,10 +1,9 @@
 import type { Choices, Plan, PurposeMatch, VehicleMatch } from "@team-mileage/importers";
 import { useState } from "react";
 import { useLogbook, useVehicles } from "../../data";
-import { countText, Key, type Option, OptionSheet, Row, Section } from "../../ui";
+import { countText, Key, LongList, type Option, OptionSheet, Row, Section } from "../../ui";
 import { purposesOnOffer } from "./destination";
 import type { OpenedFile } from "./importers";
-import { LongList } from "./long-list";
 
 type Match = PurposeMatch | VehicleMatch;
 

@@ -7,6 +7,7 @@ import {
   Card,
   countText,
   distanceText,
+  LongList,
   RadioList,
   Row,
   rangeText,
@@ -15,7 +16,6 @@ import {
   Text,
 } from "../../ui";
 import { DraftRow } from "./draft-row";
-import { LongList } from "./long-list";
 import { type ChoosingProps, Matches } from "./matches";
 import { RowAccount } from "./row-account";
 

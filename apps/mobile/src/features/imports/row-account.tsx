@@ -1,9 +1,8 @@
 import type { LineNote, Plan } from "@team-mileage/importers";
 import { useMemo } from "react";
 import { useAccount } from "../../data";
-import { Card, Checkbox, countText, distanceText, numberText, Row, Section } from "../../ui";
+import { Card, Checkbox, countText, distanceText, LongList, numberText, Row, Section } from "../../ui";
 import { whenText } from "./draft-row";
-import { LongList } from "./long-list";
 import type { ChoosingProps } from "./matches";
 
 /** Every row of the file that does not simply come in, by its line and with the reason. */

@@ -4,11 +4,21 @@ import { useState } from "react";
 import { View } from "react-native";
 import { useAccount } from "../../data";
 import { navigate } from "../../navigation/navigate";
-import { Banner, countText, dateText, distanceText, Row, Section, space, Text, themedStyles } from "../../ui";
+import {
+  Banner,
+  countText,
+  dateText,
+  distanceText,
+  LongList,
+  Row,
+  Section,
+  space,
+  Text,
+  themedStyles,
+} from "../../ui";
 import { DistanceSheet, NotesSheet } from "../drive-detail/edit-sheets";
 import { EndSheet } from "../drive-detail/end-sheet";
 import { useDriveName } from "../drives/drive-ends";
-import { LongList } from "../imports/long-list";
 
 const REMEDIES: Record<Lack, string> = {
   classification: "A drive counts as other distance until you say what it was.",

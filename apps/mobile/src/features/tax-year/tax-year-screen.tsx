@@ -96,7 +96,7 @@ function Year({ params }: ScreenProps<"TaxYear">) {
           {mayBeOwnFirm && (
             <SwitchField
               label={`${team.name} is my own business`}
-              hint={`Turn this on only if it paid you nothing for your ${year} drives. They then count as yours, but for those that your statements cover.`}
+              hint={`Turn this on only if it does not reimburse you. Your ${year} drives then count as your own, except those in the dates of your statements.`}
               value={taxYear.ownFirm}
               onChange={(on) => setParams<"TaxYear">({ year: `${year}`, ownFirm: on ? "true" : undefined })}
             />

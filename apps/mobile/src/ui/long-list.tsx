@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
-import { Button, numberText } from "../../ui";
+import { Button } from "./button";
+import { numberText } from "./format";
 
 const STEP = 100;
 
