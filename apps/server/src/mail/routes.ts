@@ -1,4 +1,4 @@
-import { type RelaySettings, teamRelaySchema } from "@team-mileage/domain";
+import { type RelaySettings, type RelayTest, teamRelaySchema } from "@team-mileage/domain";
 import type { Actor } from "../accounts/actor.ts";
 import { throttle } from "../accounts/throttle.ts";
 import type { Context } from "../context.ts";
@@ -73,7 +73,7 @@ export function relayRoutes(app: Api, context: Context) {
   app.post(
     "/team/relay/test",
     { config: ADMIN, schema: { summary: "Send yourself a test mail the way reports go" } },
-    async ({ actor: { user }, ip }) => {
+    async ({ actor: { user }, ip }): Promise<RelayTest> => {
       const relay = await reportRelay(context, user.teamId);
       await throttle(context, "mail", { ip, account: user.id }).spend();
       const { result, detail } = await deliver(relay, user.email, TEST_MAIL);

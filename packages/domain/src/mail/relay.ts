@@ -33,3 +33,10 @@ export interface RelaySettings {
 }
 
 export const MAIL_NOT_SET_UP = "Mail is not set up on this server.";
+
+export interface RelayTest {
+  address: string;
+  accepted: boolean;
+  /** Why not. */
+  detail: string | null;
+}

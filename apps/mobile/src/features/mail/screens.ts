@@ -6,4 +6,12 @@ declare module "../../navigation/screen-entry" {
   }
 }
 
-export const screens: ScreenEntry[] = [];
+export const screens: ScreenEntry[] = [
+  {
+    name: "ReportMail",
+    path: "team/mail",
+    title: "Reports by e-mail",
+    tab: "Team",
+    load: () => import("./report-mail-screen"),
+  },
+];

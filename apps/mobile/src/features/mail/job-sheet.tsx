@@ -1,0 +1,69 @@
+import { useMutation } from "@tanstack/react-query";
+import {
+  type AdminTeam,
+  type Delivery,
+  REPORT_NAMES,
+  type ReportJob,
+  resendAddresses,
+} from "@team-mileage/domain";
+import { useServerWrite } from "../../data";
+import {
+  Banner,
+  Button,
+  countText,
+  errorMessage,
+  instantText,
+  Key,
+  Row,
+  Section,
+  Sheet,
+  Text,
+  timeText,
+} from "../../ui";
+import { KEYS, periodText } from "./job-words";
+
+function deliveryText({ attempts, detail, retryAt }: Delivery, timeZone: string): string | undefined {
+  const lines = [
+    detail,
+    attempts > 1 && `Tried ${countText(attempts, "time")}.`,
+    detail && retryAt && `Next try at ${timeText(Date.parse(retryAt), timeZone)}.`,
+  ];
+  return lines.filter(Boolean).join("\n") || undefined;
+}
+
+export function JobSheet({ job, team, onClose }: { job: ReportJob; team: AdminTeam; onClose(): void }) {
+  const write = useServerWrite();
+  const resend = useMutation({
+    mutationFn: () => write("POST", `/report-jobs/${job.id}/resend`),
+  });
+  const missed = job.status === "pending" ? [] : resendAddresses(job.deliveries, team.reportRecipients);
+  const cause = job.scheduled ? "scheduled for" : "sent by hand on";
+
+  return (
+    <Sheet title={periodText(job.period, job)} onClose={onClose}>
+      <Text color="textMuted">
+        {REPORT_NAMES[job.period]} report, {cause} {instantText(Date.parse(job.dueAt), team.timeZone)}.
+      </Text>
+      <Section title={job.outcome}>
+        {job.deliveries.map((delivery) => (
+          <Row
+            key={delivery.address}
+            title={delivery.address}
+            detail={deliveryText(delivery, team.timeZone)}
+            value={<Key {...KEYS[delivery.state]} />}
+          />
+        ))}
+      </Section>
+      {job.deliveries.some(({ state }) => state === "unknown") && (
+        <Banner message="A mail marked Unknown may have arrived. Ask before you resend, or they may get it twice." />
+      )}
+      {resend.error && <Banner tone="danger" message={errorMessage(resend.error)} />}
+      {missed.length > 0 && (
+        <>
+          <Text>Resend goes only to {missed.join(", ")}.</Text>
+          <Button kind="primary" label="Resend" busy={resend.isPending} onPress={() => resend.mutate()} />
+        </>
+      )}
+    </Sheet>
+  );
+}

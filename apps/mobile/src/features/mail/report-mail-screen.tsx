@@ -1,0 +1,52 @@
+import type { AdminTeam, RelaySettings } from "@team-mileage/domain";
+import { useState } from "react";
+import { ServerRead, useServerRead } from "../../data";
+import { Banner, Screen } from "../../ui";
+import { Columns } from "../team/columns";
+import { Jobs } from "./jobs";
+import { Recipients } from "./recipients";
+import { Relay } from "./relay";
+import { Schedule } from "./schedule";
+
+export default function ReportMailScreen() {
+  // Only an admin gets this, so a driver is told "Not allowed." before the team is read as an admin's.
+  const relayRead = useServerRead<RelaySettings>("/team/relay");
+  const teamRead = useServerRead<AdminTeam>("/team");
+  const data = relayRead.data && teamRead.data && { relay: relayRead.data, team: teamRead.data };
+  const read = {
+    data,
+    error: relayRead.error ?? teamRead.error,
+    dataUpdatedAt: teamRead.dataUpdatedAt,
+    refetch: () => Promise.all([relayRead.refetch(), teamRead.refetch()]),
+  };
+  return (
+    <Screen title="Reports by e-mail" width="page">
+      <ServerRead read={read} what="the mail settings">
+        {(settings) => <ReportMail {...settings} />}
+      </ServerRead>
+    </Screen>
+  );
+}
+
+function ReportMail({ relay, team }: { relay: RelaySettings; team: AdminTeam }) {
+  // On a phone a failed report must be in view, but the order holds still while the first recipient is added.
+  const [settingUp] = useState(team.reportRecipients.length === 0);
+  const isSetUp = relay.operator || relay.team !== null;
+  const mayHaveOwn = relay.allowedHosts.length > 0;
+  const remedy = `${mayHaveOwn ? "Add your own relay, or ask" : "Ask"} the server's operator to set SMTP_URL.`;
+  const settings = (
+    <>
+      <Recipients addresses={team.reportRecipients} />
+      <Schedule team={team} />
+      {(isSetUp || mayHaveOwn) && <Relay settings={relay} />}
+    </>
+  );
+  return (
+    <>
+      {!isSetUp && <Banner title="Mail is not set up" message={`No report can be sent. ${remedy}`} />}
+      <Columns sideFirst={settingUp} side={settings}>
+        <Jobs team={team} canSend={isSetUp && team.reportRecipients.length > 0} />
+      </Columns>
+    </>
+  );
+}
