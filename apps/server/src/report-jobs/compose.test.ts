@@ -107,6 +107,17 @@ test("a retry tells the same changes, less a drive that has become private meanw
   ]);
 });
 
+test("where a member has several changes, each member's net change follows them", async () => {
+  const { admin, purposeId, inbox } = await newTeam();
+  const driver = await admin.invite();
+  await runAt(MONDAY);
+  for (const member of [driver, admin, driver]) await member.addDrive({ purposeId });
+  await runAt(MONDAY + WEEK_MS);
+  expect(inbox()[1].text).toContain(
+    "Net change by member\n- Route driver: +20.00 mi, +14.50 USD\n- Team admin: +10.00 mi, +7.25 USD\nNet change: +30.00 mi, +21.75 USD",
+  );
+});
+
 test("changes in a mail that nobody got go in the next one", async () => {
   const { admin, purposeId, recipients, inbox } = await newTeam();
   await runAt(MONDAY);

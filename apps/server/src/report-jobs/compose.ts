@@ -1,11 +1,11 @@
-import { LIMITS, REPORT_NAMES } from "@team-mileage/domain";
+import { REPORT_NAMES } from "@team-mileage/domain";
 import type { Context } from "../context.ts";
 import { PDF_TYPE } from "../pdf/render.ts";
 import { driveCount, grouped, monthName, periodName } from "../pdf/wording.ts";
 import { teamReportPdf } from "../reports/report-pdf.ts";
 import { changeTables } from "./change-tables.ts";
 import { abridged, writeLetter } from "./letter.ts";
-import { type Change, findChanges, mailedPeriods, teamDrives } from "./mailed-drives.ts";
+import { type Change, figuresOf, findChanges, mailedPeriods, teamDrives } from "./mailed-drives.ts";
 import { FIGURES, type ReportJobRow } from "./tables.ts";
 
 export type ReportMail = Awaited<ReturnType<typeof composeReport>>;
@@ -17,10 +17,12 @@ export async function composeReport(context: Context, job: ReportJobRow) {
   const team = await db.selectFrom("teams").selectAll().where("id", "=", teamId).executeTakeFirstOrThrow();
   const title = `${REPORT_NAMES[period]} mileage report`;
   const dates = period === "month" ? monthName(from) : periodName(job);
-  const { pdf, fileName, summary } = await teamReportPdf(context, teamId, job, title);
-  const drives = await teamDrives(db, teamId, { from, to }).select(FIGURES).execute();
+  const { pdf, fileName, summary, rows } = await teamReportPdf(context, teamId, job, title);
+  // The very rows that were printed, so that an edit made meanwhile is a correction next time.
+  const drives =
+    rows?.map(figuresOf) ?? (await teamDrives(db, teamId, { from, to }).select(FIGURES).execute());
 
-  const mailed = job.changes === null ? await mailedPeriods(db, job) : [];
+  const mailed = await mailedPeriods(db, job);
   const others = mailed.filter((range) => range.from !== from);
   const changes: Change[] =
     job.changes === null ? await findChanges(db, job, others) : JSON.parse(job.changes);
@@ -56,10 +58,9 @@ export async function composeReport(context: Context, job: ReportJobRow) {
       ...(members.length > 0 ? [{ heading: "By member", ...abridged(members, "in the PDF") }] : []),
       ...(await changeTables(db, team, changes)),
     ],
-    attached:
-      drives.length <= LIMITS.pdfRows
-        ? "The full report is attached as a PDF."
-        : "There are too many drives to list in a PDF, so the one attached is a summary. The app exports them all as CSV.",
+    attached: rows
+      ? "The full report is attached as a PDF."
+      : "There are too many drives to list in a PDF, so the one attached is a summary. The app exports them all as CSV.",
     link: config.publicUrl && `${config.publicUrl}/app/reports?from=${from}&to=${to}`,
   });
 

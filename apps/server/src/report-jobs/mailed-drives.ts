@@ -18,14 +18,15 @@ export function figuresOf({ userId, id, date, metres, purposeId, valueCents }: F
   return { userId, id, date, metres, purposeId, valueCents };
 }
 
-/** The weeks, or the months, that a relay has accepted a report on. */
-export function mailedPeriods(db: Database, { teamId, period }: ReportJobRow): Promise<DateRange[]> {
+/** The weeks, or the months, that a relay has accepted another job's report on. */
+export function mailedPeriods(db: Database, { id, teamId, period }: ReportJobRow): Promise<DateRange[]> {
   return db
     .selectFrom("reportJobs")
     .select(["from", "to"])
     .distinct()
     .where("teamId", "=", teamId)
     .where("period", "=", period)
+    .where("id", "!=", id)
     .where("changes", "is not", null)
     .orderBy("from")
     .execute();
