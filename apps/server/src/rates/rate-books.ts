@@ -1,4 +1,4 @@
-import type { Program, Purpose, RateBook } from "@team-mileage/domain";
+import { EARLIEST_DATE, type Program, type Purpose, type RateBook } from "@team-mileage/domain";
 import type { Database, ProgramRow, PurposeRow } from "../database/tables.ts";
 import { loadEmployments } from "../teams/employment.ts";
 
@@ -28,7 +28,7 @@ export async function loadMemberBooks(db: Database, userId: string): Promise<Mem
   const teams = await db
     .selectFrom("memberships")
     .innerJoin("teams", "teams.id", "memberships.teamId")
-    .select(["teamId", "name as teamName", "currency", "activeProgramId", "leftAt"])
+    .select(["teamId", "name as teamName", "currency", "activeProgramId", "leftAt", "role"])
     .where("userId", "=", userId)
     .orderBy("leftAt", (order) => order.desc().nullsFirst())
     .execute();
@@ -46,9 +46,9 @@ export async function loadMemberBooks(db: Database, userId: string): Promise<Mem
     .orderBy("createdAt")
     .orderBy("name")
     .execute();
-  const employments = await loadEmployments(db, userId);
+  const employments = teams.some(({ role }) => role === "admin") ? await loadEmployments(db, userId) : null;
 
-  return teams.map(({ leftAt, ...team }) => {
+  return teams.map(({ leftAt, role, ...team }) => {
     const known = (row: ProgramRow | PurposeRow) =>
       row.teamId === team.teamId && (leftAt === null || row.createdAt <= leftAt);
     return {
@@ -57,7 +57,7 @@ export async function loadMemberBooks(db: Database, userId: string): Promise<Mem
         ...team,
         programs: programs.filter(known).map(toProgram),
         purposes: purposes.filter(known).map(toPurpose),
-        employment: employments.get(team.teamId),
+        employment: role === "admin" ? employments?.get(team.teamId) : { from: EARLIEST_DATE, to: null },
       },
     };
   });

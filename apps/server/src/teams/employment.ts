@@ -2,22 +2,18 @@ import { EARLIEST_DATE, type Employment, localDate } from "@team-mileage/domain"
 import type { Database } from "../database/tables.ts";
 
 /**
- * When each of a user's teams stood to them as an employer, by team id. A team that never had another
- * member is left out. For an admin it counts from the day on which someone else joined them to the day on
+ * When each team that a user is or was an admin of stood to them as an employer, by team id.
+ * A team that never had another member is left out. It counts from the day on which someone else joined them to the day on
  * which they were left alone, and always over their own statements.
  */
 export async function loadEmployments(db: Database, userId: string): Promise<Map<string, Employment>> {
   const teams = await db
     .selectFrom("memberships as mine")
     .innerJoin("teams", "teams.id", "mine.teamId")
-    // Only an admin can have been alone in a team, so a driver's colleagues need not be read.
-    .leftJoin("memberships as other", (join) =>
-      join
-        .on("mine.role", "=", "admin")
-        .onRef("other.teamId", "=", "mine.teamId")
-        .onRef("other.userId", "!=", "mine.userId"),
+    .innerJoin("memberships as other", (join) =>
+      join.onRef("other.teamId", "=", "mine.teamId").onRef("other.userId", "!=", "mine.userId"),
     )
-    .select(["mine.teamId", "mine.role", "mine.joinedAt", "mine.leftAt", "timeZone"])
+    .select(["mine.teamId", "mine.joinedAt", "mine.leftAt", "timeZone"])
     .select(({ fn, selectFrom }) => {
       const statements = selectFrom("statements")
         .where("statements.userId", "=", userId)
@@ -32,13 +28,12 @@ export async function loadEmployments(db: Database, userId: string): Promise<Map
       ];
     })
     .where("mine.userId", "=", userId)
-    .groupBy(["mine.teamId", "mine.role", "mine.joinedAt", "mine.leftAt", "timeZone"])
+    .where("mine.role", "=", "admin")
+    .groupBy(["mine.teamId", "mine.joinedAt", "mine.leftAt", "timeZone"])
     .execute();
 
   const employments = new Map<string, Employment>();
-  for (const { teamId, role, timeZone, claimedFrom, claimedTo, ...team } of teams) {
-    if (role !== "admin") employments.set(teamId, { from: EARLIEST_DATE, to: null });
-    if (team.others === 0) continue;
+  for (const { teamId, timeZone, claimedFrom, claimedTo, ...team } of teams) {
     const grew = team.joinedAt < team.firstJoinedAt ? localDate(team.firstJoinedAt, timeZone) : EARLIEST_DATE;
     const leftAlone = team.gone === team.others && team.lastLeftAt <= (team.leftAt ?? team.lastLeftAt);
     const shrank = leftAlone ? localDate(team.lastLeftAt, timeZone) : null;

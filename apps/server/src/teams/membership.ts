@@ -33,9 +33,8 @@ async function addMember(trx: Database, userId: string, teamId: string, role: Ro
   await trx
     .insertInto("memberships")
     .values({ userId, teamId, role, joinedAt })
-    .onConflict((conflict) =>
-      conflict.columns(["userId", "teamId"]).doUpdateSet({ role, joinedAt, leftAt: null }),
-    )
+    // Someone who comes back keeps their first date, by which a tax year tells who founded the team.
+    .onConflict((conflict) => conflict.columns(["userId", "teamId"]).doUpdateSet({ role, leftAt: null }))
     .execute();
 }
 
