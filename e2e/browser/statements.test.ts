@@ -54,6 +54,8 @@ test("an admin closes a month for 60 drivers in 6 clicks", async () => {
   await shows(page, "Nothing to review or pay");
 
   expect(await page.evaluate("clicks")).toBe(6);
+  await page.getByRole("radio", { name: "All" }).click();
+  expect((await download(page, "Payroll file")).trimEnd().split("\r\n")).toEqual(rows);
   expect(rows).toHaveLength(61);
   expect(rows[60]).toBe(",driver,Route 60,2026-12-01,2026-12-31,42.00,0.00,42.00,USD");
   expect((await admin.get("/statements?status=paid&limit=100")).items).toHaveLength(60);
@@ -101,7 +103,7 @@ test("flagged statements wait for a look, and one that changes behind the dialog
   await admin.post(`/statements/${(await east!.post("/statements", DECEMBER)).id}/approve`);
 
   const page = await open("statements", { as: admin, size: "desktop" });
-  await shows(page, "$8.48 of this is above the IRS rate");
+  await shows(page, "$8.48 of what is to pay is above the IRS rate");
   await shows(page, "Not submitted for December 2026");
   await look(page, "statements-inbox");
   await button(page, "Approve 1").click();

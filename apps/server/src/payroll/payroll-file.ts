@@ -1,4 +1,5 @@
 import {
+  instantAt,
   type LocalDate,
   type PayrollField,
   type PayrollLayout,
@@ -7,6 +8,7 @@ import {
   paymentOf,
   sumAmounts,
 } from "@team-mileage/domain";
+import type { Actor } from "../accounts/actor.ts";
 import { csvLines } from "../csv/csv.ts";
 import type { Database } from "../database/tables.ts";
 import type { Figures } from "../statements/ledger.ts";
@@ -15,20 +17,29 @@ import { listPeople, loadLayout } from "./settings.ts";
 
 type Payable = Awaited<ReturnType<typeof findPayable>>[number];
 
+interface Wanted {
+  statements?: string[];
+  paidOn?: LocalDate;
+}
+
 /** The statements asked for, which may be paid already, or else all that await payment. */
-async function findPayable(db: Database, teamId: string, ids: string[] | undefined) {
-  const approved = db
+async function findPayable(db: Database, team: Actor["team"], { statements: ids, paidOn }: Wanted) {
+  let query = db
     .selectFrom("statements")
     .select(["id", "userId", "from", "to", "figures"])
-    .where("teamId", "=", teamId)
+    .where("teamId", "=", team.id)
     .where("figures", "is not", null)
     .$narrowType<{ figures: string }>()
     .orderBy("from")
     .orderBy("id");
-  const rows = await (ids
-    ? approved.where("id", "in", ids)
-    : approved.where("status", "=", "approved")
-  ).execute();
+  if (ids) query = query.where("id", "in", ids);
+  else if (paidOn) {
+    query = query
+      .where("status", "=", "paid")
+      .where("changedAt", ">=", instantAt(paidOn, "00:00", team.timeZone))
+      .where("changedAt", "<", instantAt(paidOn, "24:00", team.timeZone));
+  } else query = query.where("status", "=", "approved");
+  const rows = await query.execute();
   if (ids && rows.length < new Set(ids).size) {
     throw new Problem("invalid", "A payroll file holds only this team's approved statements.", "statements");
   }
@@ -77,10 +88,10 @@ function toRow(person: PayrollPerson, statements: Payable[], layout: PayrollLayo
 }
 
 /** One header row and one row per person, in the team's layout. */
-export async function payrollFile(db: Database, teamId: string, ids: string[] | undefined, today: LocalDate) {
-  const layout = await loadLayout(db, teamId);
-  const statementsOf = Map.groupBy(await findPayable(db, teamId, ids), ({ userId }) => userId);
-  const people = await listPeople(db, teamId);
+export async function payrollFile(db: Database, team: Actor["team"], wanted: Wanted, today: LocalDate) {
+  const layout = await loadLayout(db, team.id);
+  const statementsOf = Map.groupBy(await findPayable(db, team, wanted), ({ userId }) => userId);
+  const people = await listPeople(db, team.id);
   const rows = people.map((person) => toRow(person, statementsOf.get(person.id) ?? [], layout, today));
   return csvLines([layout.columns.map(({ header }) => header), ...rows.filter((row) => row !== null)]);
 }

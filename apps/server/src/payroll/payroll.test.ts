@@ -46,6 +46,8 @@ test("a paid statement leaves the file unless it is asked for, and nobody is pai
   await admin.post(`/statements/${negative.id}/approve`);
   expect(await file()).toHaveLength(1);
   expect(await file({ statements: [id] })).toEqual(before);
+  expect(await file({ paidOn: "2026-09-03" })).toEqual(before);
+  expect(await file({ paidOn: "2026-09-02" })).toHaveLength(1);
 });
 
 test("the admin sets columns, headers and the date format", async () => {

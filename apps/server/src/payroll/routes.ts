@@ -1,4 +1,5 @@
 import {
+  dateInput,
   exactObject,
   idInput,
   localDate,
@@ -15,6 +16,8 @@ import { listPeople, loadLayout, saveLayout, savePerson } from "./settings.ts";
 
 const fileSchema = exactObject({
   statements: array(idInput().required()).min(1, "Name at least one statement."),
+  /** In the team's zone. It gives the file of an earlier pay run again. */
+  paidOn: dateInput("Paid on"),
 });
 
 export function payrollRoutes(app: Api, { db, now }: Context) {
@@ -23,14 +26,15 @@ export function payrollRoutes(app: Api, { db, now }: Context) {
     {
       config: ADMIN,
       schema: {
-        summary: "A CSV with a row per person, of `statements` or of all that await payment",
+        summary:
+          "A CSV with a row per person, of `statements`, of those `paidOn` a day, or of all that await payment",
         body: fileSchema,
       },
     },
     async ({ actor: { team }, body }, reply) => {
       const today = localDate(now(), team.timeZone);
-      const file = await payrollFile(db, team.id, body.statements, today);
-      return asAttachment(reply, CSV_TYPE, fileName(["payroll", today], "csv")).send(file);
+      const file = await payrollFile(db, team, body, today);
+      return asAttachment(reply, CSV_TYPE, fileName(["payroll", body.paidOn ?? today], "csv")).send(file);
     },
   );
 

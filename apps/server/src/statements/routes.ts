@@ -3,6 +3,7 @@ import {
   type BulkOutcome,
   exactObject,
   idInput,
+  LIMITS,
   Problem,
   periodSchema,
   reasonInput,
@@ -16,6 +17,7 @@ import type { Context } from "../context.ts";
 import { ADMIN, type Api, idParams } from "../http/api.ts";
 import { pageSize, pagingQuery } from "../http/paging.ts";
 import { PDF_TYPE, renderPdf } from "../pdf/render.ts";
+import { grouped } from "../pdf/wording.ts";
 import { asAttachment, fileName } from "../reports/attachment.ts";
 import { approveStatement, payStatement, returnStatement, submitStatement, type Target } from "./actions.ts";
 import { listOpenPeriods, previewStatement } from "./drafts.ts";
@@ -115,6 +117,9 @@ export function statementRoutes(app: Api, context: Context) {
     { schema: { summary: "A statement as PDF", params: idParams } },
     async ({ actor, params }, reply) => {
       const statement = await findStatement(db, actor.user, params.id);
+      if (statement.lines.length > LIMITS.pdfRows) {
+        throw new Problem("too-large", `A PDF can hold at most ${grouped(LIMITS.pdfRows)} lines.`);
+      }
       const { timeZone } = await loadTerms(db, statement.teamId);
       const pdf = await renderPdf(statementDocument(statement, timeZone));
       const name = fileName(["statement", statement.member, statement.from, statement.to], "pdf");

@@ -20,18 +20,17 @@ export function DownloadButton({ path, request, onSaved, ...button }: DownloadPr
   return <Button {...button} icon={Download} busy={busy} onPress={start} />;
 }
 
-export function PayrollButton({
-  ids,
-  ...button
-}: { ids: string[] } & Pick<DownloadProps, "kind" | "onSaved">) {
-  const request = { body: { statements: ids }, forImport: true };
+interface PayrollProps extends Pick<DownloadProps, "kind" | "disabled" | "onSaved"> {
+  of: { statements: string[] } | { paidOn: string };
+}
+
+export function PayrollButton({ of, ...button }: PayrollProps) {
   return (
     <DownloadButton
       {...button}
       label="Payroll file"
-      disabled={ids.length === 0}
       path="/payroll/file"
-      request={request}
+      request={{ body: of, forImport: true }}
     />
   );
 }

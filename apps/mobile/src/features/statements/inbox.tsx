@@ -45,6 +45,7 @@ function Choosable({ title, statements, selection, actions, notice }: ChoosableP
   );
   return (
     <Stack gap="md" role="region" aria-label={title}>
+      {notice}
       <Section
         title={title}
         aside={
@@ -70,7 +71,6 @@ function Choosable({ title, statements, selection, actions, notice }: ChoosableP
           }
         </ShowMore>
       </Section>
-      {notice}
     </Stack>
   );
 }
@@ -102,7 +102,7 @@ function WagesNotice({ statements }: Pick<QueueProps, "statements">) {
   const { currency } = useAccount().team;
   const layout = useServerRead<PayrollLayout>("/payroll/layout").data;
   if (!layout || statements.every(({ wages }) => Number(wages) === 0)) return null;
-  const wages = `${sumText(statements, "wages", currency)} of this is above the IRS rate, and counts as wages.`;
+  const wages = `${sumText(statements, "wages", currency)} of what is to pay is above the IRS rate, and counts as wages.`;
   if (layout.columns.some(({ field }) => field === "wages")) {
     return <Banner tone="neutral" message={`${wages} The payroll file shows it apart.`} />;
   }
@@ -127,7 +127,8 @@ function ToPay({ statements, onDecide, main }: QueueProps & { main: boolean }) {
         <>
           <PayrollButton
             kind={main ? "primary" : "outlined"}
-            ids={chosen.map(({ id }) => id)}
+            disabled={chosen.length === 0}
+            of={{ statements: chosen.map(({ id }) => id) }}
             onSaved={selection.pin}
           />
           <Button

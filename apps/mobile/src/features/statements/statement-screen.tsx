@@ -63,7 +63,7 @@ export default function StatementScreen({ params: { id } }: ScreenProps<"Stateme
     }
     return (
       <>
-        <PayrollButton ids={[id]} />
+        <PayrollButton of={{ statements: [id] }} />
         {status === "approved" && <Button kind="primary" label="Mark paid" onPress={decide("pay")} />}
       </>
     );

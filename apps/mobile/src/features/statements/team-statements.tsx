@@ -3,6 +3,7 @@ import { ServerRead, useServerRead } from "../../data";
 import { EmptyState } from "../../ui";
 import { ByDay } from "../history/by-day";
 import { OlderAndNewer, useCursors } from "../history/older-and-newer";
+import { PayrollButton } from "./download-button";
 import { StatementRow } from "./statement-row";
 
 /** Every statement of the team, by the day of its last step. */
@@ -23,7 +24,13 @@ export function TeamStatements() {
               message="Drivers submit them from their own Statements tab."
             />
           )}
-          <ByDay items={items} instantOf={({ steps }) => steps.at(-1)?.at ?? ""}>
+          <ByDay
+            aside={(paidOn, ofDay) =>
+              ofDay.some(({ status }) => status === "paid") && <PayrollButton kind="link" of={{ paidOn }} />
+            }
+            items={items}
+            instantOf={({ steps }) => steps.at(-1)?.at ?? ""}
+          >
             {(statement) => <StatementRow key={statement.id} statement={statement} />}
           </ByDay>
           <OlderAndNewer cursors={cursors} next={next} />
