@@ -60,7 +60,7 @@ test("a drive is classified, corrected and explained, and reload and back keep t
   await edit(page, "Notes", { Notes: "Wound care" });
   await see(page, /Edited by you; first 10\.00\smi; 1\.50\smi bridged/);
   await see(page.getByRole("group", { name: "Value" }), "$14.95");
-  await see(page, /Distance: 10\.00 mi → 12\.00 mi/);
+  await see(page, /Distance: 10\.00 mi to 12\.00 mi/);
   await expectAccessible(page);
   await screenshot(page, "drive-detail");
 
@@ -192,6 +192,30 @@ test("a deleted drive comes back by undo, or from the bin for 30 days", async ()
   await see(page, "The bin is empty");
   await screenshot(page, "bin-empty");
   await eventually(drives).toMatchObject([{ id }]);
+});
+
+test("beside the log, a merge follows the drive that is kept, and a history that fails can be tried again", async () => {
+  const { page, drives } = await openDetail((round) => round.slice(0, 2), { size: "desktop" });
+  const [first, second] = await drives();
+  await page.route("**/history", (route) =>
+    route.fulfill({ status: 503, json: { code: "unavailable", detail: "Try later." } }),
+  );
+  await page.goto(`${server.url}/app/drives?drive=${second.id}`);
+  const detail = page.getByRole("region", { name: "Drive detail" });
+  await see(detail, "Could not load the history");
+  await expectAccessible(page);
+  await screenshot(page, "drive-detail-failed");
+  await page.unroute("**/history");
+  await press(detail, "Try again");
+  await see(detail, "Classification: unclassified");
+
+  await press(detail, /^Merge/);
+  await press(page, /^Merge into/);
+  await page.waitForURL(`**/drives?drive=${first.id}`);
+  await button(detail, /^To North clinic/).waitFor();
+
+  await page.goto(`${server.url}/app/drives/unknown`);
+  await see(page, "This drive is not here");
 });
 
 test("a drive of a former team offers that team's purposes", async () => {

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "@team-mileage/domain";
 import { seedDrives, type TestUser } from "@team-mileage/server/testing";
 import type { Page } from "playwright-core";
 import { expect, test } from "vitest";
@@ -66,6 +67,8 @@ test("acceptance check 2: manual drive", async () => {
 test("acceptance check 10: offline drive, with the server restarted meanwhile", async () => {
   const { driver } = await driverAt70Cents();
   const page = await open("drives", { as: driver });
+  await page.clock.install();
+  await page.reload();
   await press(page, "Add a drive");
   await button(page, "Save drive").waitFor();
   await page.context().setOffline(true);
@@ -79,7 +82,7 @@ test("acceptance check 10: offline drive, with the server restarted meanwhile", 
   expect(await drivesOf(driver)).toEqual([]);
 
   // With the page's timers stopped, only the reconnection itself can start the sync: no retry or poll does.
-  await page.evaluate("window.setTimeout = window.setInterval = () => 0");
+  await page.clock.pauseAt(Date.now() + MINUTE_MS);
   await page.context().setOffline(false);
   await eventually(() => drivesOf(driver)).toMatchObject([{ distance: "10.00", value: "7.00" }]);
 });

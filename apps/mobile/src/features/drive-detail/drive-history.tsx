@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { ServerRead, useAccount, useServerRead, useSyncStatus } from "../../data";
 import { instantText, Row, Section, space } from "../../ui";
-import { ACTIONS, changeText } from "./history-text";
+import { ACTIONS, changeLines } from "./history-text";
 import type { DriveProps } from "./use-drive-edit";
 
 /** Who changed what, newest first. The server keeps it; what was last read stays for when there is no connection. */
@@ -21,11 +21,11 @@ export function DriveHistory({ drive }: DriveProps) {
     if (!drive.waiting && !drive.problem && !offline) void refetch();
   }, [drive, offline, refetch]);
 
-  const entryRow = ({ at, by, action, changes }: HistoryEntry, index: number) => (
+  const entryRow = (entry: HistoryEntry, index: number) => (
     <Row
-      key={`${index} ${at}`}
-      title={by === user.displayName ? ACTIONS[action] : `${ACTIONS[action]} by ${by}`}
-      detail={[instantText(Date.parse(at)), ...changeText(action, changes, drive, team.currency)].join("\n")}
+      key={`${index} ${entry.at}`}
+      title={ACTIONS[entry.action] + (entry.by === user.displayName ? "" : ` by ${entry.by}`)}
+      detail={[instantText(Date.parse(entry.at)), ...changeLines(entry, drive, team.currency)].join("\n")}
     />
   );
 

@@ -18,7 +18,9 @@ import { DriveSummary } from "./drive-summary";
 import { showInstead } from "./show-instead";
 import type { DriveSheetProps } from "./use-drive-edit";
 
-function preview(drives: Drive[]) {
+function preview(drives: Drive[], gapMs: number) {
+  if (gapMs < 0)
+    return { refusal: "These overlap in time, so adding them up would count the same road twice." };
   const records = drives.map((fields) => ({
     id: fields.id,
     fields,
@@ -48,7 +50,7 @@ export function MergeSheet({
   }
 
   function choice(which: "before" | "after", other: Drive, gapMs: number) {
-    const { metres, refusal } = preview([drive, other]);
+    const { metres, refusal } = preview([drive, other], gapMs);
     return (
       <Stack gap="md">
         <SectionHeading

@@ -1,11 +1,11 @@
 // The groups of fields that adding a drive and editing one have in common.
 import type { Vehicle } from "@team-mileage/client";
-import type { Path } from "react-hook-form";
+import { type Path, useWatch } from "react-hook-form";
 import { FieldPair, type Form, FormDecimal, FormMoment, type Option, today } from "../../ui";
 import { PERSONAL_NAMES } from "../drives/drive-keys";
 import type { KindChoice } from "./manual-drive";
 import type { TypedFees } from "./typed-fees";
-import type { TypedTimes } from "./typed-times";
+import { endsNextDay, type TypedTimes } from "./typed-times";
 
 export function FeeFields<Values extends TypedFees>(props: { form: Form<Values>; currency: string }) {
   const shared = { form: props.form, suffix: props.currency };
@@ -18,6 +18,7 @@ export function FeeFields<Values extends TypedFees>(props: { form: Form<Values>;
 }
 
 export function TimesFields<Values extends TypedTimes>({ form }: { form: Form<Values> }) {
+  const typed = useWatch({ control: form.control }) as TypedTimes;
   return (
     <>
       <FormMoment form={form} name={"date" as Path<Values>} mode="date" label="Date" latest={today()} />
@@ -28,7 +29,7 @@ export function TimesFields<Values extends TypedTimes>({ form }: { form: Form<Va
           name={"endAt" as Path<Values>}
           mode="time"
           label="End time"
-          hint="Optional"
+          hint={endsNextDay(typed) ? "On the next day" : "Optional"}
           optional
         />
       </FieldPair>

@@ -40,6 +40,7 @@ export function ManualDriveForm({ form, purposes }: { form: Form<ManualDrive>; p
       render={({ field, fieldState }) => (
         <PlaceField
           label={label}
+          otherEnd={name === "start" ? end : start}
           value={field.value}
           onChange={field.onChange}
           error={fieldState.error?.message}

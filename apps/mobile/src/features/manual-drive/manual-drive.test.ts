@@ -1,6 +1,6 @@
 import { HOUR_MS, placeAt } from "@team-mileage/domain";
 import { BLANK_DRIVE, drivesFrom, type ManualDrive } from "./manual-drive";
-import { timesFrom, typedTimes } from "./typed-times";
+import { endsNextDay, timesFrom, typedTimes } from "./typed-times";
 
 const DENVER = "America/Denver";
 const NOW = Date.parse("2026-03-11T18:00:00Z");
@@ -16,6 +16,7 @@ test.each([
   ["the night on which clocks go forward is an hour short", "2026-03-07", "23:00", "04:00", 4],
 ])("%s", (_, date, startAt, endAt, hours) => {
   expect(hoursOf(date, startAt, endAt)).toBe(hours);
+  expect(endsNextDay({ date, startAt, endAt })).toBe(startAt >= "23:00");
 });
 
 test.each([

@@ -2,6 +2,7 @@ import {
   addDays,
   clockTimeInput,
   dateInput,
+  EARLIEST_DATE,
   HOUR_MS,
   instantAt,
   type LocalDate,
@@ -9,6 +10,7 @@ import {
   localTime,
   type Times,
 } from "@team-mileage/domain";
+import { object } from "yup";
 
 /** A drive's times as a form holds them. They are named as the domain's refusals name them. */
 export interface TypedTimes {
@@ -18,7 +20,9 @@ export interface TypedTimes {
 }
 
 export const timesRules = () => ({
-  date: dateInput().required("Choose the date."),
+  date: dateInput()
+    .required("Choose the date.")
+    .test("year", "Check the year.", (date) => !date || date > EARLIEST_DATE),
   startAt: clockTimeInput("Start time").required("Choose the start time."),
   endAt: clockTimeInput("End time").nullable(),
 });
@@ -33,6 +37,12 @@ export function instantAfter(start: number, time: string, timeZone: string): num
   const sameDay = instantAt(date, time, timeZone);
   const nextDay = instantAt(addDays(date, 1), time, timeZone);
   return sameDay < start && nextDay - start <= OVERNIGHT_MS ? nextDay : sameDay;
+}
+
+/** Whether the typed end falls past midnight. False while the times are incomplete. */
+export function endsNextDay(typed: TypedTimes): boolean {
+  if (!object(timesRules()).isValidSync(typed)) return false;
+  return localDate(timesFrom(typed, "UTC").endAt, "UTC") > typed.date;
 }
 
 export function typedTimes({ startAt, endAt, timeZone }: Times): TypedTimes {

@@ -10,9 +10,11 @@ interface PlaceFieldProps extends FieldProps {
   onChange(place: Place, source: PlaceSource): void;
   /** It shows the address even inside a favorite, and the search starts from that address. */
   asAddress?: boolean;
+  /** The drive's other end: towns near it come first. */
+  otherEnd?: Place | null;
 }
 
-export function PlaceField({ value, onChange, asAddress, ...field }: PlaceFieldProps) {
+export function PlaceField({ value, onChange, asAddress, otherEnd, ...field }: PlaceFieldProps) {
   const favorites = useFavorites();
   const [open, setOpen] = useState(false);
   return (
@@ -27,6 +29,7 @@ export function PlaceField({ value, onChange, asAddress, ...field }: PlaceFieldP
         <PlaceSearch
           title={field.label}
           initialText={asAddress ? value?.address : undefined}
+          near={(otherEnd ?? value)?.point}
           onChoose={onChange}
           onClose={() => setOpen(false)}
         />

@@ -1,4 +1,4 @@
-import { addressInput, foldText, type Place, placeAt } from "@team-mileage/domain";
+import { addressInput, foldText, type Place, type Point, placeAt } from "@team-mileage/domain";
 import { GAZETTEER_CREDIT, type PlaceMatch } from "@team-mileage/places";
 import Building from "lucide-react-native/icons/building";
 import Clock from "lucide-react-native/icons/clock";
@@ -17,7 +17,7 @@ const SOURCES = {
   favorite: { icon: Star, word: "Favorite" },
   recent: { icon: Clock, word: "Recent" },
   geocoder: { icon: MapPin, word: "Address" },
-  town: { icon: Building, word: "Town centre" },
+  town: { icon: Building, word: "At the town's centre" },
   coordinates: { icon: Crosshair, word: "Position" },
 };
 
@@ -29,15 +29,17 @@ interface PlaceSearchProps {
   title: string;
   /** The address being corrected. */
   initialText?: string;
+  /** Towns near here come first. */
+  near?: Point | null;
   onChoose(place: Place, source: PlaceSource): void;
   onClose(): void;
 }
 
 /** Favorites and recent places, then addresses and towns. Any text will do as a place. */
-export function PlaceSearch({ title, initialText = "", onChoose, onClose }: PlaceSearchProps) {
+export function PlaceSearch({ title, initialText = "", near, onChoose, onClose }: PlaceSearchProps) {
   const [typed, setTyped] = useState(initialText);
   const text = typed.trim();
-  const matches = usePlaceSearch(text, text ? LIMITS.typing : LIMITS.browsing);
+  const matches = usePlaceSearch(text, text ? LIMITS.typing : LIMITS.browsing, near);
   const usable = addressRule.isValidSync(text);
   const exact = matches.find(({ label }) => foldText(label) === foldText(text));
 

@@ -1,3 +1,4 @@
+import type { Point } from "@team-mileage/domain";
 import type { PlaceMatch } from "@team-mileage/places";
 import { useEffect, useState } from "react";
 import { usePlaces } from "../../data";
@@ -7,19 +8,21 @@ import { toastError } from "../../ui";
 const PAUSE_MS = 700;
 
 /** What the device knows at each keystroke, and the geocoder's addresses after a pause. */
-export function usePlaceSearch(text: string, limit: number): PlaceMatch[] {
+export function usePlaceSearch(text: string, limit: number, around?: Point | null): PlaceMatch[] {
   const places = usePlaces();
   const [matches, setMatches] = useState<PlaceMatch[]>([]);
+  const { lat, lng } = around ?? {};
   useEffect(() => {
+    const near = lat === undefined || lng === undefined ? undefined : { lat, lng };
     let current = true;
     const search = (online: boolean) =>
-      places.search(text, { online, limit }).then((found) => current && setMatches(found), toastError);
+      places.search(text, { online, limit, near }).then((found) => current && setMatches(found), toastError);
     void search(false);
     const timer = setTimeout(search, PAUSE_MS, true);
     return () => {
       current = false;
       clearTimeout(timer);
     };
-  }, [places, text, limit]);
+  }, [places, text, limit, lat, lng]);
   return matches;
 }

@@ -77,7 +77,7 @@ export default function WorkHoursScreen() {
       <Section
         title="Week"
         aside={<SyncKey record={preferences} />}
-        note={`Press a day to set its hours. For a night shift, end it before it starts. Hours follow the clock where a drive begins; this device is in ${deviceTimeZone().replaceAll("_", " ")}.`}
+        note={`Press a day to set its hours. An end earlier than the start runs into the next day. Hours follow the clock where a drive begins; this device is in ${deviceTimeZone().replaceAll("_", " ")}.`}
       >
         {week.map((_, index) => dayRow(addDays(monday, index)))}
       </Section>

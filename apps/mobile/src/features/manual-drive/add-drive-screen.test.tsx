@@ -1,0 +1,81 @@
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { instantAt, vehicleFields } from "@team-mileage/domain";
+import { aRateBook } from "@team-mileage/domain/testing";
+import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { fetch } from "expo/fetch";
+import { Platform } from "react-native";
+import { client } from "../../data";
+import { store } from "../../platform/store";
+import { renderInApp } from "../../testing/render";
+import { deviceTimeZone } from "../../ui";
+import { DriveDetail } from "../drive-detail/drive-detail";
+import AddDriveScreen from "./add-drive-screen";
+
+jest.mock("expo/fetch", () => ({ fetch: jest.fn() }));
+jest.mock("expo-location");
+jest.mock("../../navigation/navigate");
+jest.mock("../../navigation/leave-guard");
+jest.mock("../../platform/ids", () => ({ newId: () => require("node:crypto").randomUUID() }));
+
+beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+afterEach(() => jest.clearAllTimers());
+afterAll(() => store.close());
+
+/** A phone that has synced once, and has had no connection since. */
+async function offlinePhone() {
+  const user = { id: "driver", email: "driver@example.com", displayName: "Route driver", teamId: "team" };
+  const account = { user, team: { id: "team", unit: "mi", currency: "USD" }, rateBooks: [aRateBook()] };
+  const records = [{ kind: "vehicle", id: "car", fields: vehicleFields({ name: "Car" }), stamps: {} }];
+  const reply = { clock: Date.now(), answers: [], records, cursor: "1", more: false, account };
+  fetch.mockRejectedValue(new TypeError("Network request failed"));
+  fetch.mockResolvedValueOnce(new Response(JSON.stringify(reply)));
+  const logbook = await client.adoptSession({ accessToken: "access", refreshToken: "refresh", user });
+  await logbook.load();
+  return logbook;
+}
+
+const press = async (name: string | RegExp, role = "button") =>
+  userEvent.press(await screen.findByRole(role, { name }));
+
+async function typePlace(label: string, text: string) {
+  await press(new RegExp(`^${label}: `));
+  await fireEvent.changeText(screen.getByLabelText("Name or address"), text);
+  await press(new RegExp(`^Use “${text}”`));
+}
+
+/** Answers the phone's own picker: a dialog on Android, a wheel or calendar in a sheet on iOS. */
+async function pickMoment(label: string, wallClock: string) {
+  const chosen = new Date(`${wallClock}Z`);
+  await press(new RegExp(`^${label}: `));
+  if (Platform.OS === "android") {
+    return act(async () => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, chosen));
+  }
+  const [picker] = screen.container.queryAll(({ type }) => type === "DateTimePicker");
+  await fireEvent(picker, "valueChange", {}, chosen);
+  await press("Done");
+}
+
+test("offline, a drive is added with the phone's pickers, and its address corrected in a sheet over a sheet", async () => {
+  const logbook = await offlinePhone();
+  await renderInApp(<AddDriveScreen params={{}} />, logbook);
+  await typePlace("From", "Our depot");
+  await typePlace("To", "North clinic");
+  await fireEvent.changeText(screen.getByLabelText("Distance"), "10");
+  await pickMoment("Date", "2026-03-10T12:00");
+  await pickMoment("Start time", "2000-01-01T08:30");
+  await press("Business", "radio");
+  await press("Save drive");
+  await screen.findByText("Drive added.");
+  const [drive] = logbook.snapshot().drives;
+  const startAt = instantAt("2026-03-10", "08:30", deviceTimeZone());
+  expect(drive).toMatchObject({ valueCents: 725, waiting: true, times: { startAt, endAt: startAt } });
+
+  await screen.unmount();
+  await renderInApp(<DriveDetail id={drive.id} onClose={() => {}} />, logbook);
+  await press(/^To North clinic/);
+  await typePlace("Address", "Mill Road clinic");
+  await screen.findByText(/Check that it fits/);
+  await press("Save");
+  await screen.findByText(/Drives here now read “Mill Road clinic”/);
+  expect(logbook.drive(drive.id)).toMatchObject({ valueCents: 725, end: { address: "Mill Road clinic" } });
+});
