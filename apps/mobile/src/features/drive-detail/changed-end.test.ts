@@ -23,7 +23,10 @@ test.each([
   ["a known address across town", recorded, boulder, "geocoder"],
   ["typed text on a manual drive", manual, placeAt("The old mill"), "typed"],
 ] as const)("%s moves the end", (_, drive, chosen, source) => {
-  expect(changedEnd(drive, parked, chosen, source)).toEqual({ moved: true, place: chosen });
+  expect(changedEnd(drive, parked, chosen, source)).toEqual({
+    moved: true,
+    place: { ...chosen, private: source === "typed" },
+  });
 });
 
 test("after a move, a recording keeps its track and first distance, and an estimate is replaced", () => {

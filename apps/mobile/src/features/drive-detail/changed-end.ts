@@ -24,12 +24,14 @@ export function changedEnd(drive: DriveFields, was: Place, chosen: Place, source
     apart === null
       ? measured || chosen.address === was.address
       : apart <= (measured && source === "town" ? SAME_TOWN_M : DEFAULT_RADIUS_M);
-  if (!reworded) return { place: chosen, moved: true };
+  // Bare text may be the same place in other words, so it does not uncover a private one.
+  const hidden = chosen.private || (was.private && (reworded || source === "typed"));
+  if (!reworded) return { place: { ...chosen, private: hidden }, moved: true };
   const { point = null, town } = was.point ? was : chosen;
   // A favorite names what lies inside it, so one that was chosen brings its position.
   const position = source === "favorite" ? { point: chosen.point ?? point, town } : { point, town };
   return {
-    place: { address: chosen.address, ...position, private: was.private || chosen.private },
+    place: { address: chosen.address, ...position, private: hidden },
     moved: false,
   };
 }

@@ -13,10 +13,15 @@ import AddDriveScreen from "./add-drive-screen";
 
 jest.mock("expo/fetch", () => ({ fetch: jest.fn() }));
 jest.mock("expo-location");
+jest.mock("../../platform/tokens", () => ({
+  tokens: require("@team-mileage/client/testing").nodePlatform().tokens,
+}));
 jest.mock("../../navigation/navigate");
 jest.mock("../../navigation/leave-guard");
 jest.mock("../../platform/ids", () => ({ newId: () => require("node:crypto").randomUUID() }));
 
+// Each sheet warns that its scroll view has no native node.
+jest.spyOn(console, "warn").mockImplementation(() => {});
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
 afterEach(() => jest.clearAllTimers());
 afterAll(() => store.close());
