@@ -74,6 +74,7 @@ test("a drive is classified, corrected and explained, and reload and back keep t
 
   await press(page, "Repeat this drive");
   await button(page, "From: Home").waitFor();
+  await button(page, /^Use about/).waitFor();
   await page.goBack();
   await choose(page, "Personal");
   await press(page, /^Kind/);

@@ -1,13 +1,14 @@
 import type { Drive } from "@team-mileage/client";
 import Repeat from "lucide-react-native/icons/repeat";
 import { useState } from "react";
+import { useWatch } from "react-hook-form";
 import { useAccount, useLogbook, useSnapshot, useVehicles } from "../../data";
 import { LeaveGuard } from "../../navigation/leave-guard";
 import { navigate } from "../../navigation/navigate";
 import type { ScreenProps } from "../../navigation/screen-entry";
 import { Button, deviceTimeZone, FormSubmit, Loading, Screen, Text, toast, useForm } from "../../ui";
 import { useOfferedPurposes } from "../drives/purpose-sheet";
-import { NO_DISTANCE } from "../places/distance-entry";
+import { isTyped, NO_DISTANCE } from "../places/distance-entry";
 import { BLANK_DRIVE, drivesFrom, type ManualDrive, manualDriveSchema, repeatOf } from "./manual-drive";
 import { ManualDriveForm } from "./manual-drive-form";
 import { RepeatSheet } from "./repeat-sheet";
@@ -67,6 +68,11 @@ function AddDrive({ params }: ScreenProps<"AddDrive">) {
     },
   });
 
+  // A distance that was looked up is nothing that the driver would lose by leaving.
+  const distance = useWatch({ control: form.control, name: "distance" });
+  const entered =
+    Object.keys(form.formState.dirtyFields).some((name) => name !== "distance") ||
+    (distance.text !== defaults.distance.text && isTyped(distance, team.unit));
   const faulty = Object.keys(form.formState.errors).some((name) => name !== "root");
 
   function repeat(drive: Drive) {
@@ -106,7 +112,7 @@ function AddDrive({ params }: ScreenProps<"AddDrive">) {
       }
     >
       <ManualDriveForm key={repeats} form={form} purposes={purposes} />
-      <LeaveGuard form={form} />
+      <LeaveGuard form={{ busy: form.busy, dirty: entered }} />
       {repeating && <RepeatSheet onChoose={repeat} onClose={() => setRepeating(false)} />}
     </Screen>
   );
