@@ -42,6 +42,8 @@ test("an admin adds recipients, switches a report on, sends one now and resends 
   await expectAccessible(page);
   await screenshot(page, "report-mail");
 
+  await page.goto(`${server.url}/app/team`);
+  await button(/Reports by e-mail.*Weekly, to 2 addresses.*Failed/).click();
   await button(/1 of 2 accepted/).click();
   await page.getByText("550 No such user").waitFor();
   await expectAccessible(page);

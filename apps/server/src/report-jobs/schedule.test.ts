@@ -163,6 +163,14 @@ test("mail that fell due since a restored backup becomes unknown, and goes only 
   expect(inbox()).toHaveLength(1);
 });
 
+test("a team that its last member has left sends nothing more", async () => {
+  const { admin, inbox } = await newTeam();
+  const employer = await server.signUp();
+  await admin.post("/team/join", { inviteCode: (await employer.get("/team")).inviteCode });
+  await runAt(MONDAY);
+  expect(inbox()).toEqual([]);
+});
+
 test("a deleted account's team of one leaves no trace of its mail", async () => {
   const { admin, purposeId, teamId } = await newTeam({}, FRIDAY_BEFORE);
   await admin.addDrive({ purposeId });

@@ -1,11 +1,11 @@
 import type { AdminTeam, Team } from "@team-mileage/domain";
 import Coins from "lucide-react-native/icons/coins";
-import Mail from "lucide-react-native/icons/mail";
 import ScrollText from "lucide-react-native/icons/scroll-text";
 import { ServerRead, useServerRead } from "../../data";
 import { navigate } from "../../navigation/navigate";
 import type { ScreenProps } from "../../navigation/screen-entry";
-import { Card, countText, Row, Screen, Section, Text } from "../../ui";
+import { Card, Row, Screen, Section, Text } from "../../ui";
+import { MailRow } from "../mail/mail-row";
 import { RatesNotice } from "../rates/rates-notice";
 import { useRateBook } from "../rates/use-rate-book";
 import { Columns } from "./columns";
@@ -40,16 +40,6 @@ function RatesRow() {
   );
 }
 
-function mailSummary({ weeklyReport, monthlyReport, reportRecipients }: AdminTeam): string {
-  const when =
-    weeklyReport && monthlyReport
-      ? "Weekly and monthly"
-      : weeklyReport
-        ? "Weekly"
-        : monthlyReport && "Monthly";
-  return when ? `${when}, to ${countText(reportRecipients.length, "address", "addresses")}` : "Off";
-}
-
 function AdminView({ team }: { team: AdminTeam }) {
   const manage = (
     <Section
@@ -57,12 +47,7 @@ function AdminView({ team }: { team: AdminTeam }) {
       note={team.solo ? "You are the only member, so nobody else sees your drives." : undefined}
     >
       <RatesRow />
-      <Row
-        icon={Mail}
-        title="Reports by e-mail"
-        detail={mailSummary(team)}
-        onPress={() => navigate("ReportMail")}
-      />
+      <MailRow team={team} />
       <Row
         icon={ScrollText}
         title="History"
