@@ -41,6 +41,8 @@ export async function useApp(env: Record<string, string> = {}) {
       locale: "en-US",
       timezoneId: "America/Denver",
       reducedMotion: "reduce",
+      // It would copy the whole build into each new browser profile.
+      serviceWorkers: "block",
       ...options,
     });
     context.setDefaultTimeout(WAIT_MS);

@@ -13,6 +13,13 @@ import { Navigator } from "./navigation/navigator";
 import { Button, Failed, Loading, Screen, ToastHost, toastError, useColors, useFontsReady } from "./ui";
 
 void SplashScreen.preventAutoHideAsync();
+// The store and the first screen's code are on their way while the rest starts. Whoever needs them reports a failure.
+client
+  .open()
+  .then(
+    (logbook) => logbook && Promise.all([logbook.loadRecent(), import("./features/drives/drives-screen")]),
+  )
+  .catch(() => {});
 
 export function App() {
   const { ground } = useColors();

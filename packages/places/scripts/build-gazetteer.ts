@@ -1,7 +1,7 @@
-// Writes generated/gazetteer.js from two packagings of GeoNames: one has populations, the other region names.
-import { mkdirSync, writeFileSync } from "node:fs";
+// Writes generated/ from two packagings of GeoNames: one has populations, the other region names.
+import { mkdirSync, rmSync, writeFileSync } from "node:fs";
 import { createRequire } from "node:module";
-import { type GazetteerData, type Region, SEPARATOR } from "../src/gazetteer/data.ts";
+import { type BandData, type Region, SEPARATOR } from "../src/gazetteer/data.ts";
 
 interface City {
   name: string;
@@ -67,25 +67,40 @@ const cities = allCities
 const cityByDivision = new Map(cities.map((city) => [divisionCode(city), city]));
 const regionIndex = new Map([...cityByDivision.keys()].map((code, index) => [code, index]));
 
-const data: GazetteerData = {
+const bandOf = (rows: City[]): BandData => ({
   // "Washington, D.C." gets its region like any other town.
-  names: cities.map(({ name }) => name.replace(/, D\.C\.$/, "").replaceAll(SEPARATOR, " ")).join(SEPARATOR),
-  latE3: cities.map(({ loc }) => Math.round(loc.coordinates[1] * 1000)),
-  lngE3: cities.map(({ loc }) => Math.round(loc.coordinates[0] * 1000)),
-  size: cities.map(({ population }) => Math.round(10 * Math.log10(Math.max(population, LEAST_POPULATION)))),
-  region: cities.map((city) => regionIndex.get(divisionCode(city)) ?? 0),
-  regions: [...cityByDivision.values()].map(regionOf),
-  districts: cities.flatMap((city, row) => (city.featureCode === DISTRICT ? [row] : [])),
-};
+  names: rows.map(({ name }) => name.replace(/, D\.C\.$/, "").replaceAll(SEPARATOR, " ")).join(SEPARATOR),
+  latE3: rows.map(({ loc }) => Math.round(loc.coordinates[1] * 1000)),
+  lngE3: rows.map(({ loc }) => Math.round(loc.coordinates[0] * 1000)),
+  size: rows.map(({ population }) => Math.round(10 * Math.log10(Math.max(population, LEAST_POPULATION)))),
+  region: rows.map((city) => regionIndex.get(divisionCode(city)) ?? 0),
+  districts: rows.flatMap((city, row) => (city.featureCode === DISTRICT ? [row] : [])),
+});
 
-// One string costs bundlers and the type checker nothing. Hermes stores it at a byte a character if it is ASCII.
-const json = JSON.stringify(data).replace(
-  /[\u0080-\uffff]/g,
-  (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, "0")}`,
+/** One string costs bundlers and the type checker nothing. Hermes stores it at a byte a character if it is ASCII. */
+function jsonLiteral(data: unknown): string {
+  const escaped = (character: string) => `\\u${character.charCodeAt(0).toString(16).padStart(4, "0")}`;
+  return JSON.stringify(JSON.stringify(data).replace(/[\u0080-\uffff]/g, escaped));
+}
+
+const write = (file: string, code: string) =>
+  writeFileSync(`generated/${file}`, `/*! Place names from GeoNames (geonames.org), CC BY 4.0 */\n${code}\n`);
+
+/** Small enough to be read between two frames on a slow phone. */
+const BAND_ROWS = 6_000;
+
+rmSync("generated", { recursive: true, force: true });
+mkdirSync("generated");
+const bands = [];
+for (let first = 0; first < cities.length; first += BAND_ROWS) {
+  const band = bandOf(cities.slice(first, first + BAND_ROWS));
+  const file = `towns-${first / BAND_ROWS}.js`;
+  write(file, `export const json = ${jsonLiteral(band)};`);
+  bands.push(`{ southE3: ${band.latE3[0]}, northE3: ${band.latE3.at(-1)}, load: () => import("./${file}") }`);
+}
+const regions = jsonLiteral([...cityByDivision.values()].map(regionOf));
+write("gazetteer.js", `export const regions = ${regions};\nexport const bands = [\n${bands.join(",\n")}\n];`);
+write(
+  "gazetteer.d.ts",
+  'export const regions: string;\nexport const bands: import("../src/gazetteer/data.ts").Band[];',
 );
-mkdirSync("generated", { recursive: true });
-writeFileSync(
-  "generated/gazetteer.js",
-  `/*! Place names from GeoNames (geonames.org), CC BY 4.0 */\nexport const json = ${JSON.stringify(json)};\n`,
-);
-writeFileSync("generated/gazetteer.d.ts", "export const json: string;\n");

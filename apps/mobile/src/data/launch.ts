@@ -14,6 +14,9 @@ function follow(logbook: Logbook | null) {
   followed = logbook && { logbook, stop: keepFresh(logbook) };
 }
 
+/** The older drives are read once the first screen has had the processor to itself. */
+const OLDER_AFTER_MS = 1_000;
+
 const nothing = () => () => {};
 
 export type Launch =
@@ -40,7 +43,10 @@ export function useLaunch(): Launch {
   useEffect(() => {
     if (failure) return;
     follow(logbook);
-    (logbook ? logbook.load() : client.open()).catch((error) => setFailure({ error }));
+    const fail = (error: unknown) => setFailure({ error });
+    (logbook ? logbook.loadRecent() : client.open()).catch(fail);
+    const timer = setTimeout(() => logbook?.load().catch(fail), OLDER_AFTER_MS);
+    return () => clearTimeout(timer);
   }, [logbook, failure]);
 
   if (!opened && ready && (known || !logbook)) setOpened(true);

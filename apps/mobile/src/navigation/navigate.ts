@@ -4,7 +4,7 @@ import {
   type ParamListBase,
   StackActions,
 } from "@react-navigation/native";
-import { isTab, type NoParams, type ScreenName, type ScreenParams } from "./screen-entry";
+import { isTab, type NoParams, type ScreenName, type ScreenParams, type TabName } from "./screen-entry";
 
 /** The route that holds the tabs. Every other screen is stacked on it. */
 export const TABS_ROUTE = "Tabs";
@@ -35,3 +35,9 @@ export function setParams<Name extends ScreenName>(params: Partial<ScreenParams[
 }
 
 export const goBack = () => navigationRef.goBack();
+
+/** Goes to a tab as it was left, filters included. */
+export function returnTo(name: TabName) {
+  const tabs = navigationRef.getRootState()?.routes.find((route) => route.name === TABS_ROUTE)?.state;
+  navigate(name, tabs?.routes.find((route) => route.name === name)?.params);
+}

@@ -6,7 +6,7 @@ import {
   type ParamListBase,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useEffect, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useColors, useWide } from "../ui";
 import { lazyScreen } from "./lazy-screen";
@@ -15,12 +15,12 @@ import { navigationRef, TABS_ROUTE } from "./navigate";
 import { isTab, type TabName } from "./screen-entry";
 import { SCREENS } from "./screens";
 import { TabBar } from "./tab-bar";
+import { useOfflineCopy } from "./use-offline-copy";
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
 
 const routes = SCREENS.map((entry) => ({ ...entry, component: lazyScreen(entry) }));
-const PRELOAD_AFTER_MS = 1_500;
 
 function TabScreens() {
   const wide = useWide();
@@ -47,12 +47,7 @@ export function Navigator({ signedIn }: { signedIn: boolean }) {
   const followTab = () =>
     setTab(routes.find(({ name }) => name === navigationRef.getCurrentRoute()?.name)?.tab);
 
-  // Once the first screen is up, a browser fetches the others, so that they open without a connection.
-  useEffect(() => {
-    if (process.env.EXPO_OS !== "web" || !signedIn) return;
-    const timer = setTimeout(() => Promise.allSettled(SCREENS.map(({ load }) => load())), PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [signedIn]);
+  useOfflineCopy(signedIn);
 
   return (
     <NavigationContainer

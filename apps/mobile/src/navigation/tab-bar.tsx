@@ -7,7 +7,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSnapshot } from "../data";
 import { Icon, radius, space, Text, Touchable, themedStyles, Wordmark } from "../ui";
-import { navigate } from "./navigate";
+import { navigate, returnTo } from "./navigate";
 import { TAB_NAMES, type TabName } from "./screen-entry";
 
 const GLYPHS = { Drives: Route, Reports: ChartColumn, Statements: ReceiptText, Team: Users, Settings };
@@ -39,7 +39,7 @@ export function TabBar({ current, rail }: { current: TabName | undefined; rail?:
               role="tab"
               aria-selected={selected}
               aria-label={waiting ? `${name}, ${waiting} to classify` : name}
-              onPress={() => navigate(name)}
+              onPress={() => (selected ? navigate(name) : returnTo(name))}
               style={[rail ? styles.railTab : styles.tab, selected && styles.selected]}
             >
               <Icon glyph={GLYPHS[name]} color={selected ? "route" : "textMuted"} size={22} />

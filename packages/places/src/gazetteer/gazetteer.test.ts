@@ -1,5 +1,5 @@
 import { expect, test, vi } from "vitest";
-import { nearby, townAround } from "./gazetteer.ts";
+import { findTowns, nearby, townAround } from "./gazetteer.ts";
 
 test.each([
   ["a city's outskirts", 41.95, -87.65, "Chicago, IL"],
@@ -22,6 +22,16 @@ test("a map may cross the 180th meridian", async () => {
     expect.arrayContaining(["Suva, Fiji", "Nuku‘alofa, Tonga"]),
   );
   expect(towns.every(({ point }) => Math.abs(point.lng) >= 174)).toBe(true);
+});
+
+test("a position gets the same town from its own bands as from the whole gazetteer", async () => {
+  await findTowns("Denver", null, 1);
+  for (const lat of [-33.9, 40.4, 41.39, 45.46, 47.37, 48.86]) {
+    vi.resetModules();
+    const fresh = await import("./gazetteer.ts");
+    const point = { lat, lng: lat < 0 ? 151.2 : 8.53 };
+    expect(await fresh.townAround(point)).toEqual(await townAround(point));
+  }
 });
 
 test("when the gazetteer cannot be fetched there are no towns, until it can", async () => {

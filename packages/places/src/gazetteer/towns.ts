@@ -19,7 +19,7 @@ export interface Bounds {
 }
 
 /** Further than this from every town, a position is not near any. */
-const REACH_M = 40_000;
+export const REACH_M = 40_000;
 /** A town with 100 times the people is named from 2.5 times as far, so a city keeps its outskirts. */
 const pull = (size: number) => 10 ** (size / 50);
 

@@ -30,7 +30,7 @@ export default function DrivesScreen({ params }: ScreenProps<"Drives">) {
   const empty = useSnapshot(({ drives }) => drives.length === 0);
   const pulling = useSyncStatus("pulling");
   const suggestions = useSuggestions();
-  const { filter, listed, change } = useLogFilter(params, suggestions);
+  const { filter, listed, nothing, change } = useLogFilter(params, suggestions);
   const [selection, setSelection] = useState<ReadonlySet<string> | null>(null);
   // Only what is listed is acted on, whatever was ticked under an earlier filter.
   const selected = selection && listed.filter(({ id }) => selection.has(id));
@@ -113,12 +113,12 @@ export default function DrivesScreen({ params }: ScreenProps<"Drives">) {
   const footer = (
     <>
       {pulling && <Loading label="Fetching older drives" />}
-      {listed.length === 0 && filtered && (
+      {nothing && filtered && (
         <EmptyState sketch="search" message="No drives match.">
           <Button label="Clear filters" onPress={() => change(NO_FILTER)} />
         </EmptyState>
       )}
-      {listed.length === 0 && !filtered && (
+      {nothing && !filtered && (
         <Text color="textMuted" style={styles.hint}>
           Drives that you classify are listed here, day by day.
         </Text>

@@ -1,9 +1,10 @@
 import { isLocalDate } from "@team-mileage/domain";
 import { useDeferredValue, useMemo, useState } from "react";
-import { useDrives, useFavorites, useSnapshot, useVehicles } from "../../data";
+import { useFavorites, useSnapshot, useVehicles } from "../../data";
 import { setParams } from "../../navigation/navigate";
 import type { ScreenParams } from "../../navigation/screen-entry";
 import { filterDrives, type LogFilter, type LogView, searchIndex, VIEWS } from "./log-filter";
+import { useSettledDrives } from "./use-settled-drives";
 import type { Suggestions } from "./use-suggestions";
 
 /** The log's filter and the drives that pass it. It lives in the URL, but for the search, which is private. */
@@ -20,11 +21,10 @@ export function useLogFilter(params: ScreenParams["Drives"], suggestions: Sugges
     () => searchIndex({ favorites, vehicles, purposes }),
     [favorites, vehicles, purposes],
   );
-  // Deferred, so that neither the next card nor the next letter waits for the list.
-  const drives = useDeferredValue(useDrives());
+  const drives = useSettledDrives();
   const sought = useDeferredValue(search);
   const listed = useMemo(
-    () => filterDrives(drives, { view, month, vehicleId, search: sought }, suggestions, textOf),
+    () => filterDrives(drives ?? [], { view, month, vehicleId, search: sought }, suggestions, textOf),
     [drives, view, month, vehicleId, sought, suggestions, textOf],
   );
 
@@ -39,5 +39,5 @@ export function useLogFilter(params: ScreenParams["Drives"], suggestions: Sugges
     });
   }
 
-  return { filter, listed, change };
+  return { filter, listed, nothing: drives !== null && listed.length === 0, change };
 }

@@ -1,8 +1,9 @@
 import { type Classification, habitsOf } from "@team-mileage/domain";
-import { useDeferredValue, useMemo } from "react";
-import { useAccount, useDrives } from "../../data";
+import { useMemo } from "react";
+import { useAccount } from "../../data";
 import { useOfferedPurposes } from "./purpose-sheet";
 import { overlapsIn } from "./use-overlap";
+import { useSettledDrives } from "./use-settled-drives";
 
 /** About five months of a busy driver's log. It bounds the work that each swipe causes. */
 const RECENT = 2_000;
@@ -15,14 +16,14 @@ export function useSuggestions(): Suggestions {
   const offered = useOfferedPurposes()
     .map(({ id }) => id)
     .join(" ");
-  // Deferred, so that the next card never waits for it.
-  const drives = useDeferredValue(useDrives());
+  const drives = useSettledDrives();
   return useMemo(() => {
+    const suggestions = new Map<string, Classification>();
+    if (!drives) return suggestions;
     const recent = drives.slice(0, RECENT);
     const suggest = habitsOf(recent);
     const overlaps = overlapsIn(drives);
     const purposeIds = new Set(offered.split(" "));
-    const suggestions = new Map<string, Classification>();
     for (const drive of recent) {
       const open = drive.classification.status === "unclassified" && (drive.teamId ?? team.id) === team.id;
       const choice = open && !overlaps.has(drive) && suggest(drive);

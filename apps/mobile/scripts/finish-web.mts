@@ -1,0 +1,28 @@
+// After `expo export`: tells the service worker which files make up the app, and compresses them for the server.
+import { createHash } from "node:crypto";
+import { globSync, readFileSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { promisify } from "node:util";
+import { brotliCompress, constants, gzip } from "node:zlib";
+
+const WORKER = "service-worker.js";
+/** The highest quality would add many seconds to each build. */
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } };
+
+process.chdir(join(import.meta.dirname, "../dist"));
+const files = globSync(["index.html", "favicon.ico", "_expo/**/*.js", "assets/**/*.ttf"]).sort();
+
+const id = createHash("sha1").update(files.join()).update(readFileSync("index.html")).digest("hex");
+const worker = readFileSync(WORKER, "utf8");
+writeFileSync(
+  WORKER,
+  worker.replace(/^const BUILD = .*$/m, () => `const BUILD = ${JSON.stringify({ id, files })};`),
+);
+
+await Promise.all(
+  files.map(async (file) => {
+    const bytes = readFileSync(file);
+    writeFileSync(`${file}.br`, await promisify(brotliCompress)(bytes, BROTLI));
+    writeFileSync(`${file}.gz`, await promisify(gzip)(bytes));
+  }),
+);
