@@ -2,7 +2,7 @@ import { addDays, type DriveFields, MINUTE_MS, placeAt } from "@team-mileage/dom
 import { miles } from "@team-mileage/domain/testing";
 import { seedDrives, TestUser } from "@team-mileage/server/testing";
 import type { Page } from "playwright-core";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import { expectAccessible, screenshot, signIn, useApp } from "../support/index.ts";
 import { drag, swipe, topCard } from "../support/pile.ts";
 import { aRound, asUsual } from "../support/rounds.ts";
@@ -239,6 +239,31 @@ test("offline, the summary counts a waiting drive, and the driver hears when the
   await summary(page).getByText("$8.00").waitFor();
   await press(page, "Got it");
   await page.getByText("not $7.25").waitFor({ state: "detached" });
+});
+
+test("a driver is reminded of the drives that a report is about to go without", async () => {
+  server.clock.set("2026-06-20T19:00:00-06:00");
+  onTestFinished(() => server.clock.set(Date.now()));
+  const { admin, page } = await driverWith(({ round }) => [...round().slice(0, 2), round("2026-06-12")[0]!]);
+  await admin.patch("/team", { weeklyReport: true, reportRecipients: ["payroll@example.com"] });
+  await page.clock.setFixedTime(server.clock.now());
+  await page.reload();
+  await page
+    .getByText("Classify 2 drives before the weekly report goes out Jun 22, 2026, 8:00 AM.")
+    .waitFor();
+  await screenshot(page, "drives-reminder");
+});
+
+test("on a wide window a drive opens beside the log, and a reload keeps it", async () => {
+  const { page } = await driverWith(({ round, visit }) => asUsual(round(), visit), { size: "desktop" });
+  await press(page, /^Lab School/);
+  await page.reload();
+  await page.getByRole("region", { name: "Drive detail" }).getByText("Lab").first().waitFor();
+  await button(page, /^Grocery Home/).waitFor();
+  await expectAccessible(page);
+  await screenshot(page, "drives-detail");
+  await press(page, "Close drive detail");
+  await left(page, 0);
 });
 
 test("the arrow keys classify, but not while a field or a sheet has the keyboard", async () => {

@@ -17,19 +17,16 @@ import {
   Text,
   today,
 } from "../../ui";
-import { totalCents, totalMetres } from "./totals";
+import { drivesSince, totalCents, totalMetres } from "./totals";
 
 const SWIPE = 48;
 
 /** The business drives of a date's month. A former team's are left out, as they are from the report. */
 export function businessIn(drives: readonly Drive[], date: LocalDate, team: Team): Drive[] {
   const { from, to } = monthOf(date);
-  return drives.filter(
+  return drivesSince(drives, from).filter(
     (drive) =>
-      drive.date >= from &&
-      drive.date <= to &&
-      drive.classification.status === "business" &&
-      (drive.teamId ?? team.id) === team.id,
+      drive.date <= to && drive.classification.status === "business" && (drive.teamId ?? team.id) === team.id,
   );
 }
 

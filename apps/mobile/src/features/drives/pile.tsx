@@ -2,7 +2,7 @@ import type { Drive } from "@team-mileage/client";
 import type { Classification, Place } from "@team-mileage/domain";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
-import { useEffect, useState } from "react";
+import { useDeferredValue, useEffect, useState } from "react";
 import { View } from "react-native";
 import { useAccount, useSnapshot } from "../../data";
 import { Button, moneyText, radius, Stack, size, space, themedStyles } from "../../ui";
@@ -39,6 +39,10 @@ export function Pile({ suggestions, mapHeight, keys, onOpen }: PileProps) {
   const [top, next, third] = unclassified
     .slice(0, saving.length + 4)
     .filter(({ id }) => id !== asking?.id && !saving.includes(id));
+
+  // The card beneath is drawn a moment after the one that has come to the top.
+  const settledId = useDeferredValue(next?.id, "");
+  const under = next?.id === settledId && next;
 
   useEffect(() => {
     if (!thrown) return;
@@ -89,7 +93,7 @@ export function Pile({ suggestions, mapHeight, keys, onOpen }: PileProps) {
           {[
             leaving && card(leaving.drive, leaving.side),
             top && card(top, "top"),
-            next && card(next, "under"),
+            under && card(under, "under"),
           ]}
         </View>
         <View style={[styles.edge, !next && styles.none]} />

@@ -6,7 +6,7 @@ import { useAccount, useDrives, useLogbook, useSnapshot } from "../../data";
 import { Button, countText, moneyText, numberText, toast, toastError, today } from "../../ui";
 import { isAutomatic, type LogView } from "./log-filter";
 import { Offer } from "./offer";
-import { worthWith } from "./totals";
+import { drivesSince, worthWith } from "./totals";
 import { useClassify } from "./use-classify";
 import type { Suggestions } from "./use-suggestions";
 
@@ -61,7 +61,7 @@ const REVIEW_DAYS = 14;
 export function ReviewAutomatic({ onReview }: ShortcutProps) {
   const classify = useClassify();
   const since = addDays(today(), -REVIEW_DAYS);
-  const automatic = useDrives().filter((drive) => drive.date >= since && isAutomatic(drive));
+  const automatic = drivesSince(useDrives(), since).filter(isAutomatic);
   if (automatic.length === 0) return null;
   return (
     <Offer
