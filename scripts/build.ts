@@ -9,7 +9,7 @@ interface Step {
   title: string;
   inputs: string[];
   output: string;
-  command: [string, ...string[]];
+  commands: [string, ...string[]][];
   cwd: string;
 }
 
@@ -19,7 +19,7 @@ const STEPS: Step[] = [
     title: "the gazetteer",
     inputs: ["packages/places/scripts/*.ts", "packages/places/package.json"],
     output: "packages/places/generated",
-    command: ["node", "scripts/build-gazetteer.ts"],
+    commands: [["node", "scripts/build-gazetteer.ts"]],
     cwd: "packages/places",
   },
   {
@@ -28,10 +28,13 @@ const STEPS: Step[] = [
     inputs: [
       "package-lock.json",
       "packages/*/{src,scripts}/**/*.ts",
-      "apps/mobile/{.,src/**,assets,public}/*.*",
+      "apps/mobile/{.,src/**,assets,public,scripts}/*.*",
     ],
     output: "apps/mobile/dist",
-    command: ["expo", "export", "--platform", "web"],
+    commands: [
+      ["expo", "export", "--platform", "web"],
+      ["node", "scripts/finish-web.mts"],
+    ],
     cwd: "apps/mobile",
   },
 ];
@@ -45,7 +48,7 @@ function fingerprint(patterns: string[]): string {
 }
 
 const wanted = process.argv.slice(2);
-for (const { name, title, inputs, output, command, cwd } of STEPS) {
+for (const { name, title, inputs, output, commands, cwd } of STEPS) {
   if (wanted.length > 0 && !wanted.includes(name)) continue;
   const record = `node_modules/.cache/built/${name}`;
   const current = fingerprint(inputs);
@@ -53,7 +56,9 @@ for (const { name, title, inputs, output, command, cwd } of STEPS) {
 
   console.error(`Building ${title}...`);
   const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", CI: "1" };
-  execFileSync(command[0], command.slice(1), { cwd, env, stdio: ["ignore", "ignore", "inherit"] });
+  for (const [program, ...args] of commands) {
+    execFileSync(program, args, { cwd, env, stdio: ["ignore", "ignore", "inherit"] });
+  }
   mkdirSync(dirname(record), { recursive: true });
   writeFileSync(record, current);
 }

@@ -3,6 +3,7 @@ import { miles } from "@team-mileage/domain/testing";
 import { seedDrives, TestUser } from "@team-mileage/server/testing";
 import type { Page } from "playwright-core";
 import { expect, onTestFinished, test } from "vitest";
+import { button, eventually, press } from "../support/controls.ts";
 import { expectAccessible, screenshot, signIn, useApp } from "../support/index.ts";
 import { drag, swipe, topCard } from "../support/pile.ts";
 import { aRound, asUsual } from "../support/rounds.ts";
@@ -12,14 +13,11 @@ const { server, open } = await useApp();
 /** A Tuesday. */
 const TODAY = "2026-06-16";
 
-const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
-const press = (page: Page, name: string | RegExp) => button(page, name).click();
 const summary = (page: Page) => page.getByRole("group", { name: "Monthly summary" });
 const left = (page: Page, count: number) =>
   page
     .getByRole("heading", { name: count ? `${count} to classify` : "All classified", exact: true })
     .waitFor();
-const eventually = <Value>(read: () => Promise<Value>) => expect.poll(read, { timeout: 20_000 });
 const statuses = async (user: TestUser) =>
   (await user.get("/drives")).items.map(({ status }: { status: string }) => status);
 

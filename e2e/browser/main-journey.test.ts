@@ -3,12 +3,12 @@ import { trace, traceCsv } from "@team-mileage/detection/testing";
 import { NO_PDF_TOOLS, pdfText } from "@team-mileage/server/testing";
 import type { Page } from "playwright-core";
 import { expect, test } from "vitest";
+import { eventually, press } from "../support/controls.ts";
 import { screenshot, useApp } from "../support/index.ts";
-import { swipe } from "../support/pile.ts";
+import { swipe, topCard } from "../support/pile.ts";
 
 const { server, open } = await useApp();
 
-const press = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true }).click();
 const total = (page: Page, figure: string) =>
   page.getByRole("group", { name: "Totals" }).getByText(figure, { exact: true }).waitFor();
 
@@ -40,8 +40,11 @@ test.skipIf(NO_PDF_TOOLS)(
     await chooser.setFiles({ name: "day.csv", mimeType: "text/csv", buffer: Buffer.from(csv) });
     await phone.getByRole("heading", { name: "3 to classify" }).waitFor();
 
-    const card = await phone.getByRole("group", { name: "Next drive to classify" }).ariaSnapshot();
-    const distance = /min (\d+\.\d\d)\smi/.exec(card)![1]!;
+    const shown = await topCard(phone)
+      .locator("..")
+      .getByText(/^\d+\.\d\d\smi$/)
+      .innerText();
+    const distance = shown.split(/\s/)[0]!;
     expect(Math.abs(Number(distance) - 10)).toBeLessThan(0.1);
     const value = (Math.round((Math.round(Number(distance) * 100) * 725) / 1000) / 100).toFixed(2);
 
@@ -49,11 +52,9 @@ test.skipIf(NO_PDF_TOOLS)(
     await phone.getByRole("radio", { name: /^Client visit/ }).click();
     await phone.getByText(`Client visit, $${value}.`).waitFor();
     await swipe(phone, "left");
-    await expect
-      .poll(async () => (await driver.get("/drives")).items.map(({ status }: { status: string }) => status), {
-        timeout: 20_000,
-      })
-      .toEqual(["business", "personal", "unclassified"]);
+    await eventually(async () =>
+      (await driver.get("/drives")).items.map(({ status }: { status: string }) => status),
+    ).toEqual(["business", "personal", "unclassified"]);
 
     // The admin's page has been open all along.
     await total(desk, `$${value}`);

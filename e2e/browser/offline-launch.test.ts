@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { eventually } from "../support/controls.ts";
 import { useApp } from "../support/index.ts";
 import { swipe, topCard } from "../support/pile.ts";
 
@@ -8,9 +9,7 @@ test("the app reloads while its server is down, and the browser's cache holds no
   const driver = await server.signUp();
   await driver.addDrive();
   const page = await open("drives", { as: driver, serviceWorkers: "allow" });
-  await expect
-    .poll(() => page.evaluate("!!navigator.serviceWorker.controller"), { timeout: 30_000 })
-    .toBe(true);
+  await eventually(() => page.evaluate("!!navigator.serviceWorker.controller")).toBe(true);
 
   await server.restart(async () => {
     await page.reload();
@@ -21,9 +20,7 @@ test("the app reloads while its server is down, and the browser's cache holds no
     await page.getByRole("heading", { name: "Settings", level: 1 }).waitFor();
   });
   await page.reload();
-  await expect
-    .poll(async () => (await driver.get("/drives")).items[0].status, { timeout: 20_000 })
-    .toBe("personal");
+  await eventually(async () => (await driver.get("/drives")).items[0].status).toBe("personal");
 
   const kept = await page.evaluate<string[]>(
     "caches.keys().then(([name]) => caches.open(name)).then((it) => it.keys()).then((all) => all.map(({ url }) => url))",
