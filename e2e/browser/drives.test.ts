@@ -1,14 +1,17 @@
 import { addDays, type DriveFields, MINUTE_MS, placeAt } from "@team-mileage/domain";
 import { miles } from "@team-mileage/domain/testing";
-import { seedDrives, TestUser } from "@team-mileage/server/testing";
+import { seedDrives, startMailCatcher, TestUser } from "@team-mileage/server/testing";
 import type { Page } from "playwright-core";
-import { expect, onTestFinished, test } from "vitest";
+import { afterAll, expect, onTestFinished, test } from "vitest";
 import { button, eventually, press } from "../support/controls.ts";
 import { expectAccessible, screenshot, signIn, useApp } from "../support/index.ts";
 import { drag, swipe, topCard } from "../support/pile.ts";
 import { aRound, asUsual } from "../support/rounds.ts";
 
-const { server, open } = await useApp();
+// A team is reminded of its reports only where they can be mailed.
+const relay = await startMailCatcher();
+afterAll(() => relay.stop());
+const { server, open } = await useApp({ SMTP_URL: relay.url });
 
 /** A Tuesday. */
 const TODAY = "2026-06-16";
