@@ -1,6 +1,10 @@
 import { offset } from "@team-mileage/detection/testing";
+import { DAY_MS, utcDate } from "@team-mileage/domain";
+import { seedDrives } from "@team-mileage/server/testing";
 import { expect, test } from "vitest";
+import { field, pickPlace, press } from "../support/controls.ts";
 import { expectAccessible, screenshot, useApp } from "../support/index.ts";
+import { aRound } from "../support/rounds.ts";
 
 const { server, open } = await useApp();
 const DENVER = { lat: 39.7392, lng: -104.9903 };
@@ -15,12 +19,18 @@ test("acceptance check 11: location refused", async () => {
   const banner = page.getByRole("status").filter({ hasText: "Automatic detection is off" });
   await banner.waitFor();
   await screenshot(page, "tracking-refused");
-  await page.getByRole("button", { name: "Start recording" }).click();
+  await press(page, "Start recording");
   await page.getByText("Recording needs your precise location.").waitFor();
 
-  // ADD_MANUAL
+  await press(page, "Add a drive");
+  await pickPlace(page, "From", "Our depot");
+  await pickPlace(page, "To", "North clinic");
+  await field(page, "Distance").fill("10");
+  await press(page, "Save drive");
   await banner.waitFor();
-  await expect.poll(async () => (await driver.get("/drives")).items).toMatchObject([{ distance: "10.00" }]);
+  await expect
+    .poll(async () => (await driver.get("/drives")).items, { timeout: 20_000 })
+    .toMatchObject([{ distance: "10.00" }]);
 });
 
 test("a browser says once that it cannot record by itself, and records between Start and Stop", async () => {
@@ -29,9 +39,9 @@ test("a browser says once that it cannot record by itself, and records between S
   const note = page.getByText("Drives record themselves in the phone app.");
   await note.waitFor();
   await screenshot(page, "tracking-browser-note");
-  await page.getByRole("button", { name: "Got it" }).click();
+  await press(page, "Got it");
 
-  await page.getByRole("button", { name: "Start recording" }).click();
+  await press(page, "Start recording");
   await page.getByText("Keep this page open until you press Stop.").waitFor();
   // Positions carry the real time, so this is a short drive at a motorway's speed.
   for (let metres = 10; metres <= 200; metres += 10) {
@@ -40,7 +50,7 @@ test("a browser says once that it cannot record by itself, and records between S
     if (metres === 100) await page.reload();
   }
   await screenshot(page, "tracking-recording");
-  await page.getByRole("button", { name: "Stop recording" }).click();
+  await press(page, "Stop recording");
   await expect.poll(async () => (await driver.get("/drives")).items, { timeout: 20_000 }).toHaveLength(1);
   const [drive] = (await driver.get("/drives")).items;
   expect(drive).toMatchObject({ status: "unclassified", basis: "recorded" });
@@ -53,10 +63,7 @@ test("a browser says once that it cannot record by itself, and records between S
   await page.getByText("Stop pressed").waitFor();
   await expectAccessible(page);
   await screenshot(page, "tracking-health");
-  const [download] = await Promise.all([
-    page.waitForEvent("download"),
-    page.getByRole("button", { name: "Export the event log" }).click(),
-  ]);
+  const [download] = await Promise.all([page.waitForEvent("download"), press(page, "Export the event log")]);
   const log = Buffer.concat(await (await download.createReadStream()).toArray()).toString();
   expect(log).toMatch(/Start pressed.*Stop pressed/s);
   expect(log).not.toMatch(/39\.7|104\.9|Denver/);
@@ -64,14 +71,17 @@ test("a browser says once that it cannot record by itself, and records between S
 
 test("a leg that is missing between two recorded drives is offered, and can be declined", async () => {
   const driver = await server.signUp();
-  // SEED_GAP
+  const [vehicle] = (await driver.get("/vehicles")).items;
+  const [first, , third] = aRound(utcDate(Date.now() - 2 * DAY_MS), vehicle.id);
+  await seedDrives(server.context, driver.id, [first, third]);
   const page = await open("drives", { as: driver });
-  await page.getByText("Nothing was recorded from Client to Home.").waitFor();
+  await page.getByText("Nothing was recorded from Depot to North clinic.").waitFor();
   await screenshot(page, "tracking-missing-leg");
-  await page.getByRole("button", { name: "Add the missing drive" }).click();
-  await page.getByRole("heading", { name: /Add a drive/ }).waitFor();
-  await page.getByRole("button", { name: "Back" }).click();
-  await page.getByRole("button", { name: "I didn't drive" }).click();
+  await press(page, "Add the missing drive");
+  await page.getByRole("button", { name: "From: Depot" }).waitFor();
+  await page.getByRole("button", { name: "To: North clinic" }).waitFor();
+  await press(page, "Back");
+  await press(page, "I didn't drive");
   await page.getByText("A drive may be missing").waitFor({ state: "hidden" });
   expect((await driver.get("/drives")).items).toHaveLength(2);
 });

@@ -41,6 +41,6 @@ export async function look(phone: FakePhone) {
     logbook,
     status,
     drives: drives.toReversed(),
-    offers: app.missingLegs(drives, status.missed, 0),
+    offers: app.missingLegs(logbook.snapshot(), status.missed, 0),
   };
 }

@@ -38,6 +38,26 @@ describe.each(PHONES)("%s", (os) => {
     expect(offers).toMatchObject([{ from: { id: drives[0].id }, to: { id: drives[1].id } }]);
   });
 
+  test("the gap that a deleted drive leaves is not offered", async () => {
+    const { phone, drive, rest } = await scene(os);
+    for (let count = 0; count < 3; count += 1) {
+      drive(4_000);
+      await rest(10);
+    }
+    const { drives, logbook } = await look(phone);
+    await logbook.deleteDrive(drives[1].id);
+    expect(await look(phone)).toMatchObject({ drives: [{}, {}], offers: [] });
+  });
+
+  test("location switched off mid-drive still leaves the drive so far in the log", async () => {
+    const { phone, drive, rest } = await scene(os);
+    await phone.runUntil(drive(30_000).startAt + minutes(12));
+    phone.settings.locationOn = false;
+    phone.kill();
+    await rest(60);
+    expect((await look(phone)).drives).toMatchObject([{ origin: { interrupted: true } }]);
+  });
+
   test("an app that never runs again still warns, after two silent workdays", async () => {
     const { phone, titles } = await scene(os);
     phone.switchOff();

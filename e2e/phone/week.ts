@@ -171,6 +171,5 @@ export async function runWeek(server: TestServer, os: Os, seed: number, hardship
     gpsMs: phone.gpsMs,
     gpsAllowanceMs: gpsAllowanceMs(world.trips),
     kills: phone.kills,
-    DEBUG: { lost: lost.filter((trip) => !neverWoke(trip)), truth, drives, offers, world, phone },
   };
 }

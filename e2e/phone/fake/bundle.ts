@@ -41,7 +41,7 @@ export interface AppHandles {
   client: client.Client;
   trackingStatus: client.Observable<{ missed: detection.MissedDrive[]; [field: string]: unknown }>;
   missingLegs(
-    drives: readonly client.Drive[],
+    log: client.Snapshot,
     missed: detection.MissedDrive[],
     since: number,
   ): { after: number; before: number }[];

@@ -1,10 +1,19 @@
 // Journeys that the log seems to lack. They are only ever offered: the driver adds them or says no.
-import type { Drive } from "@team-mileage/client";
+import type { Drive, Snapshot } from "@team-mileage/client";
 import { type DriveEnd, type MissedDrive, THRESHOLDS } from "@team-mileage/detection";
-import { estimateRoadMetres, metresBetween, type Place, type Point, placeAt } from "@team-mileage/domain";
+import {
+  estimateRoadMetres,
+  HOUR_MS,
+  metresBetween,
+  type Place,
+  type Point,
+  placeAt,
+} from "@team-mileage/domain";
 
 /** Beyond this, a gap between two drives was more likely flown. */
 const LONGEST_GAP_M = 500_000;
+/** A time that the driver types is from memory. */
+const TYPED_TIME_SLACK_MS = 3 * HOUR_MS;
 
 export interface MissingLeg {
   /** It happened between these two. `after` also tells one leg from another. */
@@ -48,22 +57,29 @@ function gapsBetween(drives: readonly Drive[]): MissedDrive[] {
   });
 }
 
-/** Newest first. `drives` are newest first too, `missed` is the detector's, and nothing before `since` is offered. */
+function startedSince(drives: readonly Drive[], since: number) {
+  const older = drives.findIndex(({ times }) => times.startAt < since);
+  return older < 0 ? drives : drives.slice(0, older);
+}
+
+/** Newest first, from what the detector `missed` and from gaps in the log. Nothing before `since` is offered. */
 export function missingLegs(
-  drives: readonly Drive[],
+  { drives, deleted }: Pick<Snapshot, "drives" | "deleted">,
   missed: readonly MissedDrive[],
   since: number,
 ): MissingLeg[] {
-  const older = drives.findIndex(({ times }) => times.startAt < since);
-  const recent = older < 0 ? drives : drives.slice(0, older);
+  const recent = startedSince(drives, since);
+  const binned = startedSince(deleted, since);
+  // A gap is no news if the detector has reported it, or if the driver made it by deleting a drive.
+  const explained = [...missed, ...binned.map(({ times }) => times)];
   const gaps = gapsBetween(recent).filter(
-    (gap) => !missed.some(({ startAt, endAt }) => startAt < gap.endAt && endAt > gap.startAt),
+    (gap) => !explained.some(({ startAt, endAt }) => startAt < gap.endAt && endAt > gap.startAt),
   );
   const isInLog = ({ startAt, endAt, start, end }: MissedDrive) =>
-    recent.some((drive) => {
-      const sameDay = Math.abs(drive.times.startAt - endAt) < THRESHOLDS.awayFromCarMs;
-      const within = drive.times.startAt >= startAt && drive.times.startAt < endAt;
-      return (within || sameDay) && isAt(drive.start, start) && isAt(drive.end, end);
+    [...recent, ...binned].some((drive) => {
+      const slackMs = drive.origin.source === "manual" ? TYPED_TIME_SLACK_MS : 0;
+      const within = drive.times.startAt >= startAt - slackMs && drive.times.startAt < endAt + slackMs;
+      return within && isAt(drive.start, start) && isAt(drive.end, end);
     });
 
   return [...missed, ...gaps]

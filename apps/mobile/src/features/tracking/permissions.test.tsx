@@ -41,6 +41,7 @@ function permission(name: string, read: jest.Mock, request: jest.Mock) {
   request.mockImplementation(async () => {
     prompts.push(name);
     system[name] = answers[name] ?? GRANTED;
+    return system[name];
   });
 }
 

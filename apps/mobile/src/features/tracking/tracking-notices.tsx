@@ -1,6 +1,6 @@
 import Navigation from "lucide-react-native/icons/navigation";
 import { useEffect } from "react";
-import { useAccount, useDrives, useLogbook, usePreferences } from "../../data";
+import { useAccount, useDrives, useLogbook, usePreferences, useSnapshot } from "../../data";
 import { navigate } from "../../navigation/navigate";
 import { Banner, deviceTimeZone, distanceText, Stack, timeText, toastError } from "../../ui";
 import { DetectionOffBanner } from "./detection-off-banner";
@@ -32,10 +32,13 @@ function useSilenceIsOdd(): boolean {
 /** The newest missing leg that the driver has not declined. */
 function useOffer() {
   const drives = useDrives();
+  const deleted = useSnapshot((snapshot) => snapshot.deleted);
   const missed = useTracking((status) => status.missed);
   const [declined, setDeclined] = useRemembered<number[]>("tracking/declined", []);
   const since = Date.now() - OFFER_MS;
-  const leg = declined && missingLegs(drives, missed, since).find(({ after }) => !declined.includes(after));
+  const leg =
+    declined &&
+    missingLegs({ drives, deleted }, missed, since).find(({ after }) => !declined.includes(after));
   return leg && { leg, onDecline: () => setDeclined([...declined.filter((at) => at >= since), leg.after]) };
 }
 

@@ -36,11 +36,14 @@ export async function readAccess(): Promise<Access> {
   };
 }
 
-type Permission = () => Promise<{ canAskAgain: boolean }>;
+type Permission = () => Promise<{ granted: boolean; canAskAgain: boolean }>;
 
 /** A prompt that the system has stopped showing answers at once, so the button would seem dead. */
 async function ask(read: Permission, request: Permission) {
-  await ((await read()).canAskAgain ? request() : Linking.openSettings());
+  if (!(await read()).canAskAgain) return Linking.openSettings();
+  const { granted, canAskAgain } = await request();
+  // iOS never asks twice, so this answer came with no prompt, as it can after "Allow Once".
+  if (Platform.OS === "ios" && !granted && canAskAgain) await Linking.openSettings();
 }
 
 /** iOS lets an app open only its own page of Settings. */
@@ -51,7 +54,6 @@ const CHANGES: Record<Setting, () => Promise<unknown>> = {
   locationOn: () => openSystemPage(ActivityAction.LOCATION_SOURCE_SETTINGS),
   location: () => ask(Location.getForegroundPermissionsAsync, Location.requestForegroundPermissionsAsync),
   precise: () => Linking.openSettings(),
-  // After "Allow Once" iOS shows nothing and refuses. The next press then opens Settings.
   always: () => ask(Location.getBackgroundPermissionsAsync, Location.requestBackgroundPermissionsAsync),
   motion: () =>
     ask(Location.getMotionActivityPermissionsAsync, Location.requestMotionActivityPermissionsAsync),

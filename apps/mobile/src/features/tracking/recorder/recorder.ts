@@ -36,7 +36,7 @@ async function attend(work: (logbook: Logbook) => Promise<unknown>): Promise<voi
     await (logbook ? work(logbook) : steps.runExclusive(switchOff));
     trackingStatus.update({ fault: null });
   } catch (error) {
-    const fault = error instanceof Problem ? error.message : "The system refused to start location updates.";
+    const fault = error instanceof Problem ? error.message : "Tracking failed. Check tracking health.";
     if (fault === trackingStatus.snapshot().fault) return;
     trackingStatus.update({ fault });
     // With the storage full, these may fail too.
@@ -49,7 +49,11 @@ async function attend(work: (logbook: Logbook) => Promise<unknown>): Promise<voi
 
 /** A step, then what follows from it: the next look at the clock, and drives to file. */
 async function run(logbook: Logbook, given: Step): Promise<void> {
-  const journal = await step(logbook, given);
+  const journal = await step(logbook, given).catch(async (error) => {
+    // A phone that refuses its new power state must not keep a finished drive out of the log.
+    await fileFinishedDrives(logbook);
+    throw error;
+  });
   // Late fixes can leave an outing open whose end is already past.
   const settleAt = statusOf(journal.detector).settleAt ?? (journal.detector.outing && Date.now());
   clearTimeout(timer);
