@@ -172,6 +172,7 @@ export class FakePhone {
     this.#awakeUntil = this.time + IOS_WAKE_MS;
     if (this.#process) return;
     this.#process = true;
+    this.receiver.lastPassedAt = 0;
     for (const { source } of this.tasks.values()) {
       if (this.os === "ios" || !(source instanceof Updates)) source?.restore();
     }
@@ -262,6 +263,8 @@ export class FakePhone {
       const stepMs = Math.min(busy ? 1_000 : 10_000, end - this.time);
       if (gpsOn) this.gpsMs += stepMs;
       this.time += stepMs;
+      // A service that the system starts again brings the process with it, but no JavaScript.
+      if (!this.#process && this.hasService) this.wake();
       for (const { source } of this.tasks.values()) source?.tick();
       this.#giveTurn();
       this.#dispatch();
@@ -282,10 +285,8 @@ export class FakePhone {
   /** Events that are due together overlap: none waits for the one before. */
   #dispatch() {
     if (!this.#queue.some(({ at }) => at <= this.time)) return;
-    const cold = !this.#process;
     this.wake();
     if (this.os === "ios" && !this.runtime && !this.quirks.jsOnRelaunch) return;
-    if (cold && this.os === "android") this.receiver.lastPassedAt = 0;
     const due = this.#queue.filter(({ at }) => at <= this.time);
     this.#queue = this.#queue.filter(({ at }) => at > this.time);
     this.runtime ??= new Runtime(this);

@@ -45,6 +45,12 @@ describe("where a drive begins and ends", () => {
     },
   );
 
+  test("the walk from the car is no part of it, though the sensors still say automotive", () => {
+    const journey = trace().park(5).drive(5_000).park(0.5).walk(150).park(10);
+    const [drive] = detectDrives(journey.fixes.map((fix) => ({ ...fix, activity: "automotive" })));
+    expect(drive.metres).toBeLessThan(5_050);
+  });
+
   test("a bicycle ride to the car is no part of it", () => {
     const { fixes } = trace({ activity: true }).ride(3_000).park(3).drive(5_000).park(6);
     expectWithin(onlyDrive(fixes).metres, 5_000, 60);

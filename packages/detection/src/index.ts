@@ -4,7 +4,7 @@ export { detectDrives, detectStepwise, MemoryDetector } from "./detect-drives.ts
 export type { Fix } from "./fix.ts";
 export { isOvernightPlace } from "./nights.ts";
 export { recordedFields } from "./recorded-fields.ts";
-export { type DetectorState, initialState, parseState, trackNeededFrom } from "./state.ts";
+export { type DetectorState, initialState, trackNeededFrom } from "./state.ts";
 export { type DetectorStatus, type GpsMode, statusOf } from "./status.ts";
 export { THRESHOLDS } from "./thresholds.ts";
 export { wasOnFoot } from "./travel-mode.ts";

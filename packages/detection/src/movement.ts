@@ -27,11 +27,11 @@ export const isSharper = (fix: Fix, than: Fix) => accuracyOf(fix) * 2 < accuracy
 export const isHole = (a: Fix, b: Fix) =>
   b.ts - a.ts > THRESHOLDS.holeMs && certainMetres(a, b) > THRESHOLDS.fenceM;
 
-/** Whether a step was made at a vehicle's pace. A vague position can make a phone on foot or at rest look fast. */
+/** Whether a step was made at a vehicle's pace. A vague position can make a walker look fast. */
 export function isFast(a: Fix, b: Fix): boolean {
   if (b.ts - a.ts > THRESHOLDS.longestHoleMs) return false;
   if ((b.speed ?? 0) > THRESHOLDS.drivingSpeed && b.ts - a.ts <= THRESHOLDS.holeMs) return true;
-  const metres = isOnFoot(b) || b.activity === "stationary" ? certainMetres(a, b) : metresBetween(a, b);
+  const metres = isOnFoot(b) ? certainMetres(a, b) : metresBetween(a, b);
   return metres / secondsBetween(a, b) > THRESHOLDS.drivingSpeed;
 }
 

@@ -1,4 +1,4 @@
-import { type Point, Problem } from "@team-mileage/domain";
+import type { Point } from "@team-mileage/domain";
 import type { Fix } from "./fix.ts";
 import type { Screen } from "./screening.ts";
 import { THRESHOLDS } from "./thresholds.ts";
@@ -94,15 +94,6 @@ export function initialState(): DetectorState {
     car: null,
     nights: [],
   };
-}
-
-/** Reads back what `JSON.stringify` made of a state. */
-export function parseState(json: string): DetectorState {
-  const state = JSON.parse(json);
-  if (state?.version !== 1) {
-    throw new Problem("invalid", "The detector's saved state is from another version of the app.");
-  }
-  return state;
 }
 
 /** Stored fixes with an earlier `ts` can be deleted. */

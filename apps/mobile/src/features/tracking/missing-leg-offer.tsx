@@ -7,8 +7,9 @@ import type { MissingLeg } from "./missing-legs";
 
 function whenText({ after, before }: MissingLeg): string {
   const dayOf = (ms: number) => dateText(localDate(ms, deviceTimeZone()), "day");
-  const lastDay = dayOf(before) === dayOf(after) ? "" : `${dayOf(before)}, `;
-  return `Between ${dayOf(after)}, ${timeText(after)} and ${lastDay}${timeText(before)}`;
+  return dayOf(before) === dayOf(after)
+    ? `${dayOf(after)}, between ${timeText(after)} and ${timeText(before)}`
+    : `Between ${timeText(after)} on ${dayOf(after)} and ${timeText(before)} on ${dayOf(before)}`;
 }
 
 export function MissingLegOffer({ leg, onDecline }: { leg: MissingLeg; onDecline(): void }) {

@@ -33,7 +33,7 @@ function stopWatching() {
 function startWatching() {
   watch = navigator.geolocation.watchPosition(
     (position) => listener?.fixes([fixOf(position)]),
-    ({ code }) => listener?.failed(String(code)),
+    (error) => error.code === error.PERMISSION_DENIED && listener?.failed("denied"),
     { enableHighAccuracy: true },
   );
   // A dark screen stops the positions. The browser drops this lock whenever the page is hidden.

@@ -6,6 +6,8 @@ import { Platform } from "react-native";
 
 /** Leaves time for a five-minute stop within the ten. They start anew once no event is unfinished. */
 const RENEW_MS = 4 * MINUTE_MS;
+/** Renewing leaves a few seconds with no timers, which is safest where no car enters a garage. */
+const RENEW_AT_SPEED_MS = 2 * MINUTE_MS;
 const LONGEST_MS = 9.5 * MINUTE_MS;
 /** For overlapping events to finish before the next is held. */
 const PAUSE_MS = 3_000;
@@ -33,10 +35,10 @@ export function wantTimers(gpsOn: boolean): void {
 }
 
 /** A task's handler ends by awaiting this. */
-export async function keepTimersAlive(): Promise<void> {
+export async function keepTimersAlive(atSpeed = false): Promise<void> {
   if (Platform.OS !== "android") return;
   if (hold) {
-    if (Math.abs(Date.now() - hold.since) > RENEW_MS) release();
+    if (Math.abs(Date.now() - hold.since) > (atSpeed ? RENEW_AT_SPEED_MS : RENEW_MS)) release();
   } else if (wanted && Math.abs(Date.now() - releasedAt) > PAUSE_MS) {
     await new Promise<void>((finish) => {
       hold = { since: Date.now(), timer: setTimeout(release, LONGEST_MS), finish };

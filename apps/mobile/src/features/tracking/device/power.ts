@@ -72,12 +72,13 @@ export async function setPower(plan: PowerPlan, restart: boolean): Promise<void>
     ]);
   }
 
-  // The fence comes first, so that a kill in between never leaves nothing to wake the app.
-  // If it fails, GPS must still go off.
-  try {
-    await moveFence();
-  } finally {
+  if (Platform.OS === "android") {
+    // GPS outlives a killed app here, so it goes off first.
     await run(TASKS.track, trackOptions(plan));
-    if (Platform.OS === "android") await run(TASKS.watch, automatic ? ANDROID_WATCH : null);
+    await run(TASKS.watch, automatic ? ANDROID_WATCH : null);
+    await moveFence();
+  } else {
+    // Lowering the accuracy lets iOS suspend the app, so the fence comes first. If it fails, GPS still goes off.
+    await moveFence().finally(() => run(TASKS.track, trackOptions(plan)));
   }
 }

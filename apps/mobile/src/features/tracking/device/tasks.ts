@@ -1,3 +1,4 @@
+import { THRESHOLDS } from "@team-mileage/detection";
 import * as BackgroundTask from "expo-background-task";
 import {
   GeofencingEventType,
@@ -28,9 +29,10 @@ export function listen(listener: Listener): void {
   // Android passes each fix to only one of the two tasks, so both feed one handler.
   for (const name of [TASKS.track, TASKS.watch]) {
     defineTask(name, async ({ data, error }: TaskManagerTaskBody<{ locations: LocationObject[] }>) => {
-      if (!error) await listener.fixes(data.locations.map(fixOf));
+      const fixes = error ? [] : data.locations.map(fixOf);
+      if (!error) await listener.fixes(fixes);
       else if (error.code !== LOCATION_UNKNOWN) await listener.failed(String(error.code));
-      await keepTimersAlive();
+      await keepTimersAlive(fixes.some(({ speed }) => (speed ?? 0) > THRESHOLDS.cruisingSpeed));
     });
   }
   defineTask<FenceEvent>(TASKS.fence, async ({ data, error }) => {

@@ -46,7 +46,7 @@ export interface Journal {
 
 export async function readJournal(local: LocalData): Promise<Journal> {
   const journal = await local.get<Journal>(JOURNAL);
-  if (journal && journal.version !== 1) {
+  if (journal && (journal.version !== 1 || journal.detector.version !== 1)) {
     throw new Problem("conflict", "Tracking was set up by a newer version. Update the app.");
   }
   return (
