@@ -35,7 +35,6 @@ export function isFast(a: Fix, b: Fix): boolean {
   return metres / secondsBetween(a, b) > THRESHOLDS.drivingSpeed;
 }
 
-/** Whether a step was made in a vehicle, at any pace. The sensors' word does not make a drive of indoor drift. */
+/** Whether a step was made in a vehicle, at any pace. */
 export const isDriven = (a: Fix, b: Fix) =>
-  isFast(a, b) ||
-  (b.activity === "automotive" && accuracyOf(b) < THRESHOLDS.stepM && b.ts - a.ts < THRESHOLDS.stopAfterMs);
+  isFast(a, b) || (b.activity === "automotive" && b.ts - a.ts < THRESHOLDS.stopAfterMs);
