@@ -122,31 +122,29 @@ describe.each(PHONES)("%s", (os) => {
   });
 
   test("a kill at any call while a drive is being closed neither loses nor doubles it", async () => {
-    const { phone, drive, rest, onServer } = await scene(os);
+    const { phone, world, drive, rest, onServer } = await scene(os);
     let trips = 0;
-    // Each drive is killed some calls later than the one before, until one is over before its kill.
+    // Each drive is killed some calls later than the one before, until one is synced before its kill.
     for (let survived = false; !survived; trips += 1) {
       const trip = drive(2_500);
-      await phone.runUntil(trip.endAt + minutes(4));
-      const { drives } = await look(phone);
-      expect(drives).toHaveLength(trips);
-      phone.leave();
+      world.stay(10, "open");
+      await phone.runUntil(trip.endAt + minutes(3));
 
       let calls = 0;
       let closing = false;
       phone.killsAt = (call) => {
         closing ||= phone.runtime.app.trackingStatus.snapshot().gps === "parked";
-        return closing && call !== "motion" && ++calls === 1 + trips * 7;
+        return closing && call !== "motion" && ++calls === 1 + trips * 11;
       };
       const kills = phone.kills;
-      await rest(8);
+      await phone.runUntil(world.now);
       phone.killsAt = () => false;
-      survived = phone.kills === kills;
-      await phone.open();
+      survived = phone.kills === kills && (await onServer()).length === trips + 1;
+      expect((await look(phone)).drives).toHaveLength(trips + 1);
       phone.leave();
       await rest(4);
     }
-    expect(trips).toBeGreaterThan(7);
+    expect(trips).toBeGreaterThan(12);
     expect((await look(phone)).drives).toHaveLength(trips);
     expect(await onServer()).toHaveLength(trips);
   });
