@@ -133,7 +133,7 @@ describe.each(PHONES)("%s", (os) => {
       let calls = 0;
       let closing = false;
       phone.killsAt = (call) => {
-        closing ||= phone.runtime.app.trackingStatus.snapshot().gps === "parked";
+        closing ||= phone.runtime.app.trackingStatus.snapshot().recording === null;
         return closing && call !== "motion" && ++calls === 1 + trips * 11;
       };
       const kills = phone.kills;
