@@ -1,9 +1,8 @@
-import { readFileSync } from "node:fs";
 import { trace, traceCsv } from "@team-mileage/detection/testing";
 import { NO_PDF_TOOLS, pdfText } from "@team-mileage/server/testing";
 import type { Page } from "playwright-core";
 import { expect, test } from "vitest";
-import { eventually, press } from "../support/controls.ts";
+import { download, eventually, press } from "../support/controls.ts";
 import { screenshot, useApp } from "../support/index.ts";
 import { swipe, topCard } from "../support/pile.ts";
 
@@ -11,11 +10,6 @@ const { server, open } = await useApp();
 
 const total = (page: Page, figure: string) =>
   page.getByRole("group", { name: "Totals" }).getByText(figure, { exact: true }).waitFor();
-
-async function download(page: Page, button: string) {
-  const [file] = await Promise.all([page.waitForEvent("download"), press(page, button)]);
-  return readFileSync(await file.path());
-}
 
 test.skipIf(NO_PDF_TOOLS)(
   "a recorded drive is swiped, and reaches the admin's report, CSV and PDF",
@@ -61,11 +55,11 @@ test.skipIf(NO_PDF_TOOLS)(
     expect(await desk.getByRole("table", { name: "Drives" }).getByRole("row").count()).toBe(1 + 1);
     await screenshot(desk, "journey-report");
 
-    const [, ...rows] = `${await download(desk, "Export CSV")}`.trim().split("\r\n");
+    const [, ...rows] = `${(await download(desk, "Export CSV")).bytes}`.trim().split("\r\n");
     expect(rows.map((row) => row.split(",").slice(0, 8))).toEqual([
       ["2026-06-15", "North route driver", "My car", "Client visit", distance, "0.725", "0.00", value],
     ]);
-    expect(pdfText(await download(desk, "Export PDF"))).toMatch(
+    expect(pdfText((await download(desk, "Export PDF")).bytes)).toMatch(
       new RegExp(`Total, 1 drive +${distance} +0.00 +${value}`),
     );
   },

@@ -1,4 +1,5 @@
 // Controls by role and label, as a person finds them.
+import { readFileSync } from "node:fs";
 import type { Locator, Page } from "playwright-core";
 import { expect } from "vitest";
 
@@ -26,4 +27,10 @@ export async function pickPlace(page: Page, label: string, text: string, result 
     .getByRole("button")
     .filter({ has: page.getByText(result, { exact: true }) })
     .click();
+}
+
+/** Presses a button, and gives the file that it saves. */
+export async function download(page: Page, name: Name) {
+  const [file] = await Promise.all([page.waitForEvent("download"), press(page, name)]);
+  return { name: file.suggestedFilename(), bytes: readFileSync(await file.path()) };
 }

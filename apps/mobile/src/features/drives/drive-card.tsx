@@ -3,8 +3,9 @@ import type { Classification, Place } from "@team-mileage/domain";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAccount, useVehicles } from "../../data";
-import { dateText, distanceText, durationText, space, Text, Touchable, themedStyles } from "../../ui";
+import { distanceText, durationText, space, Text, Touchable, themedStyles } from "../../ui";
 import { RouteMap } from "../map/route-map";
+import { dayName } from "./day-name";
 import { DriveEnds, useDriveName } from "./drive-ends";
 import { ClassificationKey } from "./drive-keys";
 import { DriveMarks } from "./drive-marks";
@@ -45,7 +46,7 @@ export const DriveCard = memo(function DriveCard(props: DriveCardProps) {
         />
         <View style={styles.caption}>
           <Text style={styles.when}>
-            <Text strong>{dateText(drive.date, "day")}</Text>
+            <Text strong>{dayName(drive.date)}</Text>
             <Text color="textMuted">{facts.map((fact) => ` · ${fact}`).join("")}</Text>
           </Text>
           <Text variant="title">

@@ -67,11 +67,11 @@ export default function DrivesScreen({ params }: ScreenProps<"Drives">) {
     </>
   );
   const actions = (
-    <>
+    <Stack row gap="xs">
       <RecordButton />
       <DrivesMenu />
       <IconButton kind="primary" label="Add a drive" icon={Plus} onPress={() => navigate("AddDrive")} />
-    </>
+    </Stack>
   );
 
   if (empty) {
@@ -95,8 +95,8 @@ export default function DrivesScreen({ params }: ScreenProps<"Drives">) {
       {!selection && (
         <MonthSummary
           month={filter.month ? `${filter.month}-01` : today()}
-          onMonth={(first) =>
-            change({ month: today().startsWith(first.slice(0, 7)) ? null : first.slice(0, 7) })
+          onMonth={(date) =>
+            change({ month: today().startsWith(date.slice(0, 7)) ? null : date.slice(0, 7) })
           }
         />
       )}

@@ -1,11 +1,10 @@
 import type { Drive } from "@team-mileage/client";
-import { addDays, type Classification, yearOf } from "@team-mileage/domain";
+import type { Classification } from "@team-mileage/domain";
 import { memo } from "react";
 import { View } from "react-native";
 import { useAccount } from "../../data";
 import {
   Checkbox,
-  dateText,
   distanceText,
   Mark,
   moneyText,
@@ -17,8 +16,8 @@ import {
   Touchable,
   themedStyles,
   timeText,
-  today,
 } from "../../ui";
+import { dayName } from "./day-name";
 import { DriveEnds } from "./drive-ends";
 import { DriveKeys } from "./drive-keys";
 import type { Day } from "./log-filter";
@@ -28,13 +27,6 @@ interface Selectable {
   /** Undefined while the driver is not selecting. */
   selected: boolean | undefined;
   onSelect(drives: readonly Drive[], selected: boolean): void;
-}
-
-function dayName(date: string): string {
-  const now = today();
-  if (date === now) return "Today";
-  if (date === addDays(now, -1)) return "Yesterday";
-  return dateText(date, yearOf(date) === yearOf(now) ? "day" : "date");
 }
 
 export function DayHeading({ day, selected, onSelect }: Selectable & { day: Day }) {

@@ -33,7 +33,7 @@ export function businessIn(drives: readonly Drive[], date: LocalDate, team: Team
 interface MonthSummaryProps {
   /** Any date in it. */
   month: LocalDate;
-  onMonth(first: LocalDate): void;
+  onMonth(date: LocalDate): void;
 }
 
 export function MonthSummary({ month, onMonth }: MonthSummaryProps) {
@@ -47,10 +47,12 @@ export function MonthSummary({ month, onMonth }: MonthSummaryProps) {
   const unrated = business.filter((drive) => !drive.rate).length;
   const reading = useSnapshot(({ loaded }) => loaded !== "all");
   const pulling = useSyncStatus("pulling");
-  const oldest = drives.at(-1)?.date ?? from;
 
-  const earlier = oldest < from ? () => onMonth(monthOf(month, -1).from) : undefined;
-  const later = to < today() ? () => onMonth(monthOf(month, 1).from) : undefined;
+  // Months with no drives are stepped over.
+  const before = drives.find(({ date }) => date < from);
+  const after = () => drives.findLast(({ date }) => date > to)?.date ?? today();
+  const earlier = before && (() => onMonth(before.date));
+  const later = to < today() ? () => onMonth(after()) : undefined;
   const pan = usePanGesture({
     runOnJS: true,
     activeOffsetX: [-12, 12],
@@ -72,7 +74,7 @@ export function MonthSummary({ month, onMonth }: MonthSummaryProps) {
               </Text>
               {business.some(({ rate }) => rate?.provisional) && <Key tone="warning" label="Provisional" />}
               {unrated > 0 && <Key tone="warning" label={`${numberText(unrated)} with no rate`} />}
-              {(reading || pulling) && oldest >= from && <Key label="Still counting" />}
+              {(reading || pulling) && !before && <Key label="Still counting" />}
             </Stack>
           </Stack>
           <IconButton
@@ -84,8 +86,10 @@ export function MonthSummary({ month, onMonth }: MonthSummaryProps) {
           <IconButton label="Later month" icon={ChevronRight} disabled={!later} onPress={() => later?.()} />
         </Stack>
         <Text color="textMuted">
-          <Text strong>{distanceText(totalMetres(business, team.unit), team.unit)}</Text>
-          {` in ${countText(business.length, "business drive")}`}
+          {business.length > 0 && (
+            <Text strong>{distanceText(totalMetres(business, team.unit), team.unit)}</Text>
+          )}
+          {business.length > 0 ? ` in ${countText(business.length, "business drive")}` : "No business drives"}
           {/* Where it is the whole pile, the pile's own heading says so. */}
           {left > 0 && left < pile.length && ` · ${numberText(left)} to classify`}
           {waiting > 0 && ` · ${numberText(waiting)} waiting`}

@@ -72,9 +72,9 @@ test("a flick left makes the drive personal, and undo brings its card back", asy
   await swipe(-60, -900);
   const undo = await screen.findByRole("button", { name: "Undo" });
   expect(newest().classification).toEqual({ status: "personal" });
-  expect(screen.getByText("Tue, Mar 10")).toBeOnTheScreen();
+  expect(screen.getByText("Mar 10, 2026")).toBeOnTheScreen();
   await userEvent.press(undo);
-  expect(await screen.findByText("Wed, Mar 11")).toBeOnTheScreen();
+  expect(await screen.findByText("Mar 11, 2026")).toBeOnTheScreen();
 });
 
 test("a short drag does nothing", async () => {
@@ -91,5 +91,5 @@ test("a swipe that cannot be saved says so, and its card returns", async () => {
   logbook.classify = () => Promise.reject(new Problem("unavailable", "Not saved."));
   await swipe(-150);
   await screen.findByText("Not saved.");
-  await waitFor(() => expect(screen.getByText("Wed, Mar 11")).toBeOnTheScreen());
+  await waitFor(() => expect(screen.getByText("Mar 11, 2026")).toBeOnTheScreen());
 });

@@ -47,14 +47,12 @@ export function ToClassify({ suggestions, onOpen, onReview }: ToClassifyProps) {
           <SectionHeading
             title={`${numberText(left)} to classify`}
             aside={
-              left > 1 && (
-                <Button
-                  kind="link"
-                  label="See all"
-                  onPress={() => onReview("unclassified")}
-                  style={{ marginRight: -space.md }}
-                />
-              )
+              <Button
+                kind="link"
+                label="See all"
+                onPress={() => onReview("unclassified")}
+                style={{ marginRight: -space.md }}
+              />
             }
           />
           <Pile
