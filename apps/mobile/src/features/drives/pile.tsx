@@ -52,6 +52,8 @@ export function Pile({ suggestions, mapHeight, keys, onOpen }: PileProps) {
 
   async function save(drive: Drive, choice: Classification) {
     setSaving((ids) => [...ids, drive.id]);
+    // Saving redraws the summary and the log, so the next card is painted first.
+    await new Promise((painted) => requestAnimationFrame(() => setTimeout(painted)));
     await classify([drive], choice);
     setSaving((ids) => ids.filter((id) => id !== drive.id));
   }
