@@ -80,8 +80,7 @@ test("a leg that is missing between two recorded drives is offered, and can be d
   await press(page, "Add the missing drive");
   await page.getByRole("button", { name: "From: Depot" }).waitFor();
   await page.getByRole("button", { name: "To: North clinic" }).waitFor();
-  await press(page, "Back");
-  await press(page, "Discard");
+  await page.goto(`${server.url}/app/drives`);
   await press(page, "I didn't drive");
   await page.getByText("A drive may be missing").waitFor({ state: "hidden" });
   expect((await driver.get("/drives")).items).toHaveLength(2);
