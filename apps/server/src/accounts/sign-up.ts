@@ -48,7 +48,12 @@ export async function signUp(
 
     const records = await UserRecords.lock(trx, id);
     const vehicleId = randomUUID();
-    const preferences = { workHours: NO_WORK_HOURS, defaultVehicleId: vehicleId, detectionEnabled: true };
+    const preferences = {
+      workHours: NO_WORK_HOURS,
+      defaultVehicleId: vehicleId,
+      detectionEnabled: true,
+      ownFirmTeamId: null,
+    };
     const cause = { at: now(), actorId: id, action: "created" } as const;
     records.put(
       { kind: "vehicle", id: vehicleId, fields: vehicleFields({ name: "My car" }), stamps: {} },

@@ -3,7 +3,7 @@ import type { Context } from "../context.ts";
 import type { Api } from "../http/api.ts";
 import { loadMemberBooks, visibleBook } from "../rates/rate-books.ts";
 import { recordKey } from "../records/user-records.ts";
-import { countMembers } from "../teams/membership.ts";
+import { isSolo } from "../teams/membership.ts";
 import { isFromBeforeRestore, parseCursor, pull } from "./pull.ts";
 import { push } from "./push.ts";
 import { sealOf } from "./seal.ts";
@@ -41,7 +41,7 @@ export function syncRoutes(app: Api, context: Context) {
           : record;
       const account = {
         user: actor.user,
-        team: { ...actor.team, solo: (await countMembers(db, actor.team.id)) === 1 },
+        team: { ...actor.team, solo: await isSolo(db, actor.team.id) },
         rateBooks: (pushed?.books ?? (await loadMemberBooks(db, userId))).map(visibleBook),
       };
       return {

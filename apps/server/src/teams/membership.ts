@@ -16,6 +16,18 @@ export async function countMembers(db: Database, teamId: string): Promise<number
   return members;
 }
 
+/** Every sync asks this, so it looks no further than a second member. */
+export async function isSolo(db: Database, teamId: string): Promise<boolean> {
+  const members = await db
+    .selectFrom("memberships")
+    .select("leftAt")
+    .where("teamId", "=", teamId)
+    .where("leftAt", "is", null)
+    .limit(2)
+    .execute();
+  return members.length === 1;
+}
+
 /** A current member of the team, as they are at this point of the transaction. */
 export async function findMember(trx: Database, teamId: string, userId: string): Promise<User | undefined> {
   return trx
@@ -92,7 +104,7 @@ export async function endMembership(
   await lockTeam(trx, teamId);
   const member = await findMember(trx, teamId, id);
   if (!member) throw notFound("member");
-  const othersRemain = (await countMembers(trx, teamId)) > 1;
+  const othersRemain = !(await isSolo(trx, teamId));
   if (othersRemain) await checkAnotherAdmin(trx, member);
   await trx
     .updateTable("memberships")

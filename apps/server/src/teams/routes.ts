@@ -7,7 +7,7 @@ import { changeTeam } from "./change-team.ts";
 import { findInvitingTeam, newInviteCode } from "./invites.ts";
 import { lockTeam } from "./lock-team.ts";
 import { memberRoutes } from "./member-routes.ts";
-import { addInvitedDriver, checkAnotherAdmin, countMembers, endMembership } from "./membership.ts";
+import { addInvitedDriver, checkAnotherAdmin, endMembership, isSolo } from "./membership.ts";
 import { loadReportSettings } from "./report-settings.ts";
 import { saveSettings, zoneOf } from "./settings.ts";
 import { giveTeamOfOne } from "./team-of-one.ts";
@@ -17,7 +17,7 @@ export function teamRoutes(app: Api, context: Context) {
   memberRoutes(app, context);
 
   async function teamOf(actor: Actor): Promise<Team | AdminTeam> {
-    const team = { ...actor.team, solo: (await countMembers(db, actor.team.id)) === 1 };
+    const team = { ...actor.team, solo: await isSolo(db, actor.team.id) };
     if (actor.user.role !== "admin") return team;
     const invite = db.selectFrom("teams").select("inviteCode").where("id", "=", team.id);
     const { inviteCode } = await invite.executeTakeFirstOrThrow();

@@ -32,7 +32,6 @@ export interface SettingsActions {
   addFavorite(favorite: New<FavoriteFields>): Promise<Undoable & { id: string }>;
   editFavorite(id: string, edit: Edit<FavoriteFields>): Promise<Undoable>;
   deleteFavorite(id: string): Promise<Undoable>;
-  /** Work hours, the default vehicle, and detection on or off. */
   setPreferences(edit: Partial<PreferencesFields>): Promise<Undoable>;
 }
 

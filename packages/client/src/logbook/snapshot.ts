@@ -61,6 +61,7 @@ export const EMPTY_SNAPSHOT: Snapshot = {
     workHours: NO_WORK_HOURS,
     defaultVehicleId: null,
     detectionEnabled: true,
+    ownFirmTeamId: null,
     waiting: false,
     problem: null,
   },

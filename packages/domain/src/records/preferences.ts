@@ -7,4 +7,6 @@ export interface PreferencesFields {
   workHours: WorkDay[];
   defaultVehicleId: string | null;
   detectionEnabled: boolean;
+  /** The team that its admin calls their own business, for the tax year. It says nothing of a later team. */
+  ownFirmTeamId: string | null;
 }

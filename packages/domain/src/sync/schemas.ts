@@ -123,6 +123,7 @@ const FIELDS = {
     workHours: workHoursSchema,
     defaultVehicleId: idInput("Vehicle").nullable(),
     detectionEnabled: boolean(),
+    ownFirmTeamId: idInput("Team").nullable(),
   },
 } satisfies Record<Kind, Record<string, Schema>>;
 
