@@ -20,6 +20,10 @@ const isWithin = (place: Place, point: Point, metres: number) =>
 /** Whether a place is named by more than the town that it is near. */
 export const hasOwnAddress = ({ address, town }: Place) => address !== "" && address !== NEAR + town;
 
+/** A place that was private at the last visit stays so. `ends` are those of the driver's drives, newest first. */
+export const wasPrivate = (ends: Place[], point: Point) =>
+  ends.find((place) => isWithin(place, point, DEFAULT_RADIUS_M))?.private ?? false;
+
 export async function withTown(place: Place): Promise<Place> {
   if (place.town || !place.point) return place;
   return { ...place, town: (await townAround(place.point))?.label ?? null };
@@ -29,7 +33,6 @@ export async function reverse(sources: PlaceSources, point: Point, online: boole
   const { geocoder } = sources;
   const favorite = favoriteAt(placeAt("", point), await sources.favorites());
   const drives = await readDrives(sources);
-  const lastVisit = endsOf(drives).find((place) => isWithin(place, point, DEFAULT_RADIUS_M));
   // A typed address may have been given its town's centre, where it is not.
   const measured = endsOf(drives.filter((drive) => drive.origin.source !== "manual"));
   const known =
@@ -41,7 +44,6 @@ export async function reverse(sources: PlaceSources, point: Point, online: boole
   return {
     ...place,
     address: hasOwnAddress(place) || !place.town ? place.address : NEAR + place.town,
-    // A place that was private at the last visit stays so.
-    private: (favorite ?? lastVisit)?.private ?? false,
+    private: favorite?.private ?? wasPrivate(endsOf(drives), point),
   };
 }

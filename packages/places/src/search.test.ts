@@ -188,3 +188,13 @@ describe("the geocoder", () => {
     expect(await found).toEqual(["Boulder, CO"]);
   });
 });
+
+test("an address that the geocoder finds where the phone rests overnight is private", async () => {
+  const start = { ...placeAt("Near Boulder, CO", BOULDER, "Boulder, CO"), private: true };
+  const geocoder = {
+    locate: async () => [north(BOULDER, 20)],
+    describe: async () => ({ address: "12 Elm St", town: "Boulder, CO" }),
+  };
+  const [match] = await serviceWith({ drives: [aDrive({ start })], geocoder }).search("12 Elm");
+  expect(sharedLabel(match!.place, 0, [])).toBe("Boulder, CO");
+});

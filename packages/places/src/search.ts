@@ -9,7 +9,7 @@ import {
   placeAt,
 } from "@team-mileage/domain";
 import { parseCoordinates } from "./coordinates.ts";
-import { hasOwnAddress, reverse, withTown } from "./reverse.ts";
+import { hasOwnAddress, reverse, wasPrivate, withTown } from "./reverse.ts";
 import {
   answerWithin,
   endsOf,
@@ -52,12 +52,13 @@ function favoriteMatch({ name, address, point, town, private: hidden }: Favorite
   };
 }
 
-async function geocode(geocoder: Geocoder, text: string): Promise<PlaceMatch[]> {
+async function geocode(geocoder: Geocoder, text: string, recents: Place[]): Promise<PlaceMatch[]> {
   const points = (await geocoder.locate(text)).slice(0, MOST_GEOCODED);
   return Promise.all(
     points.map(async (point) => {
       const described = await geocoder.describe(point).catch(() => null);
-      return matchOf("geocoder", placeAt(described?.address || text, point, described?.town));
+      const place = placeAt(described?.address || text, point, described?.town);
+      return matchOf("geocoder", { ...place, private: wasPrivate(recents, point) });
     }),
   );
 }
@@ -117,7 +118,7 @@ export function createSearch(sources: PlaceSources) {
       const near = options.near ?? [...recents, ...favorites].find((place) => place.point)?.point ?? null;
       const [geocoded, towns] = await Promise.all([
         online && geocoder && text.length >= LEAST_GEOCODED_LETTERS
-          ? answerWithin(GEOCODER_LIMIT_MS, () => geocode(geocoder, text))
+          ? answerWithin(GEOCODER_LIMIT_MS, () => geocode(geocoder, text, recents))
           : null,
         townPlaces(text, near, limit, favorites),
       ]);

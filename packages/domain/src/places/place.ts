@@ -16,6 +16,9 @@ export const UNNAMED_PLACE = "Unnamed place";
 const PRIVATE_PLACE = "Private place";
 const COORDINATES = /-?\d{1,3}\.\d{3,}\s*°?\s*[NS]?[\s,;]+-?\d{1,3}\.\d{3,}/i;
 
+/** A geocoder can put an address this far from where the car was parked. */
+const SAME_STREET_M = 1_000;
+
 export function placeAt(address: string, point: Point | null = null, town: string | null = null): Place {
   return { address, point, town, private: false };
 }
@@ -29,6 +32,20 @@ function metresInside(place: Place, favorite: FavoriteFields, folded: () => stri
   }
   if (place.address === "") return null;
   return folded() === foldText(favorite.address) || folded() === foldText(favorite.name) ? 0 : null;
+}
+
+/** "12 elm" of "12 Elm St., Boulder" and of "12 Elm Street". Null for an address with no house number. */
+function houseOf(address: string): string | null {
+  const street = foldText(address.split(",", 1)[0] ?? "");
+  return /\d/.test(street) ? street.replace(/^(\d\S* .+) \S+$/, "$1") : null;
+}
+
+/** Whether a place's text gives a favorite's house away, however it is written and whatever the radius. */
+function namesHouseOf(place: Place, favorite: FavoriteFields): boolean {
+  if (place.point && favorite.point && metresBetween(place.point, favorite.point) > SAME_STREET_M)
+    return false;
+  const house = houseOf(favorite.address);
+  return house !== null && house === houseOf(place.address);
 }
 
 /** The nearest of the favorites that `accept` lets through and that hold the place. */
@@ -65,13 +82,15 @@ export function ownLabel(place: Place, favorites: readonly FavoriteFields[]): st
  * deleting a private one does not uncover the drives that began before (`startAt`).
  */
 export function sharedLabel(place: Place, startAt: number, favorites: readonly FavoriteFields[]): string {
-  const hiding = nearestHolding(
-    place,
-    favorites,
-    (favorite) => favorite.private && (favorite.deletedAt === null || startAt < favorite.deletedAt),
-  );
+  const hides = (favorite: FavoriteFields) =>
+    favorite.private && (favorite.deletedAt === null || startAt < favorite.deletedAt);
+  const hiding = nearestHolding(place, favorites, hides);
   if (hiding) return hiding.town ?? place.town ?? PRIVATE_PLACE;
-  const label = favoriteAt(place, favorites)?.name ?? (place.private ? null : place.address);
-  if (label === null) return place.town ?? PRIVATE_PLACE;
+  const name = favoriteAt(place, favorites)?.name;
+  if (name === undefined) {
+    const house = favorites.find((favorite) => hides(favorite) && namesHouseOf(place, favorite));
+    if (house || place.private) return place.town ?? house?.town ?? PRIVATE_PLACE;
+  }
+  const label = name ?? place.address;
   return label === "" || COORDINATES.test(label) ? UNNAMED_PLACE : label;
 }

@@ -1,0 +1,29 @@
+import { expect, test } from "vitest";
+import { favoriteFields } from "../records/favorite.ts";
+import { placeAt, sharedLabel } from "./place.ts";
+
+const HOME = { lat: 40, lng: -105.27 };
+const north = (metres: number) => ({ ...HOME, lat: HOME.lat + metres / 111_195 });
+const home = favoriteFields({
+  name: "Home",
+  address: "12 Elm St, Boulder, CO",
+  town: "Boulder, CO",
+  private: true,
+});
+
+test.each([
+  ["typed more briefly", placeAt("12 elm street"), HOME, "Boulder, CO"],
+  ["typed with a postcode", placeAt("12 Elm St., Boulder, CO 80302"), HOME, "Boulder, CO"],
+  ["parked outside the radius", placeAt("12 Elm St", north(300)), HOME, "Boulder, CO"],
+  [
+    "recorded, where the favorite has no position",
+    placeAt("12 Elm Street, Boulder", HOME),
+    null,
+    "Boulder, CO",
+  ],
+  ["as the same number in another town", placeAt("12 Elm St", north(30_000)), HOME, "12 Elm St"],
+  ["as another house", placeAt("120 Elm St"), HOME, "120 Elm St"],
+  ["as another street", placeAt("12 Oak St"), HOME, "12 Oak St"],
+])("a private favorite's address %s", (_, place, point, label) => {
+  expect(sharedLabel(place, 0, [{ ...home, point }])).toBe(label);
+});
