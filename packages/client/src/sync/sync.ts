@@ -8,8 +8,8 @@ import { BATCH_SIZE, type ExchangeOptions } from "./exchange.ts";
 
 /** How often an open app looks for what other devices have done. */
 const POLL_MS = 20_000;
-/** Gathers a run of swipes into one request. */
-const GATHER_MS = 100;
+/** Gathers the changes of one action into one request. Those made during a request go together in the next. */
+const GATHER_MS = 10;
 /** A request this old when the network returns was probably sent into the void. */
 const STALLED_MS = 2_000;
 
