@@ -4,7 +4,7 @@ import { Device, newDrive, offline, personal, signedIn, typed, useServer } from 
 
 const server = await useServer();
 
-async function restoredServer(history = 0) {
+async function restoredServer(history = 0, newEpoch = true) {
   const account = await signedIn(server);
   const { phone, setRate } = account;
   const classification = phone.business;
@@ -20,7 +20,7 @@ async function restoredServer(history = 0) {
   const lost = await phone.add({ classification, vehicleId: van.id });
   await phone.sync();
   server.clock.advance(HOUR_MS);
-  await restore();
+  await restore({ newEpoch });
   await setRate("0.80");
   return { ...account, hidden, deleted, lost };
 }
@@ -55,4 +55,13 @@ test("resending survives a restart after every reply", async () => {
   }
   expect(await totals()).toMatchObject({ drives: 1, value: "7.00" });
   expect(await phone.log.countUnsent()).toBe(0);
+});
+
+test("phones also resend to a database that was put back from a disk snapshot", async () => {
+  const { phone, totals, lost } = await restoredServer(0, false);
+  await phone.log.editDrive(lost, typed(20));
+  await phone.sync();
+  expect(phone.now.needsAttention).toEqual([]);
+  // Only the restore command lets the server trust a phone's copy of a rate, so this one is looked up again.
+  expect(await totals()).toMatchObject({ drives: 1, value: "16.00" });
 });

@@ -36,6 +36,7 @@ export * from "./statements/statement.ts";
 export * from "./statements/team-history.ts";
 export * from "./sync/merge.ts";
 export * from "./sync/protocol.ts";
+export * from "./sync/recording-time.ts";
 export * from "./sync/schemas.ts";
 export * from "./tax-year/figures.ts";
 export * from "./tax-year/odometer.ts";

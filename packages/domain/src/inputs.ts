@@ -76,6 +76,11 @@ export const currencyInput = () =>
 
 export const latitudeInput = () => number().min(-90).max(90);
 export const longitudeInput = () => number().min(-180).max(180);
+export const polylineInput = () =>
+  string()
+    .matches(/^[?-~]*$/, "The route is not an encoded polyline.")
+    .max(LIMITS.routePoints * 12, `A route can have at most ${LIMITS.routePoints} points.`);
+
 export const radiusInput = () => {
   const { min, max } = LIMITS.radiusM;
   const message = `Radius must be ${min} to ${count(max)} whole metres.`;

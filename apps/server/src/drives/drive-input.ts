@@ -19,6 +19,8 @@ import {
   parseInstant,
   parseMoney,
   placeAt,
+  polylineInput,
+  SOURCES,
   STATUSES,
   type Times,
   timeZoneInput,
@@ -31,7 +33,7 @@ import { withoutUndefined } from "../records/rest.ts";
 
 export const driveEditSchema = exactObject({
   startAt: instantInput("Start"),
-  endAt: instantInput("End"),
+  endAt: instantInput("End").nullable(),
   timeZone: timeZoneInput(),
   startAddress: addressInput("Start address"),
   endAddress: addressInput("End address"),
@@ -54,6 +56,8 @@ export const driveEditSchema = exactObject({
 
 export const newDriveSchema = driveEditSchema.shape({
   id: idInput(),
+  source: string().oneOf(SOURCES),
+  routePolyline: polylineInput().nullable(),
   startAt: instantInput("Start").required(),
   timeZone: timeZoneInput().required(),
   startAddress: addressInput("Start address").defined("Start address is required."),
@@ -79,11 +83,12 @@ function classificationOf(
   return { status: next, purposeId: purpose };
 }
 
-/** A new start with no new end keeps the drive's duration. */
+/** A new start with no new end keeps the drive's duration. A null end leaves it none. */
 function timesOf(edit: DriveEdit, current: Times): Times | undefined {
-  if (!edit.startAt && !edit.endAt && !edit.timeZone) return undefined;
+  if (!edit.startAt && edit.endAt === undefined && !edit.timeZone) return undefined;
   const startAt = parseInstant(edit.startAt ?? "") ?? current.startAt;
-  const endAt = parseInstant(edit.endAt ?? "") ?? startAt + current.endAt - current.startAt;
+  const duration = edit.endAt === null ? 0 : current.endAt - current.startAt;
+  const endAt = parseInstant(edit.endAt ?? "") ?? startAt + duration;
   return { startAt, endAt, timeZone: edit.timeZone ?? current.timeZone };
 }
 
@@ -91,7 +96,8 @@ function placeOf(edit: DriveEdit, end: "start" | "end", current: Place): Place |
   const address = edit[`${end}Address`];
   const point = pointFrom(edit[`${end}Lat`], edit[`${end}Lng`], `${end}Lat`);
   if (point === undefined) return address === undefined ? undefined : { ...current, address };
-  return { ...current, address: address ?? current.address, point, town: null };
+  const moved = point?.lat !== current.point?.lat || point?.lng !== current.point?.lng;
+  return { ...current, address: address ?? current.address, point, town: moved ? null : current.town };
 }
 
 const feeOf = (fee: string | number | undefined) =>
@@ -127,6 +133,10 @@ export function toNewDrive(
     start: placeAt(""),
     end: placeAt(""),
     vehicleId,
+    route: body.routePolyline ? { polyline: body.routePolyline, stops: [] } : null,
+    origin: { source: body.source ?? "manual" },
   });
-  return { ...blank, ...withoutUndefined(toDriveEdit(body, blank, unit)) };
+  // A purpose alone does not make a drive business.
+  const edit = body.purposeId ? { status: "unclassified" as const, ...body } : body;
+  return { ...blank, ...withoutUndefined(toDriveEdit(edit, blank, unit)) };
 }

@@ -17,6 +17,8 @@ test.each([
   ["tollFee", { tollFee: "10000.01" }],
   ["startAt", { startAt: "2026-02-30T10:00:00Z" }],
   ["startAt", { startAt: "2999-01-01T10:00:00Z" }],
+  ["startAt", { startAt: "2999-01-01T10:00:00Z", source: "auto" }],
+  ["routePolyline", { routePolyline: "40.1,-105.2" }],
   ["endAt", { endAt: "2026-03-10T15:59:59Z" }],
   ["endAt", { endAt: "9999-03-10T15:59:59Z" }],
   ["timeZone", { timeZone: "Mars/Olympus" }],
@@ -108,4 +110,25 @@ test("deleting a vehicle archives it if it has drives, and another becomes the d
     { id: van.id, isDefault: true },
   ]);
   expect((await driver.addDrive()).vehicleId).toBe(van.id);
+});
+
+test("a drive can come with its source, route and no end, and a purpose alone leaves it unclassified", async () => {
+  const driver = await server.signUp();
+  const given = { source: "auto", routePolyline: "_p~iF~ps|U_ulLnnqC" };
+  const drive = await driver.post("/drives", {
+    ...GOOD,
+    ...given,
+    endAt: null,
+    purposeId: await driver.purposeId(),
+  });
+  expect(drive).toMatchObject({
+    ...given,
+    endAt: drive.startAt,
+    basis: "typed",
+    status: "unclassified",
+    value: null,
+  });
+  const path = `/drives/${drive.id}`;
+  await driver.patch(path, { endAt: "2026-03-10T17:00:00Z" });
+  expect((await driver.patch(path, { endAt: null })).endAt).toBe(drive.startAt);
 });

@@ -1,5 +1,6 @@
 import {
   applyWorkHours,
+  checkDrive,
   defaultVehicle,
   PREFERENCES_ID,
   Problem,
@@ -84,6 +85,8 @@ export function driveRoutes(app: Api, context: Context) {
           toNewDrive(body, vehicle.id, actor.team.unit),
           preferences?.workHours ?? [],
         );
+        // Only a phone's recording is excused for a wrong clock.
+        checkDrive({ times: fields.times }, fields, actor.team.unit, writer.now);
         return createRecord(writer, "drive", body.id, fields);
       });
       return reply.code(201).send((await findDrive(actor, id)).drive);

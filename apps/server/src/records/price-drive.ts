@@ -12,8 +12,17 @@ export function priceDrive(
   inherited: FrozenRate | null = null,
 ): DriveRecord {
   const valuation = valueDrive(drive.fields, drive.valuation, purposes, inherited);
-  const left = drive.valuation.teamId === null && valuation.teamId ? leftAt.get(valuation.teamId) : null;
+  // An edit or a split could otherwise date a claim after the leaving. One that keeps its valuation has kept its date.
+  const claims = drive.fields.classification.status === "business" && valuation !== drive.valuation;
+  const left = claims && valuation.teamId ? leftAt.get(valuation.teamId) : null;
   if (left && Math.min(changedAt, drive.fields.times.startAt) > left) {
+    if (drive.valuation.teamId) {
+      throw new Problem(
+        "invalid",
+        "This drive belongs to a team that you had left by then. Check its date.",
+        "startAt",
+      );
+    }
     throw new Problem(
       "invalid",
       "That purpose belongs to a team that you had left. Pick another.",

@@ -39,14 +39,14 @@ export class UserRecords {
   private readonly counterAtLock: number;
   private counter: number;
   private readonly held = new Map<string, OwnedRecord>();
-  private readonly stored = new Set<string>();
+  /** The drives that have a row, each with the team that sees that row. */
+  private readonly stored = new Map<string, string | null>();
   private readonly sharedSince = new Map<string, number | null>();
   private favoriteList: FavoriteFields[] | null = null;
   private favoritesChanged = false;
   private readonly recordRows = new Map<string, RecordRow>();
   private readonly driveRows = new Map<string, DriveRow>();
   private readonly history: DriveHistoryRow[] = [];
-  private readonly changedTeams = new Set<string>();
 
   private constructor(trx: Database, userId: string, counter: number) {
     this.trx = trx;
@@ -74,14 +74,14 @@ export class UserRecords {
     if (missing.length === 0) return;
     const rows = await this.trx
       .selectFrom("drives")
-      .select([...DRIVE_RECORD_COLUMNS, "sharedSince"])
+      .select([...DRIVE_RECORD_COLUMNS, "sharedSince", "sharedTeamId"])
       .where(isAmong(this.trx, "id", missing))
       .where("userId", "=", this.userId)
       .execute();
     for (const row of rows) {
       const drive = toDriveRecord(row);
       this.held.set(recordKey(drive), drive);
-      this.stored.add(row.id);
+      this.stored.set(row.id, row.sharedTeamId);
       this.sharedSince.set(row.id, row.sharedSince);
     }
   }
@@ -133,8 +133,6 @@ export class UserRecords {
     const snapshot = snapshotOf(after, before);
     if (snapshot === null) return;
     this.history.push({ userId, driveId: id, version, ...cause, snapshot });
-    const teamId = after.sharedTeamId ?? before?.sharedTeamId;
-    if (teamId) this.changedTeams.add(teamId);
   }
 
   /** Writes what was put. Gives the teams whose reports changed: never one for a private drive. */
@@ -151,6 +149,10 @@ export class UserRecords {
     await insertRows(trx, "driveHistory", this.history);
     await trx.updateTable("users").set({ syncCounter: this.counter }).where("id", "=", userId).execute();
     const relabelled = this.favoritesChanged ? await relabelDrives(trx, userId, this.favorites) : [];
-    return [...new Set([...this.changedTeams, ...relabelled])];
+    // A drive that became business and private again within one batch was never seen.
+    const changed = this.history.flatMap(
+      ({ driveId }) => this.driveRows.get(driveId)?.sharedTeamId ?? this.stored.get(driveId) ?? [],
+    );
+    return [...new Set([...changed, ...relabelled])];
   }
 }

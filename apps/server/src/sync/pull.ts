@@ -12,14 +12,14 @@ export async function pull(
   userId: string,
   cursor: Cursor | null,
 ) {
-  const restored = isFromBeforeRestore(cursor, installation);
-  const since = cursor && !restored ? cursor.version : 0;
   // The counter commits with the rows that it numbers, so nothing at or below it can still appear.
   const { syncCounter } = await db
     .selectFrom("users")
     .select("syncCounter")
     .where("id", "=", userId)
     .executeTakeFirstOrThrow();
+  const restored = isFromBeforeRestore(cursor, installation, syncCounter);
+  const since = cursor && !restored ? cursor.version : 0;
   const others = db.selectFrom("records").selectAll().where("userId", "=", userId);
   const drives = db.selectFrom("drives").select(DRIVE_RECORD_COLUMNS).where("userId", "=", userId);
 
@@ -53,13 +53,14 @@ export async function pull(
   return { records, cursor: `${installation.epoch}.${upTo}`, more, restored };
 }
 
-interface Cursor {
+export interface Cursor {
   epoch: string;
   version: number;
 }
 
-export const isFromBeforeRestore = (cursor: Cursor | null, { epoch }: Installation) =>
-  cursor !== null && cursor.epoch !== epoch;
+/** A cursor past the user's counter shows a database that was put back by other means, such as a disk snapshot. */
+export const isFromBeforeRestore = (cursor: Cursor | null, { epoch }: Installation, syncCounter: number) =>
+  cursor !== null && (cursor.epoch !== epoch || cursor.version > syncCounter);
 
 export function parseCursor(cursor: string | null): Cursor | null {
   if (cursor === null) return null;

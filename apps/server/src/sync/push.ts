@@ -5,6 +5,7 @@ import {
   type OwnedRecord,
   Problem,
   parseChange,
+  withRecordingsInThePast,
 } from "@team-mileage/domain";
 import type { Actor } from "../accounts/actor.ts";
 import type { Context } from "../context.ts";
@@ -13,10 +14,12 @@ import { insertRows } from "../database/insert-rows.ts";
 import type { Database, ReceiptRow } from "../database/tables.ts";
 import { applyChange } from "../records/apply-change.ts";
 import { write } from "../records/write.ts";
+import { type Cursor, isFromBeforeRestore } from "./pull.ts";
 
 interface Batch {
   deviceId: string;
   clock: number;
+  cursor: Cursor | null;
   changes: unknown[];
 }
 
@@ -44,7 +47,7 @@ async function loadRefusals(trx: Database, userId: string, changes: Change[]) {
 export async function push(
   context: Context,
   actor: Actor,
-  { deviceId, clock, changes: inputs }: Batch,
+  { deviceId, clock, cursor, changes: inputs }: Batch,
   arrivedAt: number,
 ) {
   const userId = actor.user.id;
@@ -54,7 +57,10 @@ export async function push(
   const targets = ops.map((op) => (op.type === "resend" ? op.record : op));
 
   const { writer, ...outcome } = await write(context, actor, async (writer) => {
-    const { trx, records } = writer;
+    const { trx, records, installation } = writer;
+    // Changes made against data that a restore took away wait, unanswered, until the device has resent it.
+    if (isFromBeforeRestore(cursor, installation, records.written().after))
+      return { answers: [], touched: [], writer };
     await records.loadDrives([
       ...targets.filter(({ kind }) => kind === "drive").map(({ id }) => id),
       ...ops.flatMap((op) => (op.type === "create" && op.rateFrom) || []),
@@ -67,7 +73,8 @@ export async function push(
         return { id: String(Object(inputs[index]).id), refused: change.toJSON() };
       if (!refusals.has(change.id)) {
         const stamp = { at: correctedTime(change, clock, arrivedAt), by: deviceId };
-        const outcome = attempt(() => applyChange(writer, change, stamp));
+        const dated = withRecordingsInThePast(change, stamp.at, arrivedAt);
+        const outcome = attempt(() => applyChange(writer, dated, stamp));
         const refusal = outcome instanceof Problem ? JSON.stringify(outcome) : null;
         refusals.set(change.id, refusal);
         // A record that exists is its own receipt for having been created.

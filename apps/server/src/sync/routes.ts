@@ -4,7 +4,7 @@ import type { Api } from "../http/api.ts";
 import { loadMemberBooks, visibleBook } from "../rates/rate-books.ts";
 import { recordKey } from "../records/user-records.ts";
 import { isSolo } from "../teams/membership.ts";
-import { isFromBeforeRestore, parseCursor, pull } from "./pull.ts";
+import { parseCursor, pull } from "./pull.ts";
 import { push } from "./push.ts";
 import { sealOf } from "./seal.ts";
 import { createTurns } from "./turns.ts";
@@ -22,9 +22,9 @@ export function syncRoutes(app: Api, context: Context) {
       const arrivedAt = now();
       const userId = actor.user.id;
       const cursor = parseCursor(body.cursor);
-      // Changes made against data that a restore took away wait, unanswered, until the device has resent it.
-      const applies = body.changes.length > 0 && !isFromBeforeRestore(cursor, installation);
-      const pushed = applies ? await inTurn(reply, () => push(context, actor, body, arrivedAt)) : null;
+      const batch = { ...body, cursor };
+      const pushed =
+        body.changes.length > 0 ? await inTurn(reply, () => push(context, actor, batch, arrivedAt)) : null;
       // A device that was up to date need not have its own writes read back.
       const ahead =
         cursor && cursor.version === pushed?.written.after

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { DAY_MS, HOUR_MS, MINUTE_MS, seenOf } from "@team-mileage/domain";
-import { aDrive, miles } from "@team-mileage/domain/testing";
+import { aDrive, miles, timesAt } from "@team-mileage/domain/testing";
 import { beforeEach, describe, expect, test } from "vitest";
 import type { TestUser } from "../testing/test-user.ts";
 import { useServer } from "../testing/use-server.ts";
@@ -295,4 +295,55 @@ describe("after a backup is restored", () => {
     expect((await driver.get(`/drives/${forged}`)).value).toBe("8.00");
     expect((await admin.get(`/drives/${honest}/history`)).items).toMatchObject([{ action: "resent" }]);
   });
+});
+
+test("a swipe that was undone before it synced tells the team nothing", async () => {
+  const { phone, id, business } = await twoDevices();
+  const told: unknown[] = [];
+  server.context.events.on("reportChanged", (change) => told.push(change));
+  phone.edit(id, business);
+  phone.edit(id, personal);
+  await phone.sync();
+  expect(told).toEqual([]);
+});
+
+test("a drive recorded on a clock a year fast gets its true date, and keeps its duration and stops", async () => {
+  const { phone, driver } = await twoDevices();
+  phone.skewMs = 365 * DAY_MS;
+  const startAt = phone.clock() - HOUR_MS;
+  const stop = {
+    lat: 40,
+    lng: -105,
+    arrivedAt: startAt + 5 * MINUTE_MS,
+    leftAt: startAt + 8 * MINUTE_MS,
+    metres: 900,
+  };
+  const id = phone.create({
+    origin: { source: "auto" },
+    times: { startAt, endAt: startAt + 20 * MINUTE_MS, timeZone: "America/Denver" },
+    route: { polyline: "", stops: [stop] },
+  });
+  server.clock.advance(DAY_MS);
+  await phone.sync();
+  expect(await driver.get(`/drives/${id}`)).toMatchObject({
+    startAt: "2026-09-01T11:00:00.000Z",
+    endAt: "2026-09-01T11:20:00.000Z",
+  });
+  expect(phone.records.get(id).fields.route.stops[0].arrivedAt).toBe(Date.parse("2026-09-01T11:05:00Z"));
+});
+
+test("a former member can correct a drive, but not date it or a part of it after leaving", async () => {
+  const { admin, driver, phone, id, business } = await twoDevices();
+  phone.edit(id, business);
+  await phone.sync();
+  await driver.post("/team/leave");
+  server.clock.advance(10 * DAY_MS);
+  await driver.patch(`/drives/${id}`, { startAt: "2026-03-11T16:00:00Z", distance: 12 });
+  const moved = await driver.request("PATCH", `/drives/${id}`, { startAt: "2026-09-05T16:00:00Z" });
+  expect(moved.body).toMatchObject({ status: 400, field: "startAt" });
+  phone.change([
+    { ...phone.createOp({ ...business, times: timesAt("2026-09-05T16:00:00Z") }), rateFrom: id },
+  ]);
+  expect((await phone.sync()).answers[0].refused.field).toBe("startAt");
+  expect((await admin.get("/reports")).totals).toMatchObject({ drives: 1, value: "8.40" });
 });

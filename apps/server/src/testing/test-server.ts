@@ -74,7 +74,7 @@ export async function startTestServer(env: Record<string, string | undefined> = 
       const { db } = running.context;
       const copies = await Promise.all(tables.map((table) => db.selectFrom(table).selectAll().execute()));
       const counters = await db.selectFrom("users").select(["id", "syncCounter"]).execute();
-      return async function restore() {
+      return async function restore({ newEpoch = true } = {}) {
         await running.context.db.transaction().execute(async (trx) => {
           for (const [index, table] of tables.entries()) {
             await trx.deleteFrom(table).execute();
@@ -87,7 +87,7 @@ export async function startTestServer(env: Record<string, string | undefined> = 
           for (const { id, syncCounter } of counters) {
             await trx.updateTable("users").set({ syncCounter }).where("id", "=", id).execute();
           }
-          await beginNewEpoch(trx);
+          if (newEpoch) await beginNewEpoch(trx);
         });
         await restart();
       };

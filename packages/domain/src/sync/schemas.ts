@@ -11,6 +11,7 @@ import {
   nameInput,
   notesInput,
   parseInput,
+  polylineInput,
   radiusInput,
   textInput,
 } from "../inputs.ts";
@@ -80,10 +81,7 @@ const FIELDS = {
     start: place,
     end: place,
     route: exactObject({
-      polyline: string()
-        .matches(/^[?-~]*$/, "The route is not an encoded polyline.")
-        .max(LIMITS.routePoints * 12, `A route can have at most ${LIMITS.routePoints} points.`)
-        .defined(),
+      polyline: polylineInput().defined(),
       stops: array(stop.required()).max(1_000).required(),
     }).nullable(),
     vehicleId: idInput("Vehicle"),
