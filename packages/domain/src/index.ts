@@ -50,5 +50,6 @@ export * from "./teams/schemas.ts";
 export * from "./teams/team.ts";
 export * from "./text.ts";
 export * from "./time/calendar.ts";
+export * from "./time/known-zone.ts";
 export * from "./time/work-hours.ts";
 export * from "./time/zones.ts";

@@ -1,9 +1,11 @@
+import { knownZone } from "@team-mileage/domain";
 import { getCalendars, getLocales } from "expo-localization";
 
 export const LOCALE = getLocales()[0].languageTag;
 
 /** Read each time, since a phone changes zone as it travels. */
-export const deviceTimeZone = () => getCalendars()[0].timeZone ?? "UTC";
+export const deviceTimeZone = () =>
+  knownZone(getCalendars()[0].timeZone, -new Date().getTimezoneOffset(), Date.now());
 
 /** Phones have a switch for this that the locale does not show. */
 export const USES_24_HOURS = getCalendars()[0].uses24hourClock ?? undefined;
