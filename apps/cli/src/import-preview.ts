@@ -22,7 +22,7 @@ const FLAGS = {
   decimalMark: `--decimal-mark ${DECIMAL_MARKS.join("|")}`,
 };
 const USAGE = `Usage: ./run import-preview FILE [--zone America/Denver] [${Object.values(FLAGS).join("] [")}]
-         [--status ${STATUSES.join("|")}] [--member NAME] [--column FIELD=HEADING]...`;
+         [--status ${STATUSES.join("|")}] [--encoding NAME] [--member NAME] [--column FIELD=HEADING]...`;
 
 function misuse(message: string): never {
   console.error(`${message}\n${USAGE}`);
@@ -43,6 +43,7 @@ function readArguments() {
     "decimal-mark": text,
     status: text,
     member: text,
+    encoding: text,
   };
   try {
     return parseArgs({
@@ -86,7 +87,14 @@ try {
   checkSize(statSync(path).size, "location history");
   const file = await openImport(readFileSync(path));
   const columns = columnsOf(file, values.column ?? []);
-  const plan = await planImport(file, { ...answers, columns }, emptyDestination(Date.now()));
+  const encodings = file.table?.encodings ?? [];
+  const names = encodings.map((it) => it.encoding);
+  const encoding = names.length > 0 ? oneOf("encoding", names, values.encoding) : undefined;
+  if (names.length > 0 && !encoding) {
+    const ways = encodings.map((it) => `  --encoding ${it.encoding}: ${it.sample}`);
+    console.error(["The file is not Unicode, so it is read in the first of these ways:", ...ways].join("\n"));
+  }
+  const plan = await planImport(file, { ...answers, columns, encoding }, emptyDestination(Date.now()));
   if (plan.questions.length > 0) {
     const asked = plan.questions.map(
       (it) => `${describePosition(it)}: ${it.message} Say which with ${FLAGS[it.about]}.`,

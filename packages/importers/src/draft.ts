@@ -8,6 +8,7 @@ import type {
   VehicleFields,
   WorkDay,
 } from "@team-mileage/domain";
+import type { Encoding } from "./files/text.ts";
 import type { LineNote, Position } from "./line-note.ts";
 import type { Columns } from "./tables/layouts.ts";
 import type { Work } from "./work.ts";
@@ -51,6 +52,8 @@ export interface Answers {
   dateOrder?: DateOrder;
   unit?: Unit;
   decimalMark?: DecimalMark;
+  /** One of the table's `encodings`. */
+  encoding?: string;
   columns?: Columns;
   /** For rows of a spreadsheet that do not say. */
   status?: Status;
@@ -107,6 +110,8 @@ export interface ImportFile {
     headings: { name: string; samples: string[] }[];
     columns: Columns;
     members: string[];
+    /** For the user to choose from, where the text is not Unicode. The first is used until they do. */
+    encodings?: Encoding[];
   };
   read(answers: Answers): Work<Reading>;
 }

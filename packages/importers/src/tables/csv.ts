@@ -60,10 +60,11 @@ export function* readCsv(
   bytes: Uint8Array,
   headerScore: (cells: string[]) => number,
   take: (row: Row) => void,
+  encoding?: string,
 ): Work<string> {
   const pieces: string[] = [];
   yield* stretch(
-    readText(bytes, (piece) => pieces.push(piece)),
+    readText(bytes, (piece) => pieces.push(piece), encoding),
     0,
     0.2,
   );

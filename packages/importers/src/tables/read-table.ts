@@ -1,5 +1,6 @@
 import { checkDriveCount } from "../check-size.ts";
 import { type Answers, emptyReading, type ImportFile, type Reading } from "../draft.ts";
+import { encodingsOf } from "../files/text.ts";
 import { noteAt, quoted, refusal, refusalOf } from "../line-note.ts";
 import { each, stretch, type Work } from "../work.ts";
 import { readCsv } from "./csv.ts";
@@ -72,7 +73,9 @@ function* readRows(table: Table, answers: Answers): Work<Reading> {
   return { ...reading, currency: cellIn(rows[0]?.cells ?? [], columns.currency) || undefined };
 }
 
-export function tableFile(sheets: Row[][], delimiter: string | null): ImportFile {
+type TableFile = Required<ImportFile>;
+
+export function tableFile(sheets: Row[][], delimiter: string | null): TableFile {
   const table = findTable(sheets, delimiter);
   const { format, headings, columns, rows } = table;
   const members = new Set<string>();
@@ -90,8 +93,27 @@ export function tableFile(sheets: Row[][], delimiter: string | null): ImportFile
 // Headers, totals and notes that a file may hold besides its drives, before it is refused unread.
 const OTHER_ROWS = 5_000;
 
-export function* openCsv(bytes: Uint8Array): Work<ImportFile> {
+function* csvFile(bytes: Uint8Array, encoding?: string): Work<TableFile> {
   const rows: Row[] = [];
-  const delimiter = yield* readCsv(bytes, headerScore, (row) => checkDriveCount(rows.push(row) - OTHER_ROWS));
+  const take = (row: Row) => checkDriveCount(rows.push(row) - OTHER_ROWS);
+  const delimiter = yield* readCsv(bytes, headerScore, take, encoding);
   return tableFile([rows], delimiter);
+}
+
+export function* openCsv(bytes: Uint8Array): Work<ImportFile> {
+  const guessed = yield* csvFile(bytes);
+  const encodings = encodingsOf(bytes);
+  if (!encodings) return guessed;
+  return {
+    ...guessed,
+    table: { ...guessed.table, encodings },
+    *read(answers) {
+      if (!answers.encoding) return yield* guessed.read(answers);
+      const file = yield* stretch(csvFile(bytes, answers.encoding), 0, 0.3);
+      // The member was picked from the names as they were first read.
+      const member =
+        file.table.members[guessed.table.members.indexOf(answers.member ?? "")] ?? answers.member;
+      return yield* stretch(file.read({ ...answers, member }), 0.3, 1);
+    },
+  };
 }
