@@ -1,5 +1,6 @@
 import { startMailCatcher } from "@team-mileage/server/testing";
 import { afterAll, expect, test } from "vitest";
+import { button, press } from "../support/controls.ts";
 import { expectAccessible, screenshot, useApp } from "../support/index.ts";
 
 const relay = await startMailCatcher();
@@ -10,21 +11,20 @@ const { server, open } = await useApp({ SMTP_URL: relay.url, TEAM_RELAY_HOSTS: `
 test("an admin adds recipients, switches a report on, sends one now and resends it to whoever missed it", async () => {
   const admin = await server.signUp();
   const page = await open("team/mail", { as: admin, size: "desktop" });
-  const button = (name: string | RegExp) => page.getByRole("button", { name, exact: true });
   await page.getByText("Nothing sent yet").waitFor();
   await screenshot(page, "report-mail-empty");
 
   const field = page.getByRole("textbox", { name: "E-mail" });
   for (const address of ["finance@example.com", "payroll@example.com", "mistake@example.com"]) {
-    await button("Add recipient").click();
+    await press(page, "Add recipient");
     await field.fill("finance");
     await field.press("Enter");
     await page.getByText("E-mail must be an address such as").waitFor();
     await field.fill(address);
-    await button("Add").click();
+    await press(page, "Add");
     await field.waitFor({ state: "detached" });
   }
-  await button("Remove mistake@example.com").click();
+  await press(page, "Remove mistake@example.com");
   await page.getByText("Removed mistake@example.com.").waitFor();
   await page.getByRole("switch", { name: "Weekly report" }).click();
   await page.getByText(/week before\.\s+Next: /).waitFor();
@@ -35,20 +35,20 @@ test("an admin adds recipients, switches a report on, sends one now and resends 
   });
 
   relay.script("payroll@example.com", 550);
-  await button("Send now").click();
+  await press(page, "Send now");
   await page.getByRole("radio", { name: /Last month/ }).click();
-  await button("Send").click();
-  await button(/1 of 2 accepted.*Failed/).waitFor();
+  await press(page, "Send");
+  await button(page, /1 of 2 accepted.*Failed/).waitFor();
   await expectAccessible(page);
   await screenshot(page, "report-mail");
 
   await page.goto(`${server.url}/app/team`);
-  await button(/Reports by e-mail.*Weekly, to 2 addresses.*Failed/).click();
-  await button(/1 of 2 accepted/).click();
+  await press(page, /Reports by e-mail.*Weekly, to 2 addresses.*Failed/);
+  await press(page, /1 of 2 accepted/);
   await page.getByText("550 No such user").waitFor();
   await expectAccessible(page);
   await screenshot(page, "report-mail-job");
-  await button("Resend").click();
+  await press(page, "Resend");
   await page.getByRole("heading", { name: "2 of 2 accepted" }).waitFor();
   expect(relay.mails.map(({ recipients }) => recipients)).toEqual([
     ["finance@example.com"],
@@ -67,30 +67,29 @@ test("an admin adds recipients, switches a report on, sends one now and resends 
 test("an admin sets the team's own relay, tests it and removes it", async () => {
   const admin = await server.signUp();
   const page = await open("team/mail", { as: admin });
-  const button = (name: string) => page.getByRole("button", { name, exact: true });
-  await button("Use your own relay").click();
+  await press(page, "Use your own relay");
   await page.getByLabel("Sender").fill("fleet@example.com");
   await page.getByRole("textbox", { name: "Port" }).fill(String(relay.port));
-  await button("Save").click();
+  await press(page, "Save");
   await page.getByText("operator does not allow a relay at").waitFor();
   await expectAccessible(page);
   await page.getByRole("textbox", { name: "Port" }).fill(String(own.port));
-  await button("Save").click();
+  await press(page, "Save");
 
   await page.getByText("From fleet@example.com").waitFor();
-  await button("Send me a test").click();
+  await press(page, "Send me a test");
   await page.getByText("The relay refused STARTTLS").waitFor();
-  await button("Edit relay").click();
+  await press(page, "Edit relay");
   await page.getByRole("radio", { name: "None" }).click();
   await screenshot(page, "report-mail-relay");
-  await button("Save").click();
-  await button("Send me a test").click();
+  await press(page, "Save");
+  await press(page, "Send me a test");
   await page.getByText(`The relay accepted a mail to ${admin.email}.`).waitFor();
   expect(own.mailsTo(admin.email)).toHaveLength(1);
 
-  await button("Edit relay").click();
-  await button("Remove relay").click();
-  await button("Remove").click();
+  await press(page, "Edit relay");
+  await press(page, "Remove relay");
+  await press(page, "Remove");
   await page.getByText("This server's relay", { exact: true }).waitFor();
 });
 

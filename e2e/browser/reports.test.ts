@@ -1,7 +1,7 @@
-import { readFileSync } from "node:fs";
 import { NO_PDF_TOOLS, pdfText } from "@team-mileage/server/testing";
 import type { Page } from "playwright-core";
 import { expect, test } from "vitest";
+import { download, press } from "../support/controls.ts";
 import { expectAccessible, screenshot, useApp } from "../support/index.ts";
 
 const { server, open } = await useApp();
@@ -27,18 +27,12 @@ await north.addDrive({
 await south.addDrive({ purposeId, distance: "5" });
 await north.addDrive({ status: "personal", endAddress: "Dentist", distance: "3" });
 
-const press = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true }).click();
 const total = (page: Page, figure: string) =>
   page.getByRole("group", { name: "Totals" }).getByText(figure, { exact: true }).waitFor();
 
-async function choose(page: Page, filter: string, option: string | RegExp) {
+async function filterBy(page: Page, filter: string, option: string | RegExp) {
   await press(page, new RegExp(`^${filter}: `));
   await page.getByRole("radio", { name: option }).click();
-}
-
-async function download(page: Page, button: string) {
-  const [file] = await Promise.all([page.waitForEvent("download"), press(page, button)]);
-  return { name: file.suggestedFilename(), bytes: readFileSync(await file.path()) };
 }
 
 test("an admin pages and filters the team's report, and the address keeps the filters", async () => {
@@ -47,20 +41,20 @@ test("an admin pages and filters the team's report, and the address keeps the fi
   await page.getByRole("img", { name: "Value by month, as a bar chart" }).waitFor();
   await expectAccessible(page);
   await screenshot(page, "reports");
-  await page.getByRole("button", { name: "Older drives" }).last().click();
+  await page.getByRole("button", { name: "Next page" }).last().click();
   await page.getByText("26–32 of 32").last().waitFor();
   await expect.poll(() => page.getByRole("table", { name: "Drives" }).getByRole("row").count()).toBe(1 + 7);
   expect(await page.getByText("Dentist").count()).toBe(0);
 
-  await choose(page, "Member", "North route driver");
+  await filterBy(page, "Member", "North route driver");
   await total(page, "$229.00");
-  await choose(page, "Vehicle", "Van");
+  await filterBy(page, "Vehicle", "Van");
   await total(page, "$19.00");
   await page.reload();
   await total(page, "$19.00");
   await page.getByRole("button", { name: "Vehicle: Van" }).waitFor();
 
-  await choose(page, "Dates", "Choose dates");
+  await filterBy(page, "Dates", "Choose dates");
   await page.getByLabel("From", { exact: true }).fill("2026-03-01");
   await page.getByLabel("To", { exact: true }).fill("2026-02-01");
   await press(page, "Show these dates");
@@ -87,7 +81,7 @@ test.skipIf(NO_PDF_TOOLS)("the exports hold what the screen shows", async () => 
   await press(page, "Custom PDF");
   await page.getByLabel("Title").fill("March for payroll");
   await page.getByRole("checkbox", { name: "Basis" }).click();
-  await choose(page, "Grouping", "By member");
+  await filterBy(page, "Grouping", "By member");
   await expectAccessible(page);
   await screenshot(page, "custom-pdf");
   const custom = pdfText((await download(page, "Create PDF")).bytes);
@@ -101,29 +95,30 @@ test("a driver sees only their own drives, personal ones when asked, and the las
   expect(await page.getByRole("button", { name: /^Member/ }).count()).toBe(0);
   await expectAccessible(page);
 
-  await choose(page, "Classification", /^Personal/);
+  await filterBy(page, "Classification", /^Personal/);
   await total(page, "3.00 mi");
   await page.getByRole("list", { name: "Drives" }).getByText("Dentist").waitFor();
 
   await page.context().setOffline(true);
-  await choose(page, "Classification", "Business");
+  await filterBy(page, "Classification", "Business");
   await page.getByText("offline", { exact: true }).waitFor();
   await total(page, "$229.00");
 });
 
 test("an open report follows a driver's changes, also across a restart of the server", async () => {
   const lead = await server.signUp();
-  const driver = await lead.invite();
   const page = await open("reports?period=all", { as: lead, size: "desktop" });
   await page.getByRole("heading", { name: "No business drives here" }).waitFor();
   await page.getByText("Live", { exact: true }).waitFor();
   await screenshot(page, "reports-empty");
+  const driver = await lead.invite();
 
   const drive = await driver.addDrive({
     purposeId: await driver.purposeId(),
     startAt: "2027-01-04T16:00:00Z",
   });
   await total(page, "$7.60");
+  await page.getByRole("group", { name: "By member" }).waitFor();
   await page.getByText(/^Provisional: 1 drive/).waitFor();
   await screenshot(page, "reports-provisional");
 

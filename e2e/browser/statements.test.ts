@@ -1,6 +1,6 @@
-import { readFileSync } from "node:fs";
 import type { Page } from "playwright-core";
 import { expect, test } from "vitest";
+import { button, download, press, see } from "../support/controls.ts";
 import { expectAccessible, screenshot, useApp } from "../support/index.ts";
 
 const { server, open } = await useApp();
@@ -9,16 +9,8 @@ const NOVEMBER = { from: "2026-11-01", to: "2026-11-30" };
 const DECEMBER = { from: "2026-12-01", to: "2026-12-31" };
 server.clock.set("2027-01-04T17:00:00Z");
 
-const button = (scope: Pick<Page, "getByRole">, name: string | RegExp) =>
-  scope.getByRole("button", { name, exact: true });
 const dialog = (page: Page) => page.getByRole("dialog");
-const shows = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({ visible: true }).first().waitFor();
-
-async function download(page: Page, name: string) {
-  const [file] = await Promise.all([page.waitForEvent("download"), button(page, name).click()]);
-  return readFileSync(await file.path(), "utf8");
-}
+const textOf = async (page: Page, name: string) => `${(await download(page, name)).bytes}`;
 
 async function look(page: Page, name: string) {
   await expectAccessible(page);
@@ -45,17 +37,17 @@ test("an admin closes a month for 60 drivers in 6 clicks", async () => {
   await page.evaluate("clicks = 0; addEventListener('pointerdown', () => clicks++, true)");
 
   await page.getByRole("tab", { name: "Statements" }).click();
-  await button(page, "Approve 60").click();
-  await shows(page, "$1,281.00 becomes due");
-  await button(dialog(page), "Approve").click();
-  const rows = (await download(page, "Payroll file")).trimEnd().split("\r\n");
-  await button(page, "Mark 60 paid").click();
-  await button(dialog(page), "Mark paid").click();
-  await shows(page, "Nothing to review or pay");
+  await press(page, "Approve 60");
+  await see(page, "$1,281.00 becomes due");
+  await press(dialog(page), "Approve");
+  const rows = (await textOf(page, "Payroll file")).trimEnd().split("\r\n");
+  await press(page, "Mark 60 paid");
+  await press(dialog(page), "Mark paid");
+  await see(page, "Nothing to review or pay");
 
   expect(await page.evaluate("clicks")).toBe(6);
   await page.getByRole("radio", { name: "All" }).click();
-  expect((await download(page, "Payroll file")).trimEnd().split("\r\n")).toEqual(rows);
+  expect((await textOf(page, "Payroll file")).trimEnd().split("\r\n")).toEqual(rows);
   expect(rows).toHaveLength(61);
   expect(rows[60]).toBe(",driver,Route 60,2026-12-01,2026-12-31,42.00,0.00,42.00,USD");
   expect((await admin.get("/statements?status=paid&limit=100")).items).toHaveLength(60);
@@ -72,20 +64,20 @@ test("a driver is told of unclassified drives, submits, and submits again after 
   await driver.addDrive({ startAt: "2026-12-11T16:00:00Z" });
 
   const page = await open("statements", { as: driver });
-  await shows(page, "1 drive · 1 correction");
+  await see(page, "1 drive · 1 correction");
   await look(page, "statements-own");
-  await button(page, /^December 2026/).click();
-  await shows(page, "1 drive of this period is not classified");
-  await shows(page, "$14.00 was approved, and it is now worth $10.50.");
+  await press(page, /^December 2026/);
+  await see(page, "1 drive of this period is not classified");
+  await see(page, "$14.00 was approved, and it is now worth $10.50.");
   await look(page, "statement-submit");
-  await button(page, "Submit").click();
-  await shows(page, "Submitted by North route driver");
+  await press(page, "Submit");
+  await see(page, "Submitted by North route driver");
 
   const [{ id, total }] = (await admin.get("/statements?status=submitted")).items;
   expect(total).toBe("8.50");
   await admin.post(`/statements/${id}/return`, { reason: "Which client was this for?" });
-  await button(page, "Review and submit again").click();
-  await button(page, "Submit").click();
+  await press(page, "Review and submit again");
+  await press(page, "Submit");
   await expect.poll(async () => (await admin.get(`/statements/${id}`)).status).toBe("submitted");
 });
 
@@ -99,37 +91,40 @@ test("flagged statements wait for a look, and one that changes behind the dialog
   await drive(south!, "2026-12-14", { tollFee: "2.50", endAddress: "1200 Seventeenth Street, Denver" });
   await drive(east!, "2026-12-10", { distance: 212 });
   await drive(await admin.invite("West route driver"), "2026-12-10");
+  await admin.put(`/payroll/people/${north!.id}`, { payrollId: "7", firstName: "North", lastName: "Driver" });
   for (const driver of [north, south]) await driver!.post("/statements", DECEMBER);
   await admin.post(`/statements/${(await east!.post("/statements", DECEMBER)).id}/approve`);
 
   const page = await open("statements", { as: admin, size: "desktop" });
-  await shows(page, "$8.48 of what is to pay is above the IRS rate");
-  await shows(page, "Not submitted for December 2026");
+  await see(page, "$8.48 of what is to pay is above the IRS rate");
+  await see(page, "1 person to pay has no payroll ID.");
+  await see(page, "Not submitted for December 2026");
   await look(page, "statements-inbox");
-  await button(page, "Approve 1").click();
+  await press(page, "Approve 1");
   await north!.patch(`/drives/${edited.id}`, { distance: 30 });
-  await button(dialog(page), "Approve").click();
-  await shows(page, "Not approved. This statement has changed since it was shown.");
+  await press(dialog(page), "Approve");
+  await see(page, "Not approved. This statement has changed since it was shown.");
 
-  await button(page, /^South route driver/).click();
-  await shows(page, "Impossible speed");
+  await press(page, /^South route driver/);
+  await see(page, "Impossible speed");
   await look(page, "statement");
-  expect(await download(page, "PDF")).toMatch(/^%PDF/);
-  await button(page, "Return").click();
+  expect(await textOf(page, "PDF")).toMatch(/^%PDF/);
+  await press(page, "Return");
   await dialog(page).getByRole("textbox", { name: "Reason" }).fill("140 miles in half an hour?");
-  await button(dialog(page), "Return").click();
-  await shows(page, "1 statement returned.");
+  await press(dialog(page), "Return");
+  await see(page, "1 statement returned.");
 
-  await button(page, "Back").click();
+  await press(page, "Back");
+  await button(page, /^South route driver.*returned to them/).waitFor();
   await page.getByRole("radio", { name: "All" }).click();
   await button(page, /^South route driver.*Returned/).waitFor();
   await look(page, "statements-all");
-  await button(page, "History").click();
-  await shows(page, "Statement returned");
+  await press(page, "History");
+  await see(page, "Statement returned");
   await look(page, "history");
-  await button(page, /^Topic: /).click();
+  await press(page, /^Topic: /);
   await page.getByRole("radio", { name: "Drives" }).click();
-  const csv = await download(page, "Export CSV");
+  const csv = await textOf(page, "Export CSV");
   expect(csv).toContain("Distance: 10.00 mi to 30.00 mi");
   expect(csv).not.toContain("statements");
 });
@@ -138,16 +133,16 @@ test("an admin fits the payroll file to their service", async () => {
   const { admin } = await newTeam("0.70");
   await admin.invite("North route driver");
   const page = await open("payroll", { as: admin });
-  await button(page, "Gusto").click();
-  await button(page, /^gusto_employee_id/).click();
+  await press(page, "Gusto");
+  await press(page, /^gusto_employee_id/);
   await dialog(page).getByRole("textbox", { name: "Header" }).fill("employee");
-  await button(dialog(page), "Save").click();
-  await button(page, "Move employee up").click();
-  await button(page, /^North route driver/).click();
+  await press(dialog(page), "Save");
+  await press(page, "Move employee up");
+  await press(page, /^North route driver/);
   await dialog(page).getByRole("textbox", { name: "Payroll ID" }).fill("00042");
-  await button(dialog(page), "Save").click();
+  await press(dialog(page), "Save");
   await dialog(page).waitFor({ state: "hidden" });
-  await shows(page, "00042");
+  await see(page, "00042");
   await look(page, "payroll");
   expect(await admin.post("/payroll/file")).toBe(
     "last_name,employee,first_name,reimbursement,taxable_mileage\r\n",

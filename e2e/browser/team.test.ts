@@ -2,11 +2,11 @@ import { IRS_RATES, yearOf } from "@team-mileage/domain";
 import { TestUser } from "@team-mileage/server/testing";
 import type { Page } from "playwright-core";
 import { expect, test } from "vitest";
+import { press } from "../support/controls.ts";
 import { expectAccessible, screenshot, useApp } from "../support/index.ts";
 
 const { server, open } = await useApp();
 
-const press = (page: Page, name: string) => page.getByRole("button", { name, exact: true }).click();
 const closed = (page: Page) => page.getByRole("dialog").first().waitFor({ state: "hidden" });
 
 test("an admin finds, promotes and removes members, replaces the code and edits the team", async () => {

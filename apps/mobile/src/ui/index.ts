@@ -20,6 +20,7 @@ export * from "./key";
 export * from "./locale";
 export * from "./long-list";
 export * from "./option-sheet";
+export * from "./pager";
 export * from "./plate";
 export * from "./progress-bar";
 export * from "./row";

@@ -4,27 +4,42 @@ import { numberText } from "./format";
 
 const STEP = 100;
 
-/** The first few of a list that may run to 100,000, and a button for more. */
-export function LongList<Item>(props: {
+interface LongListProps<Item> {
   items: readonly Item[];
   first: number;
+  /** Tells a screen reader which list the button belongs to. */
   what: string;
-  row(item: Item, index: number): ReactNode;
-}) {
-  const [shown, setShown] = useState(props.first);
-  const rest = props.items.length - shown;
+}
+
+/** The first few of a list that may run to 100,000, and a button for more. */
+export function useLongList<Item>({ items, first, what }: LongListProps<Item>) {
+  const [count, setCount] = useState(first);
+  const rest = items.length - count;
+  // The button would take the room of the one row that it hides.
+  if (rest <= 1) return { shown: items, more: null };
   const label = rest > STEP ? `Show ${STEP} more of ${numberText(rest)}` : `Show ${rest} more`;
+  return {
+    shown: items.slice(0, count),
+    more: (
+      <Button
+        kind="link"
+        label={label}
+        spokenLabel={`${label}: ${what}`}
+        onPress={() => setCount(count + STEP)}
+      />
+    ),
+  };
+}
+
+export function LongList<Item>({
+  row,
+  ...list
+}: LongListProps<Item> & { row(item: Item, index: number): ReactNode }) {
+  const { shown, more } = useLongList(list);
   return (
     <>
-      {props.items.slice(0, shown).map(props.row)}
-      {rest > 0 && (
-        <Button
-          kind="link"
-          label={label}
-          spokenLabel={`${label}: ${props.what}`}
-          onPress={() => setShown(shown + STEP)}
-        />
-      )}
+      {shown.map(row)}
+      {more}
     </>
   );
 }

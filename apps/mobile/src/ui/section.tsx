@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Text } from "./text";
-import { space, themedStyles } from "./theme";
+import { size, space, themedStyles } from "./theme";
+
+const RULE = 2;
 
 interface HeadingProps {
   title: string;
@@ -49,8 +51,10 @@ const useStyles = themedStyles((colors) => ({
     alignItems: "center",
     justifyContent: "space-between",
     columnGap: space.md,
+    // As tall as one with a button, so that headings side by side share their rule.
+    minHeight: size.target + RULE,
     borderBottomColor: colors.text,
-    borderBottomWidth: 2,
+    borderBottomWidth: RULE,
   },
   title: { flexShrink: 1, paddingVertical: space.sm },
   note: { paddingTop: space.sm },

@@ -11,11 +11,21 @@ import {
 } from "@team-mileage/domain";
 import { useState } from "react";
 import { ServerRead, useAccount, useServerRead } from "../../data";
-import { EmptyState, FilterChip, Row, Screen, Stack, timeText } from "../../ui";
+import {
+  EmptyState,
+  FilterChip,
+  Pager,
+  Row,
+  Screen,
+  Stack,
+  Text,
+  timeText,
+  usePages,
+  useWide,
+} from "../../ui";
 import { ACTIONS } from "../drive-detail/history-text";
 import { DownloadButton } from "../statements/download-button";
 import { ByDay } from "./by-day";
-import { OlderAndNewer, useCursors } from "./older-and-newer";
 
 type Filter = Partial<Record<"topic" | "by" | "from" | "to", string>>;
 
@@ -33,25 +43,30 @@ function titleOf({ topic, action }: TeamHistoryEntry): string {
 
 function Entries({ filter }: { filter: Filter }) {
   const { timeZone } = useAccount().team;
-  const cursors = useCursors();
-  const read = useServerRead<Page<TeamHistoryEntry>>("/history", { ...filter, cursor: cursors.current });
+  const wide = useWide();
+  const pages = usePages(filter);
+  const read = useServerRead<Page<TeamHistoryEntry>>("/history", { ...filter, cursor: pages.cursor });
 
   function row(entry: TeamHistoryEntry, index: number) {
     // A drive's first entry lists every field. The export has them all.
     const changes = entry.changes.filter(
       ({ field }) => entry.action !== "shared" || field === "distance" || field === "value",
     );
+    const signed = `${timeText(Date.parse(entry.at), timeZone)}, by ${entry.by}`;
     return (
       <Row
         key={`${index} ${entry.at}`}
         title={titleOf(entry)}
-        detail={[
-          `${timeText(Date.parse(entry.at), timeZone)}, by ${entry.by}`,
-          entry.details,
-          changes.map(changeText).join(" · "),
-        ]
+        detail={[entry.details, changes.map(changeText).join(" · "), !wide && signed]
           .filter(Boolean)
           .join("\n")}
+        value={
+          wide && (
+            <Text variant="caption" color="textMuted">
+              {signed}
+            </Text>
+          )
+        }
       />
     );
   }
@@ -70,7 +85,7 @@ function Entries({ filter }: { filter: Filter }) {
           <ByDay items={items} instantOf={({ at }) => at}>
             {row}
           </ByDay>
-          <OlderAndNewer cursors={cursors} next={next} />
+          <Pager pages={pages} page={{ items, next }} />
         </>
       )}
     </ServerRead>
@@ -115,7 +130,7 @@ export default function HistoryScreen() {
           onChange={setPeriod}
         />
       </Stack>
-      <Entries key={JSON.stringify(filter)} filter={filter} />
+      <Entries filter={filter} />
     </Screen>
   );
 }

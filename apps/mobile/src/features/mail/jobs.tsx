@@ -2,8 +2,7 @@ import { type AdminTeam, MINUTE_MS, type Page, REPORT_NAMES, type ReportJob } fr
 import Send from "lucide-react-native/icons/send";
 import { useEffect, useState } from "react";
 import { ServerRead, useServerRead } from "../../data";
-import { Button, EmptyState, instantText, Key, Row, Section } from "../../ui";
-import { OlderAndNewer, useCursors } from "../history/older-and-newer";
+import { Button, EmptyState, instantText, Key, Pager, Row, Section, usePages } from "../../ui";
 import { JobSheet } from "./job-sheet";
 import { KEYS, periodText } from "./job-words";
 import { SendNow } from "./send-now";
@@ -30,10 +29,10 @@ function useFollow(jobs: ReportJob[] | undefined, refetch: () => unknown) {
 }
 
 export function Jobs({ team, canSend }: { team: AdminTeam; canSend: boolean }) {
-  const cursors = useCursors();
+  const pages = usePages();
   const read = useServerRead<Page<ReportJob>>(
     "/report-jobs",
-    { limit: PAGE_SIZE, cursor: cursors.current },
+    { limit: PAGE_SIZE, cursor: pages.cursor },
     { keepPrevious: true },
   );
   useFollow(read.data?.items, read.refetch);
@@ -64,7 +63,7 @@ export function Jobs({ team, canSend }: { team: AdminTeam; canSend: boolean }) {
                 onPress={() => setOpenId(job.id)}
               />
             ))}
-            <OlderAndNewer cursors={cursors} next={next} />
+            <Pager pages={pages} page={{ items, next }} />
           </>
         )}
       </ServerRead>

@@ -11,12 +11,11 @@ function summary({ weeklyReport, monthlyReport, reportRecipients }: AdminTeam): 
   return `${when}, to ${countText(reportRecipients.length, "address", "addresses")}`;
 }
 
-/** The way in from Team. It shows if the latest weekly or monthly report did not reach everyone. */
+/** The way in from Team. It shows if a report of the last month or so did not reach everyone. */
 export function MailRow({ team }: { team: AdminTeam }) {
   // A month's report is followed by five weekly ones at most.
   const jobs = useServerRead<Page<ReportJob>>("/report-jobs", { limit: 6 }).data?.items ?? [];
-  const latest = jobs.filter((job) => job === jobs.find(({ period }) => period === job.period));
-  const missed = latest.find(({ status }) => status === "failed" || status === "unknown");
+  const missed = jobs.find(({ status }) => status === "failed" || status === "unknown");
   return (
     <Row
       icon={Mail}

@@ -1,11 +1,9 @@
 import type { Report, ReportGroup } from "@team-mileage/domain";
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button, countText, distanceText, moneyText, numberText, Row, Section, Stack } from "../../ui";
+import { countText, distanceText, moneyText, Row, Section, Stack, useLongList } from "../../ui";
 import { changeFilter, type Filter } from "./filter";
 
 const FIRST_SHOWN = 6;
-const MORE_SHOWN = 50;
 
 interface BreakdownProps {
   by: "member" | "vehicle";
@@ -16,36 +14,28 @@ interface BreakdownProps {
 
 /** The largest first. Pressing a line narrows the report to it. */
 function Breakdown({ by, groups, report: { unit, currency }, filter }: BreakdownProps) {
-  const [shown, setShown] = useState(FIRST_SHOWN);
   const largest = [...groups].sort(
     (a, b) => Number(b.value) - Number(a.value) || Number(b.distance) - Number(a.distance),
   );
-  const more = Math.min(MORE_SHOWN, groups.length - shown);
+  const { shown, more } = useLongList({ items: largest, first: FIRST_SHOWN, what: `${by}s` });
   return (
     <View role="group" aria-label={`By ${by}`} style={styles.half}>
       <Section title={`By ${by}`} aside={countText(groups.length, by)}>
-        {largest.slice(0, shown).map((group) => {
+        {shown.map((group) => {
           const distance = distanceText(group.distance, unit);
           const fees = Number(group.fees) > 0 && `${moneyText(group.fees, currency)}\u00A0fees`;
-          const detail = [group.owner, countText(group.drives, "drive"), !filter.status && distance, fees];
+          const facts = [countText(group.drives, "drive"), !filter.status && distance, fees];
           return (
             <Row
               key={`${group.userId} ${group.id}`}
-              title={group.name}
-              detail={detail.filter(Boolean).join(" · ")}
+              title={group.owner ? `${group.name} (${group.owner})` : group.name}
+              detail={facts.filter(Boolean).join(" · ")}
               value={filter.status ? distance : moneyText(group.value, currency)}
               onPress={groups.length > 1 ? () => changeFilter({ [by]: group.id }) : undefined}
             />
           );
         })}
-        {more > 0 && (
-          <Button
-            kind="link"
-            label={`Show ${numberText(more)} more`}
-            spokenLabel={`Show ${countText(more, `more ${by}`)}`}
-            onPress={() => setShown(shown + more)}
-          />
-        )}
+        {more}
       </Section>
     </View>
   );

@@ -11,11 +11,13 @@ import {
   countText,
   EmptyState,
   Key,
+  Pager,
   Row,
   Screen,
   Section,
   Stack,
   Text,
+  usePages,
   useWide,
 } from "../../ui";
 import { Breakdowns } from "./breakdowns";
@@ -24,11 +26,11 @@ import { DriveLines } from "./drive-lines";
 import { ExportButtons } from "./export-buttons";
 import { changeFilter, datesText, type Filter, NO_DATES, NO_NAMES, readFilter } from "./filter";
 import { Filters } from "./filters";
-import { Pager } from "./pager";
 import { ReportChart } from "./report-chart";
 import { Totals, UnsettledNotes } from "./totals";
 import { useLive } from "./use-live";
-import { PAGE_SIZE, usePages } from "./use-pages";
+
+const PAGE_SIZE = 25;
 
 function NoDrives({ filter }: { filter: Filter }) {
   const { from, to, member, vehicle, purpose, status = "business" } = filter;
@@ -112,7 +114,7 @@ export default function ReportsScreen({ params }: ScreenProps<"Reports">) {
             <Stack gap="sm">
               <Stack row gap="sm">
                 <Text variant="caption" color="textMuted" style={{ flex: 1 }}>
-                  {whose} · {datesText(filter)}
+                  {[whose, datesText(filter)].join(wide ? " · " : "\n")}
                 </Text>
                 {live && <Key tone="business" label="Live" />}
               </Stack>
@@ -126,17 +128,20 @@ export default function ReportsScreen({ params }: ScreenProps<"Reports">) {
               <>
                 <ReportChart filter={filter} report={report} />
                 <Breakdowns report={report} filter={filter} teamWide={teamWide} />
-                <OwnPages />
-                <Section title="Drives" aside={<Pager report={report} pages={pages} />}>
+                {!teamWide && <OwnPages />}
+                <Section
+                  title="Drives"
+                  aside={<Pager pages={pages} page={report} total={report.totals.drives} />}
+                >
                   <DriveLines report={report} teamWide={teamWide} />
-                  <Pager report={report} pages={pages} />
+                  <Pager pages={pages} page={report} total={report.totals.drives} />
                 </Section>
               </>
             )}
           </Stack>
         )}
       </ServerRead>
-      {!read.data?.totals.drives && <OwnPages />}
+      {(teamWide || !read.data?.totals.drives) && <OwnPages />}
       {customising && (
         <CustomPdfSheet
           filter={filter}

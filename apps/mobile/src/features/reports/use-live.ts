@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { type Query, type QueryClient, useQueryClient } from "@tanstack/react-query";
 import { useEffect, useMemo, useRef, useState, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
-import { useLogbook, useSyncStatus } from "../../data";
+import { useAccount, useLogbook, useSyncStatus } from "../../data";
 
 /**
  * Refetches the reads under a path. Calls that come during a refetch become one more, after a rest as long as
@@ -34,8 +34,9 @@ function onAppState(changed: () => void) {
 
 /** Keeps the reads under a path fresh while the screen is in view, and says whether the server is being heard. */
 export function useLive(path: string): boolean {
-  const { api } = useLogbook();
+  const { api, sync } = useLogbook();
   const queries = useQueryClient();
+  const { solo } = useAccount().team;
   const refresh = useMemo(() => refresher(queries, path), [queries, path]);
   const [heard, setHeard] = useState(false);
   // A browser allows six connections to a server, so hidden tabs must give theirs back.
@@ -45,15 +46,20 @@ export function useLive(path: string): boolean {
 
   useEffect(() => {
     if (!listening) return;
+    function changed() {
+      void refresh();
+      // The change may be the team's first driver, and only a sync tells the screens that it has one.
+      if (solo) void sync.syncNow();
+    }
     return api.listen("/reports/live", {
-      onEvent: refresh,
+      onEvent: changed,
       onOpen() {
         setHeard(true);
-        void refresh();
+        changed();
       },
       onClose: () => setHeard(false),
     });
-  }, [api, listening, refresh]);
+  }, [api, sync, solo, listening, refresh]);
 
   // The server tells nobody of a private drive, not even its owner.
   const waiting = useSyncStatus("waiting");

@@ -1,12 +1,11 @@
-import { foldText, type PayrollLayout, type StatementSummary } from "@team-mileage/domain";
+import { foldText, type StatementSummary } from "@team-mileage/domain";
 import { type ReactNode, useState } from "react";
-import { ServerRead, useAccount, useServerRead } from "../../data";
-import { navigate } from "../../navigation/navigate";
-import { Banner, Button, Checkbox, EmptyState, numberText, Row, Section, Stack, space } from "../../ui";
+import { ServerRead, useAccount } from "../../data";
+import { Button, Checkbox, EmptyState, LongList, numberText, Row, Section, Stack, space } from "../../ui";
 import { type Decision, DecisionSheet } from "./decisions";
 import { PayrollButton } from "./download-button";
 import { NotSubmitted } from "./not-submitted";
-import { ShowMore } from "./show-more";
+import { PayrollNotices } from "./payroll-notices";
 import { StatementRow } from "./statement-row";
 import { periodText, sumText } from "./statement-text";
 import { type Selection, useSelection } from "./use-selection";
@@ -45,7 +44,6 @@ function Choosable({ title, statements, selection, actions, notice }: ChoosableP
   );
   return (
     <Stack gap="md" role="region" aria-label={title}>
-      {notice}
       <Section
         title={title}
         aside={
@@ -59,18 +57,20 @@ function Choosable({ title, statements, selection, actions, notice }: ChoosableP
           title={`${numberText(chosen.length)} of ${numberText(statements.length)} chosen`}
           value={`${sumText(chosen, "due", currency)} due`}
         />
-        <ShowMore items={inOrder(statements)} first={20}>
-          {(shown) =>
-            shown.map((statement) => (
-              <StatementRow
-                key={statement.id}
-                statement={statement}
-                checkbox={checkbox(`Choose ${statement.member}, ${periodText(statement)}`, [statement])}
-              />
-            ))
-          }
-        </ShowMore>
+        <LongList
+          items={inOrder(statements)}
+          first={20}
+          what={title}
+          row={(statement) => (
+            <StatementRow
+              key={statement.id}
+              statement={statement}
+              checkbox={checkbox(`Choose ${statement.member}, ${periodText(statement)}`, [statement])}
+            />
+          )}
+        />
       </Section>
+      {notice}
     </Stack>
   );
 }
@@ -97,23 +97,6 @@ function ToReview({ statements, onDecide }: QueueProps) {
   );
 }
 
-/** Says so where part of what is due must be paid as wages, and whether the file holds that part. */
-function WagesNotice({ statements }: Pick<QueueProps, "statements">) {
-  const { currency } = useAccount().team;
-  const layout = useServerRead<PayrollLayout>("/payroll/layout").data;
-  if (!layout || statements.every(({ wages }) => Number(wages) === 0)) return null;
-  const wages = `${sumText(statements, "wages", currency)} of what is to pay is above the IRS rate, and counts as wages.`;
-  if (layout.columns.some(({ field }) => field === "wages")) {
-    return <Banner tone="neutral" message={`${wages} The payroll file shows it apart.`} />;
-  }
-  return (
-    <Banner
-      message={`${wages} Your payroll file has no column for it.`}
-      action={{ label: "Change the file", onPress: () => navigate("Payroll") }}
-    />
-  );
-}
-
 function ToPay({ statements, onDecide, main }: QueueProps & { main: boolean }) {
   const selection = useSelection(statements);
   const { chosen } = selection;
@@ -122,7 +105,7 @@ function ToPay({ statements, onDecide, main }: QueueProps & { main: boolean }) {
       title="To pay"
       statements={statements}
       selection={selection}
-      notice={<WagesNotice statements={chosen} />}
+      notice={<PayrollNotices statements={chosen} />}
       actions={
         <>
           <PayrollButton

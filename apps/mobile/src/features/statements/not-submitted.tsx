@@ -1,31 +1,35 @@
 import type { Unsubmitted } from "@team-mileage/domain";
 import { useAccount, useServerRead } from "../../data";
 import { navigate } from "../../navigation/navigate";
-import { countText, moneyText, Row, Section } from "../../ui";
-import { ShowMore } from "./show-more";
+import { countText, LongList, moneyText, Row, Section } from "../../ui";
 import { periodText } from "./statement-text";
+import { useStatements } from "./use-statements";
 
 /** Whom an admin is still waiting for before last month is closed. */
 export function NotSubmitted() {
   const { currency } = useAccount().team;
   const month = useServerRead<Unsubmitted>("/statements/unsubmitted").data;
+  const returned = useStatements({ status: "returned" }).data ?? [];
   if (!month?.members.length) return null;
   const { from, to, members } = month;
+  const wasReturned = (id: string) =>
+    returned.some((each) => each.userId === id && each.from <= to && each.to >= from);
   return (
     <Section title={`Not submitted for ${periodText(month)}`} aside={countText(members.length, "member")}>
-      <ShowMore items={members} first={10}>
-        {(shown) =>
-          shown.map(({ id, name, drives, value }) => (
-            <Row
-              key={id}
-              title={name}
-              detail={countText(drives, "business drive")}
-              value={moneyText(value, currency)}
-              onPress={() => navigate("Reports", { member: id, from, to })}
-            />
-          ))
-        }
-      </ShowMore>
+      <LongList
+        items={members}
+        first={10}
+        what="members who have not submitted"
+        row={({ id, name, drives, value }) => (
+          <Row
+            key={id}
+            title={name}
+            detail={countText(drives, "business drive") + (wasReturned(id) ? " · returned to them" : "")}
+            value={moneyText(value, currency)}
+            onPress={() => navigate("Reports", { member: id, from, to })}
+          />
+        )}
+      />
     </Section>
   );
 }

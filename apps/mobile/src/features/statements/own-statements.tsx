@@ -8,6 +8,7 @@ import {
   EmptyState,
   FormMoment,
   FormSubmit,
+  LongList,
   moneyText,
   Row,
   Section,
@@ -15,7 +16,6 @@ import {
   today,
   useForm,
 } from "../../ui";
-import { ShowMore } from "./show-more";
 import { StatementRow } from "./statement-row";
 import { periodText } from "./statement-text";
 import { useStatements } from "./use-statements";
@@ -69,11 +69,12 @@ export function OwnStatements() {
       {(statements) => {
         const returned = statements.filter(({ status }) => status === "returned");
         const sent = statements.filter(({ status }) => status !== "returned");
-        const rows = (some: readonly (typeof statements)[number][]) =>
-          some.map((statement) => <StatementRow key={statement.id} statement={statement} own />);
+        const row = (statement: (typeof statements)[number]) => (
+          <StatementRow key={statement.id} statement={statement} own />
+        );
         return (
           <>
-            {returned.length > 0 && <Section title="Returned to you">{rows(returned)}</Section>}
+            {returned.length > 0 && <Section title="Returned to you">{returned.map(row)}</Section>}
             {!!periods?.length && (
               <Section
                 title="Not submitted"
@@ -86,18 +87,17 @@ export function OwnStatements() {
                     : undefined
                 }
               >
-                <ShowMore items={periods} first={6}>
-                  {(shown) =>
-                    shown.map((period) => <PeriodRow key={period.teamId + period.from} period={period} />)
-                  }
-                </ShowMore>
+                <LongList
+                  items={periods}
+                  first={6}
+                  what="months to submit"
+                  row={(period) => <PeriodRow key={period.teamId + period.from} period={period} />}
+                />
               </Section>
             )}
             {sent.length > 0 && (
               <Section title="Submitted">
-                <ShowMore items={sent} first={24}>
-                  {rows}
-                </ShowMore>
+                <LongList items={sent} first={24} what="statements" row={row} />
               </Section>
             )}
             {statements.length === 0 && periods?.length === 0 && (

@@ -1,8 +1,7 @@
 import { foldText, type PayrollPerson, payrollPersonSchema } from "@team-mileage/domain";
 import { useState } from "react";
 import { useServerWrite } from "../../data";
-import { FormSubmit, FormText, Key, Row, Section, Sheet, TextField, useForm } from "../../ui";
-import { ShowMore } from "./show-more";
+import { FormSubmit, FormText, Key, LongList, Row, Section, Sheet, TextField, useForm } from "../../ui";
 
 const FIRST_SHOWN = 20;
 
@@ -53,9 +52,7 @@ export function PayrollPeople({ people }: { people: PayrollPerson[] }) {
         note="Until you set them, the last word of a member's name is taken for their last name."
       >
         {found.length === 0 && <Row title="No member has that name." />}
-        <ShowMore items={found} first={FIRST_SHOWN}>
-          {(shown) => shown.map(row)}
-        </ShowMore>
+        <LongList items={found} first={FIRST_SHOWN} what="people" row={row} />
       </Section>
       {editing && <PersonSheet person={editing} onClose={() => setEditing(null)} />}
     </>

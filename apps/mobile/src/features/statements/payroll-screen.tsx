@@ -1,6 +1,7 @@
 import type { Page, PayrollLayout, PayrollPerson } from "@team-mileage/domain";
 import { ServerRead, useServerRead } from "../../data";
 import { Screen } from "../../ui";
+import { Columns } from "../team/columns";
 import { PayrollColumns } from "./payroll-columns";
 import { PayrollPeople } from "./payroll-people";
 
@@ -8,15 +9,20 @@ export default function PayrollScreen() {
   const layout = useServerRead<PayrollLayout>("/payroll/layout");
   const people = useServerRead<Page<PayrollPerson>>("/payroll/people");
   return (
-    <Screen title="Payroll file">
+    <Screen title="Payroll file" width="page">
       <ServerRead read={layout} what="the payroll settings">
-        {(data) => <PayrollColumns layout={data} />}
+        {(data) => (
+          <Columns
+            side={
+              <ServerRead read={people} what="the members">
+                {({ items }) => <PayrollPeople people={items} />}
+              </ServerRead>
+            }
+          >
+            <PayrollColumns layout={data} />
+          </Columns>
+        )}
       </ServerRead>
-      {layout.data && (
-        <ServerRead read={people} what="the members">
-          {({ items }) => <PayrollPeople people={items} />}
-        </ServerRead>
-      )}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import type { StatementPreview } from "@team-mileage/domain";
 import type { ReactNode } from "react";
-import { Banner, Card, countText, distanceText, moneyText, numberText, Stack, space, Text } from "../../ui";
+import { Banner, countText, distanceText, Figures, moneyText, numberText, Stack, Text } from "../../ui";
 import { StatementLines } from "./statement-lines";
 import { periodText } from "./statement-text";
 
@@ -17,48 +17,27 @@ export function StatementBody({ statement, keys, children }: BodyProps) {
   const { member, team, currency, total, wages, waiting, lines } = statement;
   const money = (amount: string) => moneyText(amount, currency);
   const figures = [
-    ["Drives", numberText(statement.drives)],
-    ["Distance", distanceText(statement.distance, statement.unit)],
+    { label: "Total", text: money(total) },
+    { label: "Distance", text: distanceText(statement.distance, statement.unit) },
+    { label: "Drives", text: numberText(statement.drives) },
     ...(Number(wages) > 0
       ? [
-          ["Tax-free", money(statement.taxFree)],
-          ["Above the IRS rate", money(wages)],
+          { label: "Tax-free", text: money(statement.taxFree) },
+          { label: "Above the IRS rate", text: money(wages) },
         ]
       : []),
   ];
   const unflagged = lines.filter(({ flags }) => flags.length === 0);
   return (
     <>
-      <Card>
-        <Stack gap="xs">
-          <Stack row wrap gap="sm">
-            <Text variant="heading">{periodText(statement)}</Text>
-            {keys}
-          </Stack>
-          <Text color="textMuted">{`${member} · ${team}`}</Text>
+      <Stack gap="sm">
+        <Stack row wrap gap="sm">
+          <Text variant="heading">{periodText(statement)}</Text>
+          {keys}
         </Stack>
-        <Stack
-          row
-          wrap
-          gap="xl"
-          align="flex-end"
-          role="group"
-          aria-label="Totals"
-          style={{ rowGap: space.sm }}
-        >
-          <Text variant="figure" style={{ flexGrow: 1, flexBasis: 280 }}>
-            {money(total)}
-          </Text>
-          {figures.map(([label, text]) => (
-            <Stack key={label} gap="none" accessible>
-              <Text variant="caption" color="textMuted">
-                {label}
-              </Text>
-              <Text variant="heading">{text}</Text>
-            </Stack>
-          ))}
-        </Stack>
-      </Card>
+        <Text color="textMuted">{`${member} · ${team}`}</Text>
+        <Figures label="Totals" figures={figures} />
+      </Stack>
       {children}
       {Number(total) < 0 && (
         <Banner

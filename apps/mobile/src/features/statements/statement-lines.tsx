@@ -17,9 +17,9 @@ import {
   Text,
   Touchable,
   timesText,
+  useLongList,
   useWide,
 } from "../../ui";
-import { ShowMore } from "./show-more";
 
 interface LinesProps {
   title: string;
@@ -84,6 +84,7 @@ function Remarks({
 export function StatementLines({ title, lines, statement }: LinesProps) {
   const logbook = useLogbook();
   const wide = useWide();
+  const { shown, more } = useLongList({ items: lines, first: 100, what: title });
   const { currency, unit, userId } = statement;
   const money = (amount?: string | null) =>
     amount && Number(amount) !== 0 ? moneyText(amount, currency) : "";
@@ -152,11 +153,8 @@ export function StatementLines({ title, lines, statement }: LinesProps) {
   if (lines.length === 0) return null;
   return (
     <Section title={title}>
-      <ShowMore items={lines}>
-        {(shown) =>
-          wide ? <Table label={title} columns={columns} items={shown} keyOf={keyOf} /> : shown.map(row)
-        }
-      </ShowMore>
+      {wide ? <Table label={title} columns={columns} items={shown} keyOf={keyOf} /> : shown.map(row)}
+      {more}
     </Section>
   );
 }

@@ -1,17 +1,16 @@
 import type { Page, StatementSummary } from "@team-mileage/domain";
 import { ServerRead, useServerRead } from "../../data";
-import { EmptyState } from "../../ui";
+import { EmptyState, Pager, usePages } from "../../ui";
 import { ByDay } from "../history/by-day";
-import { OlderAndNewer, useCursors } from "../history/older-and-newer";
 import { PayrollButton } from "./download-button";
 import { StatementRow } from "./statement-row";
 
 /** Every statement of the team, by the day of its last step. */
 export function TeamStatements() {
-  const cursors = useCursors();
+  const pages = usePages();
   const read = useServerRead<Page<StatementSummary>>(
     "/statements",
-    { cursor: cursors.current },
+    { cursor: pages.cursor },
     { keepPrevious: true },
   );
   return (
@@ -33,7 +32,7 @@ export function TeamStatements() {
           >
             {(statement) => <StatementRow key={statement.id} statement={statement} />}
           </ByDay>
-          <OlderAndNewer cursors={cursors} next={next} />
+          <Pager pages={pages} page={{ items, next }} />
         </>
       )}
     </ServerRead>

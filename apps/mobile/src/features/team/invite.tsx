@@ -37,12 +37,7 @@ export function Invite({ team: { inviteCode, name, solo } }: { team: AdminTeam }
           <IconButton icon={Copy} label="Copy code" onPress={() => copy(inviteCode)} />
         </Stack>
         <Stack row wrap gap="sm">
-          <Button
-            kind={solo ? "outlined" : "primary"}
-            icon={Link}
-            label="Copy link"
-            onPress={() => copy(link)}
-          />
+          <Button kind="primary" icon={Link} label="Copy link" onPress={() => copy(link)} />
           <Button icon={QrIcon} label="QR code" onPress={() => setOpen("qr")} />
         </Stack>
       </Card>

@@ -8,13 +8,13 @@ import {
   dateText,
   deviceTimeZone,
   Key,
-  numberText,
+  Pager,
   Row,
   Section,
-  Stack,
   Table,
   Text,
   TextField,
+  usePages,
   useWide,
 } from "../../ui";
 import { MemberSheet } from "./member-sheet";
@@ -26,19 +26,16 @@ const dayOf = (instant: string) => dateText(localDate(Date.parse(instant), devic
 
 export function Members() {
   const [filter, setFilter] = useState({ search: "", former: false });
-  /** The cursors of the pages walked through so far. */
-  const [cursors, setCursors] = useState<string[]>([]);
   const [chosen, setChosen] = useState<Member>();
   const search = useDeferredValue(filter.search.trim());
-  const query = { search, status: filter.former ? "former" : "current", limit: PAGE, cursor: cursors.at(-1) };
+  const narrowed = { search, status: filter.former ? "former" : "current" };
+  const pages = usePages(narrowed);
+  const query = { ...narrowed, limit: PAGE, cursor: pages.cursor };
   const read = useServerRead<Page<Member> & { total: number }>("/team/members", query, {
     keepPrevious: true,
   });
 
-  function narrow(change: Partial<typeof filter>) {
-    setFilter({ ...filter, ...change });
-    setCursors([]);
-  }
+  const narrow = (change: Partial<typeof filter>) => setFilter({ ...filter, ...change });
 
   return (
     <Section
@@ -76,25 +73,7 @@ export function Members() {
                 </Text>
               </Card>
             )}
-            {(next || cursors.length > 0) && (
-              <Stack row justify="space-between">
-                <Button
-                  kind="link"
-                  label="Previous"
-                  disabled={cursors.length === 0}
-                  onPress={() => setCursors(cursors.slice(0, -1))}
-                />
-                <Text variant="caption" color="textMuted">
-                  Page {numberText(cursors.length + 1)} of {numberText(Math.ceil(total / PAGE))}
-                </Text>
-                <Button
-                  kind="link"
-                  label="Next"
-                  disabled={!next || read.isPlaceholderData}
-                  onPress={() => next && setCursors([...cursors, next])}
-                />
-              </Stack>
-            )}
+            <Pager pages={pages} page={{ items, next }} total={total} />
           </>
         )}
       </ServerRead>

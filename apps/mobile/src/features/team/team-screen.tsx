@@ -8,6 +8,7 @@ import { Card, Row, Screen, Section, Text } from "../../ui";
 import { MailRow } from "../mail/mail-row";
 import { RatesNotice } from "../rates/rates-notice";
 import { useRateBook } from "../rates/use-rate-book";
+import { useLive } from "../reports/use-live";
 import { Columns } from "./columns";
 import { Invite } from "./invite";
 import { Members } from "./members";
@@ -16,9 +17,10 @@ import { TeamDetails } from "./team-details";
 
 export default function TeamScreen({ params: { invite } }: ScreenProps<"Team">) {
   const read = useServerRead<Team | AdminTeam>("/team");
+  useLive("/team");
   const isAdmin = read.data !== undefined && "inviteCode" in read.data;
   return (
-    <Screen title="Team" width={isAdmin && !read.data?.solo ? "page" : "form"}>
+    <Screen title="Team" width={isAdmin ? "page" : "form"}>
       <RatesNotice />
       <ServerRead read={read} what="your team">
         {(team) => (
@@ -56,26 +58,17 @@ function AdminView({ team }: { team: AdminTeam }) {
       />
     </Section>
   );
-  if (team.solo) {
-    return (
-      <>
-        {manage}
-        <TeamDetails team={team} editable />
-        <Invite team={team} />
-      </>
-    );
-  }
   return (
     <Columns
       sideFirst
       side={
         <>
           <Invite team={team} />
-          {manage}
+          {!team.solo && manage}
         </>
       }
     >
-      <Members />
+      {team.solo ? manage : <Members />}
       <TeamDetails team={team} editable />
     </Columns>
   );

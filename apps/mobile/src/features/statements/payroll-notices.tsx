@@ -1,0 +1,43 @@
+import type { Page, PayrollLayout, PayrollPerson, StatementSummary } from "@team-mileage/domain";
+import { useAccount, useServerRead } from "../../data";
+import { navigate } from "../../navigation/navigate";
+import { Banner, countText } from "../../ui";
+import { sumText } from "./statement-text";
+
+const openPayroll = (label: string) => ({ label, onPress: () => navigate("Payroll") });
+
+/** What to know before making the payroll file of these statements: pay that counts as wages, and missing IDs. */
+export function PayrollNotices({ statements }: { statements: readonly StatementSummary[] }) {
+  const { currency } = useAccount().team;
+  const layout = useServerRead<PayrollLayout>("/payroll/layout").data;
+  const people = useServerRead<Page<PayrollPerson>>("/payroll/people").data?.items ?? [];
+  if (!layout) return null;
+  const holds = (wanted: "wages" | "payrollId") => layout.columns.some(({ field }) => field === wanted);
+
+  const hasWages = statements.some(({ wages }) => Number(wages) !== 0);
+  const wages = `${sumText(statements, "wages", currency)} of what is to pay is above the IRS rate, and counts as wages.`;
+
+  // A team that has given nobody an ID goes by names.
+  const usesIds = holds("payrollId") && people.some(({ payrollId }) => payrollId);
+  const paid = new Set(statements.filter(({ due }) => Number(due) > 0).map(({ userId }) => userId));
+  const lacking = people.filter(({ id, payrollId }) => paid.has(id) && !payrollId);
+  return (
+    <>
+      {hasWages && holds("wages") && (
+        <Banner tone="neutral" message={`${wages} The payroll file shows it apart.`} />
+      )}
+      {hasWages && !holds("wages") && (
+        <Banner
+          message={`${wages} Your payroll file has no column for it.`}
+          action={openPayroll("Change the file")}
+        />
+      )}
+      {usesIds && lacking.length > 0 && (
+        <Banner
+          message={`${countText(lacking.length, "person to pay has", "people to pay have")} no payroll ID.`}
+          action={openPayroll("Add IDs")}
+        />
+      )}
+    </>
+  );
+}
