@@ -50,7 +50,7 @@ test("an admin finds, promotes and removes members, replaces the code and edits 
   await press(page, "Close");
 
   await press(page, "Edit details");
-  await page.getByRole("radio", { name: "Kilometres" }).click();
+  await page.getByRole("radio", { name: "Kilometers" }).click();
   await page.getByRole("switch", { name: "Use the zone where I am now" }).click();
   await expectAccessible(page);
   await press(page, "Save");

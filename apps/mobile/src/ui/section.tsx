@@ -48,6 +48,7 @@ const useStyles = themedStyles((colors) => ({
   heading: {
     flexDirection: "row",
     flexWrap: "wrap",
+    alignContent: "center",
     alignItems: "center",
     justifyContent: "space-between",
     columnGap: space.md,

@@ -9,6 +9,7 @@ import {
   Confirm,
   countText,
   EmptyState,
+  FieldPair,
   MomentField,
   moneyText,
   Row,
@@ -41,24 +42,22 @@ export default function RepricingScreen({ params: { from, to, purpose, only } }:
           Gives business drives the rate that is now in force on their own dates. Nothing changes until you
           apply it.
         </Text>
-        <Stack row align="flex-start">
-          <Stack fill>
-            <MomentField
-              mode="date"
-              label="From"
-              value={from ?? null}
-              onChange={(date) => narrow({ from: date ?? undefined })}
-            />
-          </Stack>
-          <Stack fill>
-            <MomentField
-              mode="date"
-              label="To"
-              value={to ?? null}
-              onChange={(date) => narrow({ to: date ?? undefined })}
-            />
-          </Stack>
-        </Stack>
+        <FieldPair>
+          <MomentField
+            mode="date"
+            optional
+            label="From"
+            value={from ?? null}
+            onChange={(date) => narrow({ from: date ?? undefined })}
+          />
+          <MomentField
+            mode="date"
+            optional
+            label="To"
+            value={to ?? null}
+            onChange={(date) => narrow({ to: date ?? undefined })}
+          />
+        </FieldPair>
         <SelectField
           label="Purpose"
           options={[{ value: "", label: "All purposes" }, ...options]}
@@ -101,6 +100,7 @@ function Preview({ preview, filter, refresh }: PreviewProps) {
   const [shown, setShown] = useState<RepricingPreview>();
   const money = (amount: string) => moneyText(amount, currency);
   const signed = (amount: string) => `${Number(amount) > 0 ? "+" : ""}${money(amount)}`;
+  const rate = (text: string | null) => text?.replace(/^[\d.]+/, money) ?? "no rate";
   const summary = ({ drives, before, after }: RepricingPreview) =>
     `${countText(drives, "drive")}, from ${money(before)} to ${money(after)}`;
 
@@ -126,7 +126,7 @@ function Preview({ preview, filter, refresh }: PreviewProps) {
             // biome-ignore lint/suspicious/noArrayIndexKey: two programs can have purposes of one name, and the rows hold no state
             key={index}
             title={purpose}
-            detail={`${countText(drives, "drive")}, ${fromRate === toRate ? `confirmed at ${toRate}` : `${fromRate ?? "no rate"} to ${toRate}`}`}
+            detail={`${countText(drives, "drive")}, ${fromRate === toRate ? `confirmed at ${rate(toRate)}` : `${rate(fromRate)} to ${rate(toRate)}`}`}
             value={signed(difference)}
           />
         ))}

@@ -14,6 +14,7 @@ import {
   Text,
   themedStyles,
 } from "../../ui";
+import { basisText } from "./basis-text";
 
 /** Beside the side rail, a narrower window leaves the table's columns too little room. */
 const TABLE_FROM_WIDTH = 1_050;
@@ -38,9 +39,7 @@ function wordsOf(drive: SharedDrive, { unit, currency }: Report) {
     Number(amount) > 0 && `${moneyText(amount, currency)}\u00A0${name}`;
   return {
     distance: distanceText(drive.distance, unit),
-    basis: drive.firstDistance
-      ? `${drive.basis} from ${distanceText(drive.firstDistance, unit)}`
-      : drive.basis,
+    basis: basisText(drive, unit),
     rate: drive.rateApplied && `${moneyText(drive.rateApplied, currency)}/${drive.rateUnit}`,
     fees: [fee(drive.parkingFee, "parking"), fee(drive.tollFee, "tolls")].filter((each) => each !== false),
   };

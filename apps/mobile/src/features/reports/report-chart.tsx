@@ -1,5 +1,4 @@
 import type { DateRange, Report, ReportSeries } from "@team-mileage/domain";
-import { useServerRead } from "../../data";
 import { BarChart, dateText, distanceText, moneyText, rangeText, Section } from "../../ui";
 import type { Filter } from "./filter";
 
@@ -10,8 +9,13 @@ const SHORT_LABELS: Record<ReportSeries["step"], (period: DateRange) => string> 
   year: ({ from }) => from.slice(0, 4),
 };
 
-export function ReportChart({ filter, report: { unit, currency } }: { filter: Filter; report: Report }) {
-  const series = useServerRead<ReportSeries>("/reports/series", filter, { keepPrevious: true }).data;
+interface ChartProps {
+  series: ReportSeries | undefined;
+  report: Report;
+  filter: Filter;
+}
+
+export function ReportChart({ series, report: { unit, currency }, filter }: ChartProps) {
   if (!series || series.periods.length < 2) return null;
   const valued = !filter.status;
   const label = `${valued ? "Value" : "Distance"} by ${series.step}`;

@@ -1,4 +1,4 @@
-import { LIMITS, type Report } from "@team-mileage/domain";
+import { LIMITS, type Report, type ReportSeries } from "@team-mileage/domain";
 import Landmark from "lucide-react-native/icons/landmark";
 import Receipt from "lucide-react-native/icons/receipt";
 import { useState } from "react";
@@ -89,6 +89,8 @@ export default function ReportsScreen({ params }: ScreenProps<"Reports">) {
   const pages = usePages(filter);
   const query = { ...filter, limit: PAGE_SIZE, cursor: pages.cursor };
   const read = useServerRead<Report>("/reports", query, { keepPrevious: true });
+  // Asked for with the report, so that the chart does not arrive late and push the page down.
+  const series = useServerRead<ReportSeries>("/reports/series", filter, { keepPrevious: true }).data;
   const live = useLive("/reports");
   const wide = useWide();
   const [customising, setCustomising] = useState(false);
@@ -126,7 +128,7 @@ export default function ReportsScreen({ params }: ScreenProps<"Reports">) {
               <NoDrives filter={filter} />
             ) : (
               <>
-                <ReportChart filter={filter} report={report} />
+                <ReportChart series={series} filter={filter} report={report} />
                 <Breakdowns report={report} filter={filter} teamWide={teamWide} />
                 {!teamWide && <OwnPages />}
                 <Section

@@ -105,9 +105,7 @@ export function PayrollColumns({ layout }: { layout: PayrollLayout }) {
   return (
     <>
       <Stack gap="sm">
-        <Text>
-          One CSV with a row per person. Start from a layout, then fit it to your service's own template.
-        </Text>
+        <Text>One CSV with a row per person. Start from a layout, then fit it to your service.</Text>
         <Stack row wrap gap="sm" role="group" aria-label="Layouts">
           {Object.entries(PAYROLL_PRESETS).map(([name, preset]) => (
             <Chip

@@ -8,7 +8,6 @@ import {
   distanceText,
   Key,
   moneyText,
-  numberText,
   Row,
   Section,
   Stack,
@@ -20,6 +19,7 @@ import {
   useLongList,
   useWide,
 } from "../../ui";
+import { basisText } from "../reports/basis-text";
 
 interface LinesProps {
   title: string;
@@ -45,14 +45,7 @@ function Remarks({
   const { currency, unit } = statement;
   const approved = `${moneyText(approvedBefore, currency)} was approved`;
   const captions = [
-    [
-      ...facts,
-      drive.purpose,
-      drive.basis,
-      drive.firstDistance && `first ${distanceText(drive.firstDistance, unit)}`,
-    ]
-      .filter(Boolean)
-      .join(" · "),
+    [...facts, drive.purpose, basisText(drive, unit)].filter(Boolean).join(" · "),
     (flags.includes("speed") || flags.includes("overlap")) &&
       timesText({
         startAt: Date.parse(drive.startAt),
@@ -119,7 +112,7 @@ export function StatementLines({ title, lines, statement }: LinesProps) {
     { title: "Drive", cell: driveCell, flex: 4 },
     figure("Distance", ({ drive }) => (drive ? distanceText(drive.distance, unit) : "")),
     figure("Rate", ({ drive }) =>
-      drive?.rateApplied ? `${numberText(drive.rateApplied, currency)}/${drive.rateUnit}` : "",
+      drive?.rateApplied ? `${moneyText(drive.rateApplied, currency)}/${drive.rateUnit}` : "",
     ),
     figure("Parking", ({ drive }) => money(drive?.parkingFee)),
     figure("Tolls", ({ drive }) => money(drive?.tollFee)),

@@ -1,6 +1,6 @@
 export const UNIT_OPTIONS = [
   { value: "mi", label: "Miles" },
-  { value: "km", label: "Kilometres" },
+  { value: "km", label: "Kilometers" },
 ];
 
 export const CURRENCY_FIELD = {
