@@ -1,4 +1,5 @@
-import { parentPort, workerData } from "node:worker_threads";
+import { parentPort } from "node:worker_threads";
 import { drawDocument } from "./draw-document.ts";
 
-parentPort?.postMessage(await drawDocument(workerData));
+// A failure ends the thread, and reaches whoever waits for it as its `error` event.
+parentPort?.on("message", async (document) => parentPort?.postMessage(await drawDocument(document)));
