@@ -1,3 +1,4 @@
+import type { DateRange } from "@team-mileage/domain";
 import type { AliasableExpression } from "kysely";
 import type { Database } from "../database/tables.ts";
 import type { VisibleDrives } from "./visibility.ts";
@@ -17,3 +18,14 @@ export function pickedDrives(db: Database, visible: VisibleDrives, keys: DriveKe
   // It has every column of `drives` under that name, and the keys' columns clash with none.
   return picked as unknown as VisibleDrives;
 }
+
+/**
+ * The keys of some drivers' drives in a period, private ones too, read off their own index. Asked of the
+ * visible drives, SQLite reads either the whole team's for that period or the drivers' for all time.
+ */
+export const keysInPeriod = (db: Database, userIds: string[], { from, to }: DateRange) =>
+  db
+    .selectFrom("drives as drive")
+    .select(["drive.id as pickedId", "drive.userId as pickedUserId"])
+    .where("drive.userId", "in", userIds)
+    .where((eb) => eb.between("drive.date", from, to));

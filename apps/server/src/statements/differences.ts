@@ -12,8 +12,9 @@ import {
   wagesOf,
 } from "@team-mileage/domain";
 import { expressionBuilder, sql } from "kysely";
+import { isAmong } from "../database/among.ts";
 import type { Database, Tables } from "../database/tables.ts";
-import { type DriveKeys, pickedDrives } from "../drives/picked-drives.ts";
+import { type DriveKeys, keysInPeriod, pickedDrives } from "../drives/picked-drives.ts";
 import { type SharedRow, selectShared } from "../drives/shared-drives.ts";
 import { visibleDrives } from "../drives/visibility.ts";
 import { unsettledKeys } from "./settled.ts";
@@ -32,30 +33,40 @@ export interface Difference {
 const sharedWith = (db: Database, teamId: string) =>
   visibleDrives(db, { id: null, teamId, role: "admin" }, {});
 
+/** An imported drive may have been reimbursed elsewhere. */
+export const claimedFrom = (db: Database, teamId: string) =>
+  sharedWith(db, teamId).where("reimbursed", "=", 0);
+
 const keyOf = ({ userId, id }: { userId: string; id: string }) => `${userId} ${id}`;
 
 async function findOverlaps(db: Database, teamId: string, drives: SharedRow[]): Promise<Set<string>> {
-  if (drives.length === 0) return new Set();
-  const dates = [...new Set(drives.map(({ date }) => date))];
-  const nearby = await sharedWith(db, teamId)
+  const ownDates = [...new Set(drives.map(({ date }) => date))];
+  const dates = [...new Set(ownDates.flatMap((date) => [addDays(date, -1), date, addDays(date, 1)]))].sort();
+  const [from, to] = [dates[0], dates.at(-1)];
+  if (!from || !to) return new Set();
+  const userIds = [...new Set(drives.map(({ userId }) => userId))];
+  const keys = keysInPeriod(db, userIds, { from, to }).where(isAmong(db, "drive.date", dates));
+  const nearby = await pickedDrives(db, sharedWith(db, teamId), keys)
     .select(["id", "userId", "startAt", "endAt", "metres"])
-    .where("userId", "in", [...new Set(drives.map(({ userId }) => userId))])
-    .where("date", "in", [...new Set(dates.flatMap((date) => [addDays(date, -1), date, addDays(date, 1)]))])
     .execute();
   const byDriver = [...Map.groupBy(nearby, ({ userId }) => userId).values()];
   return new Set(byDriver.flatMap((own) => [...overlapping(own)]).map(keyOf));
 }
 
+const eb = expressionBuilder<Tables, "drives">();
+
+/** What the ledger holds for a drive. Null if it was never on an approved statement. */
+export const approvedSum = (teamId: string, column: "cents" | "wagesCents") =>
+  eb
+    .selectFrom("statementLines as line")
+    .select(({ fn }) => fn.sum<Cents | null>(column).as("sum"))
+    .where("line.teamId", "=", teamId)
+    .whereRef("line.userId", "=", "drives.userId")
+    .whereRef("line.driveId", "=", "drives.id");
+
 /** Business drives that are worth something else than was approved, and new ones of any period submitted or in `draft`. */
 async function findClaims(db: Database, terms: Terms, keys: DriveKeys, draft?: DateRange) {
-  const eb = expressionBuilder<Tables, "drives">();
-  const approved = (column: "cents" | "wagesCents") =>
-    eb
-      .selectFrom("statementLines as line")
-      .select(({ fn }) => fn.sum<Cents | null>(column).as("sum"))
-      .where("line.teamId", "=", terms.id)
-      .whereRef("line.userId", "=", "drives.userId")
-      .whereRef("line.driveId", "=", "drives.id");
+  const approved = (column: "cents" | "wagesCents") => approvedSum(terms.id, column);
   const submitted = eb.exists(
     eb
       .selectFrom("statements")
@@ -67,7 +78,7 @@ async function findClaims(db: Database, terms: Terms, keys: DriveKeys, draft?: D
   );
   const inPeriod = draft ? eb.or([eb.between("date", draft.from, draft.to), submitted]) : submitted;
 
-  const rows = await selectShared(pickedDrives(db, sharedWith(db, terms.id), keys))
+  const rows = await selectShared(pickedDrives(db, claimedFrom(db, terms.id), keys))
     .select(["estimatedM", "mocked", sql<number>`case when route is null then 0 else 1 end`.as("recorded")])
     .select([approved("cents").as("approvedCents"), approved("wagesCents").as("approvedWagesCents")])
     .select(
@@ -79,7 +90,6 @@ async function findClaims(db: Database, terms: Terms, keys: DriveKeys, draft?: D
         .whereRef("entry.version", "=", "drives.sharedSince")
         .as("sharedAt"),
     )
-    .where("reimbursed", "=", 0)
     // The comparison is null for a drive that was never approved or has no rate.
     .where(sql<boolean>`coalesce(${approved("cents")} <> "valueCents", ${inPeriod})`)
     .execute();
@@ -109,11 +119,10 @@ async function findClaims(db: Database, terms: Terms, keys: DriveKeys, draft?: D
 
 /** Approved drives that are no longer claimed. All that is shown of them comes from the ledger, none from the drive. */
 async function findReversals(db: Database, teamId: string, keys: DriveKeys): Promise<Difference[]> {
-  const stillClaimed = sharedWith(db, teamId)
+  const stillClaimed = claimedFrom(db, teamId)
     .select("drives.id")
     .where("drives.id", "=", sql.ref<string>("line.driveId"))
-    .where("drives.userId", "=", sql.ref<string>("line.userId"))
-    .where("reimbursed", "=", 0);
+    .where("drives.userId", "=", sql.ref<string>("line.userId"));
   const rows = await db
     .selectFrom(keys.as("picked"))
     .crossJoin("statementLines as line")

@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import type { Page, Statement, StatementStatus, StatementSummary, User } from "@team-mileage/domain";
 import { sql } from "kysely";
 import type { Database } from "../database/tables.ts";
@@ -33,15 +34,25 @@ export async function findStatement(db: Database, user: User, id: string): Promi
   return toStatement(row, terms.name, contents);
 }
 
+/** A few milliseconds of work. SQLite answers without ever leaving the event loop's turn. */
+const DRIVERS_AT_ONCE = 10;
+
 async function summarize(db: Database, rows: StatementRow[]): Promise<StatementSummary[]> {
   const summaries = new Map<StatementRow, StatementSummary>();
   for (const [teamId, ofTeam] of Map.groupBy(rows, (row) => row.teamId)) {
     const terms = await loadTerms(db, teamId);
-    const userIds = [...new Set(ofTeam.flatMap(({ figures, userId }) => (figures ? [] : userId)))];
-    const contentsOf = userIds.length > 0 ? await readLedger(db, terms, userIds) : null;
     for (const row of ofTeam) {
-      const figures = row.figures ? JSON.parse(row.figures) : contentsOf?.(row).figures;
-      summaries.set(row, toSummary(row, terms.name, figures));
+      if (row.figures) summaries.set(row, toSummary(row, terms.name, JSON.parse(row.figures)));
+    }
+    const open = ofTeam.filter(({ figures }) => !figures);
+    const drivers = [...new Set(open.map(({ userId }) => userId))];
+    while (drivers.length > 0) {
+      const userIds = drivers.splice(0, DRIVERS_AT_ONCE);
+      const contentsOf = await readLedger(db, terms, userIds);
+      for (const row of open.filter(({ userId }) => userIds.includes(userId))) {
+        summaries.set(row, toSummary(row, terms.name, contentsOf(row).figures));
+      }
+      await setImmediate();
     }
   }
   return rows.flatMap((row) => summaries.get(row) ?? []);

@@ -1,8 +1,8 @@
 // After most approvals a driver has no correction outstanding. Noting their write counter at that moment
 // lets the ledger skip the drives that they have not touched since, so it does not slow down with the years.
 import type { DateRange } from "@team-mileage/domain";
-import { sql } from "kysely";
 import type { Database } from "../database/tables.ts";
+import { keysInPeriod } from "../drives/picked-drives.ts";
 
 /** Call in the approval's transaction, with the driver locked. Unless `settled`, all their drives are read again. */
 export async function noteSettled(trx: Database, teamId: string, userId: string, settled: boolean) {
@@ -22,16 +22,15 @@ export async function noteSettled(trx: Database, teamId: string, userId: string,
 /** The keys of every drive that could give a line. They include private ones, so they are only for narrowing a query. */
 export function unsettledKeys(db: Database, teamId: string, userIds: string[], draft?: DateRange) {
   const key = ["drive.id as pickedId", "drive.userId as pickedUserId"] as const;
+  // Before a driver's first approval there is nothing to correct, and no drive is late.
   const changed = db
-    .selectFrom("users")
-    .leftJoin("settledDrives as settled", (join) =>
-      join.onRef("settled.userId", "=", "users.id").on("settled.teamId", "=", teamId),
-    )
+    .selectFrom("settledDrives as settled")
     .crossJoin("drives as drive")
     .select(key)
-    .where("users.id", "in", userIds)
-    .whereRef("drive.userId", "=", "users.id")
-    .where("drive.version", ">", sql<number>`coalesce("throughVersion", 0)`);
+    .where("settled.userId", "in", userIds)
+    .where("settled.teamId", "=", teamId)
+    .whereRef("drive.userId", "=", "settled.userId")
+    .whereRef("drive.version", ">", "throughVersion");
   const inOpenPeriods = db
     .selectFrom("statements")
     .crossJoin("drives as drive")
@@ -52,12 +51,5 @@ export function unsettledKeys(db: Database, teamId: string, userIds: string[], d
     .where("line.teamId", "=", teamId)
     .whereRef("line.userId", "=", "users.id");
   const keys = changed.union(inOpenPeriods).union(ofDeletedAccounts);
-  if (!draft) return keys;
-  return keys.union(
-    db
-      .selectFrom("drives as drive")
-      .select(key)
-      .where("userId", "in", userIds)
-      .where((eb) => eb.between("date", draft.from, draft.to)),
-  );
+  return draft ? keys.union(keysInPeriod(db, userIds, draft)) : keys;
 }
