@@ -1,6 +1,8 @@
 // A team's history has two sources: its own entries, and those of the drives that its admins may see now.
+import { setImmediate } from "node:timers/promises";
 import {
   type HistoryTopic,
+  HOUR_MS,
   type historyFilterSchema,
   instantAt,
   type Page,
@@ -38,17 +40,18 @@ export function historyScope(
   const { topic, by, from, to } = filter;
   const since = from ? instantAt(from, "00:00", team.timeZone) : 0;
   const until = to ? instantAt(to, "24:00", team.timeZone) : Number.MAX_SAFE_INTEGER;
-  const matches = sql<SqlBool>`entry.at >= ${since} and entry.at < ${until}`;
   const subjects = Object.entries(TOPICS).flatMap(([subject, its]) =>
     its === (topic ?? its) ? subject : [],
   );
   return {
     db,
     team,
+    by,
+    since,
+    until,
     drives: visibleDrives(db, user, {}).$if((topic ?? "drives") !== "drives", (query) =>
       query.where(sql.lit(false)),
     ),
-    matches: by ? sql<SqlBool>`${matches} and entry."actorId" = ${by}` : matches,
     teamRows: db
       .selectFrom("teamHistory as entry")
       .where("entry.teamId", "=", team.id)
@@ -65,13 +68,27 @@ interface Place {
 }
 
 /** Where the entries are that match: the team's own, or those of `drives`. */
-export function selectPlaces({ drives, teamRows, matches }: HistoryScope) {
+export function selectPlaces({ db, team, by, since, until, drives, teamRows }: HistoryScope) {
+  function matches(at = sql`entry.at`) {
+    const inTime = sql<SqlBool>`${at} >= ${since} and ${at} < ${until}`;
+    return by ? sql<SqlBool>`${inTime} and entry."actorId" = ${by}` : inTime;
+  }
+  // These keys include private drives, so they are only for narrowing the visible ones.
+  const touched = db
+    .selectFrom("memberships")
+    .crossJoin("driveHistory as entry")
+    .select(["driveId as pickedId", "entry.userId as pickedUserId"])
+    .distinct()
+    .where("teamId", "=", team.id)
+    .whereRef("entry.userId", "=", "memberships.userId")
+    .where(matches());
   return {
     ofTeam: teamRows
-      .where(matches)
+      .where(matches())
       .select([sql<string>`''`.as("source"), sql<string>`''`.as("driveId"), "position as sequence", "at"]),
-    ofDrives: joinHistory(drives, false)
-      .where(matches)
+    ofDrives: joinHistory(pickedDrives(db, drives, touched), false)
+      // The plus keeps SQLite to each drive's own entries, off the index of all its driver's.
+      .where(matches(sql`+entry.at`))
       .select([
         sql<string>`drives."userId" || drives.id`.as("source"),
         "driveId",
@@ -118,27 +135,45 @@ export async function readEntries({ db, team, drives, teamRows }: HistoryScope, 
   return places.flatMap(({ source, sequence }) => entries.get(`${source} ${sequence}`) ?? []);
 }
 
+/** No index holds a team's entries in order, so a page is filled from ever longer stretches of time, latest first. */
+function* stretchesBack(earliest: number, latest: number, now: number) {
+  for (let [until, spanMs] = [latest, HOUR_MS]; until > earliest; spanMs *= 2) {
+    const since = Math.max(earliest, Math.min(until, now) - spanMs);
+    yield { since, until };
+    until = since;
+  }
+}
+
 /**
  * Newest first. A drive's sequence counts its driver's private writes too, so it stays out of the cursor,
  * which counts instead how many entries of the last moment and source were already given.
  */
 export async function listHistory(
   scope: HistoryScope,
+  now: number,
   size: number,
   cursor?: string,
 ): Promise<Page<TeamHistoryEntry>> {
   const [at, source = "", given = 0] = cursor ? readCursor(cursor, /^(\d{1,15}) ([\w-]*) (\d{1,9})$/) : [];
-  const { ofTeam, ofDrives } = selectPlaces(scope);
-  const places = await scope.db
-    .selectFrom(ofTeam.unionAll(ofDrives).as("places"))
-    .selectAll()
-    .$if(at !== undefined, (query) => query.where(sql<SqlBool>`(at, source) <= (${Number(at)}, ${source})`))
-    .orderBy("at", "desc")
-    .orderBy("source", "desc")
-    .orderBy("sequence", "desc")
-    .limit(size + 1)
-    .offset(Number(given))
-    .execute();
+  const latest = at === undefined ? scope.until : Math.min(scope.until, Number(at) + 1);
+  const places: Place[] = [];
+  for (const stretch of stretchesBack(scope.since, latest, now)) {
+    const { ofTeam, ofDrives } = selectPlaces({ ...scope, ...stretch });
+    const found = await scope.db
+      .selectFrom(ofTeam.unionAll(ofDrives).as("places"))
+      .selectAll()
+      .$if(at !== undefined && stretch.until === latest, (query) =>
+        query.where(sql<SqlBool>`(at, source) <= (${Number(at)}, ${source})`).offset(Number(given)),
+      )
+      .orderBy("at", "desc")
+      .orderBy("source", "desc")
+      .orderBy("sequence", "desc")
+      .limit(size + 1 - places.length)
+      .execute();
+    places.push(...found);
+    if (places.length > size) break;
+    await setImmediate();
+  }
 
   function keyOf(last: Place) {
     const alike = places

@@ -8,7 +8,7 @@ import { asAttachment, fileName } from "../reports/attachment.ts";
 import { historyScope, listHistory } from "./entries.ts";
 import { historyCsv } from "./history-csv.ts";
 
-export function historyRoutes(app: Api, { db }: Context) {
+export function historyRoutes(app: Api, { db, now }: Context) {
   app.get(
     "/history",
     {
@@ -19,7 +19,7 @@ export function historyRoutes(app: Api, { db }: Context) {
       },
     },
     ({ actor, query: { limit, cursor, ...filter } }) =>
-      listHistory(historyScope(db, actor, filter), pageSize(limit), cursor),
+      listHistory(historyScope(db, actor, filter), now(), pageSize(limit), cursor),
   );
 
   app.get(

@@ -141,6 +141,7 @@ create table "driveHistory" (
   snapshot text not null,
   primary key ("userId", "driveId", version)
 );
+create index "historyByTime" on "driveHistory" ("userId", at);
 
 create table receipts (
   "userId" text not null,
