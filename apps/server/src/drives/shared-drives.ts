@@ -6,29 +6,35 @@ import {
   type SharedDrive,
   type Team,
 } from "@team-mileage/domain";
-import { sql } from "kysely";
+import { ExpressionWrapper, expressionBuilder, type SqlBool, sql, type WhereNode } from "kysely";
+import type { Tables } from "../database/tables.ts";
 import { readCursor, toPage } from "../http/paging.ts";
 import type { VisibleDrives } from "./visibility.ts";
 
 export type Units = Pick<Team, "unit" | "currency">;
 
-/** The columns that anyone but a drive's owner may be given, with the names that go with its ids. */
+const eb = expressionBuilder<Tables, "drives">();
+
+/** The names that go with a drive's ids. */
+export const DRIVE_NAMES = [
+  eb.selectFrom("users").select("displayName").whereRef("users.id", "=", "drives.userId").as("member"),
+  eb.selectFrom("purposes").select("name").whereRef("purposes.id", "=", "drives.purposeId").as("purpose"),
+  eb
+    .selectFrom("records")
+    .select("name")
+    .whereRef("records.userId", "=", "drives.userId")
+    .where("kind", "=", "vehicle")
+    .whereRef("records.id", "=", "drives.vehicleId")
+    .as("vehicle"),
+] as const;
+
+/** The columns that anyone but a drive's owner may be given. */
 export function selectShared(drives: VisibleDrives) {
   return drives
     .select(["drives.id", "drives.userId", "status", "date", "startAt", "endAt", "startLabel", "endLabel"])
     .select(["metres", "firstM", "basis", "vehicleId", "purposeId", "notes", "parkingCents", "tollCents"])
     .select(["rateE4", "rateUnit", "provisional", "valueCents"])
-    .select((eb) => [
-      eb.selectFrom("users").select("displayName").whereRef("users.id", "=", "drives.userId").as("member"),
-      eb.selectFrom("purposes").select("name").whereRef("purposes.id", "=", "drives.purposeId").as("purpose"),
-      eb
-        .selectFrom("records")
-        .select("name")
-        .whereRef("records.userId", "=", "drives.userId")
-        .where("kind", "=", "vehicle")
-        .whereRef("records.id", "=", "drives.vehicleId")
-        .as("vehicle"),
-    ]);
+    .select(DRIVE_NAMES);
 }
 
 type SharedQuery = ReturnType<typeof selectShared>;
@@ -78,12 +84,16 @@ export function pageOf(drives: VisibleDrives, { size, cursor, order }: PageReque
   if (!cursor) return sorted;
   const [date, startAt, id] = readCursor(cursor, /^([\d-]{10}) (\d{1,15}) ([\w-]+)$/);
   const beyond = sql.raw(order === "asc" ? ">" : "<");
-  return sorted.where(
-    sql<boolean>`(date, "startAt", drives.id) ${beyond} (${date}, ${Number(startAt)}, ${id})`,
-  );
+  const onward = sql<SqlBool>`(date, "startAt", drives.id) ${beyond} (${date}, ${Number(startAt)}, ${id})`;
+  // Of two bounds on the date, SQLite starts at the one that is written first, and reads all up to the other.
+  const { where: filters } = sorted.toOperationNode().where as WhereNode;
+  return sorted.clearWhere().where(onward).where(new ExpressionWrapper<Tables, "drives", SqlBool>(filters));
 }
 
-export function toDrivePage<Row extends SharedRow, Item>(
+/** What a page is sorted by. */
+export type SortKey = Pick<SharedRow, "date" | "startAt" | "id">;
+
+export function toDrivePage<Row extends SortKey, Item>(
   rows: Row[],
   size: number,
   toItem: (row: Row) => Item,

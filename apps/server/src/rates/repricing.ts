@@ -18,6 +18,7 @@ import { inBatches } from "../database/batches.ts";
 import type { Database } from "../database/tables.ts";
 import { type VisibleDrives, visibleDrives } from "../drives/visibility.ts";
 import { UserRecords } from "../records/user-records.ts";
+import { drivePages } from "../reports/pages.ts";
 import type { TeamChange } from "../teams/change-team.ts";
 
 /** The drives that repricing may touch are those that an admin may see. */
@@ -32,32 +33,34 @@ export function teamDrives(
 
 type Repriced = Awaited<ReturnType<typeof findRepriced>>;
 
+const selectPriced = (drives: VisibleDrives) =>
+  drives
+    .select(["id", "userId", "date", "startAt", "purposeId", "metres", "parkingCents", "tollCents"])
+    .select(["rateE4", "rateUnit", "provisional", "valueCents"]);
+
 /** The drives whose frozen rate is not the one now in force on their date, with the rate and value they would get. */
 export async function findRepriced(drives: VisibleDrives, book: RateBook) {
   const purposes = indexPurposes([book]);
-  const rows = await drives
-    .select(["id", "userId", "date", "purposeId", "metres", "parkingCents", "tollCents"])
-    .select(["rateE4", "rateUnit", "provisional", "valueCents"])
-    .orderBy("date")
-    .orderBy("startAt")
-    .orderBy("id")
-    .orderBy("userId")
-    .execute();
-  return rows.flatMap(({ id, userId, rateE4: e4, rateUnit: unit, ...row }) => {
-    const entry = purposes.get(row.purposeId ?? "");
-    const rate: FrozenRate | null = entry ? freezeRate(entry, row.date) : null;
-    if (!entry || !rate) return [];
-    if (rate.e4 === e4 && rate.unit === unit && rate.provisional === (row.provisional === 1)) return [];
-    return {
-      id,
-      userId,
-      purpose: entry.purpose.name,
-      fromRate: e4 === null || unit === null ? null : describeRate({ e4, unit }),
-      rate,
-      before: row.valueCents ?? cents(0),
-      after: sumCents([mileageCents(row.metres, rate, rate.currency), row.parkingCents, row.tollCents]),
-    };
-  });
+  const repriced = [];
+  for await (const rows of drivePages(drives, selectPriced)) {
+    for (const row of rows) {
+      const { id, userId, rateE4: e4, rateUnit: unit } = row;
+      const entry = purposes.get(row.purposeId ?? "");
+      const rate: FrozenRate | null = entry ? freezeRate(entry, row.date) : null;
+      if (!entry || !rate) continue;
+      if (rate.e4 === e4 && rate.unit === unit && rate.provisional === (row.provisional === 1)) continue;
+      repriced.push({
+        id,
+        userId,
+        purpose: entry.purpose.name,
+        fromRate: e4 === null || unit === null ? null : describeRate({ e4, unit }),
+        rate,
+        before: row.valueCents ?? cents(0),
+        after: sumCents([mileageCents(row.metres, rate, rate.currency), row.parkingCents, row.tollCents]),
+      });
+    }
+  }
+  return repriced;
 }
 
 function totalsOf(drives: Repriced, currency: string): RepricingTotals {

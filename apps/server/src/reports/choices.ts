@@ -1,7 +1,11 @@
 import type { Named, ReportChoices } from "@team-mileage/domain";
 import type { Database } from "../database/tables.ts";
+import { DRIVE_NAMES } from "../drives/shared-drives.ts";
 import type { Scope } from "./scope.ts";
-import { byName, summarize } from "./totals.ts";
+import { byName } from "./totals.ts";
+
+const onceEach = <Item extends Named>(items: Item[]) =>
+  [...new Map(items.map((item) => [item.id, item])).values()].sort(byName);
 
 function formerTeams(db: Database, userId: string): Promise<Named[]> {
   return db
@@ -10,26 +14,34 @@ function formerTeams(db: Database, userId: string): Promise<Named[]> {
     .select(["teams.id", "teams.name"])
     .where("memberships.userId", "=", userId)
     .where("leftAt", "is not", null)
-    .where("teams.id", "in", db.selectFrom("drives").select("sharedTeamId").where("userId", "=", userId))
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom("drives")
+          .select("drives.id")
+          .where("drives.userId", "=", userId)
+          .whereRef("sharedTeamId", "=", "teams.id"),
+      ),
+    )
     .execute();
 }
 
 /** Read off the drives themselves, so a vehicle that is only driven privately is never named to an admin. */
-export async function reportChoices(
-  db: Database,
-  userId: string,
-  { drives, team }: Scope,
-): Promise<ReportChoices> {
-  const { byMember, byVehicle } = await summarize(db, drives, team);
-  const purposes = await db
-    .selectFrom("purposes")
-    .select(["id", "name"])
-    .where("id", "in", drives.select("purposeId").distinct())
+export async function reportChoices(db: Database, userId: string, { drives }: Scope): Promise<ReportChoices> {
+  const rows = await db
+    .selectFrom(drives.select(["userId", "vehicleId", "purposeId"]).distinct().as("drives"))
+    .selectAll()
+    .select(DRIVE_NAMES)
     .execute();
+  const members = onceEach(rows.map((row) => ({ id: row.userId, name: row.member ?? "" })));
+  const ofMember = Map.groupBy(rows, (row) => row.userId);
   return {
-    members: byMember.map(({ id, name }) => ({ id, name })),
-    vehicles: byVehicle.map(({ id, name, userId }) => ({ id, name, userId })),
-    purposes: purposes.sort(byName),
-    formerTeams: (await formerTeams(db, userId)).sort(byName),
+    members,
+    vehicles: members.flatMap(({ id }) =>
+      onceEach(
+        (ofMember.get(id) ?? []).map((row) => ({ id: row.vehicleId, name: row.vehicle ?? "", userId: id })),
+      ),
+    ),
+    purposes: onceEach(rows.flatMap(({ purposeId: id, purpose: name }) => (id && name ? { id, name } : []))),
+    formerTeams: onceEach(await formerTeams(db, userId)),
   };
 }

@@ -1,15 +1,17 @@
 import { setImmediate } from "node:timers/promises";
-import { pageOf, type SharedRow, selectShared, toDrivePage } from "../drives/shared-drives.ts";
-import type { Scope } from "./scope.ts";
+import { pageOf, type SortKey, toDrivePage } from "../drives/shared-drives.ts";
+import type { VisibleDrives } from "../drives/visibility.ts";
 
 /** A few milliseconds of work. At twice this, pages outlive V8's young generation and a long export takes 120 MB more. */
 const ROWS_PER_PAGE = 500;
 
 /** Every drive, oldest first, a page at a time. Nothing is held open in the database between pages. */
-export async function* drivePages({ drives, onward }: Scope): AsyncGenerator<SharedRow[]> {
+export async function* drivePages<Row extends SortKey>(
+  drives: VisibleDrives,
+  select: (page: VisibleDrives) => { execute(): Promise<Row[]> },
+): AsyncGenerator<Row[]> {
   for (let cursor: string | undefined; ; ) {
-    const page = pageOf(cursor ? onward : drives, { size: ROWS_PER_PAGE, cursor, order: "asc" });
-    const rows = await selectShared(page).execute();
+    const rows = await select(pageOf(drives, { size: ROWS_PER_PAGE, cursor, order: "asc" })).execute();
     const { items, next } = toDrivePage(rows, ROWS_PER_PAGE, (row) => row);
     yield items;
     if (!next) return;

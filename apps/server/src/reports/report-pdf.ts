@@ -39,7 +39,7 @@ async function isTooLong({ drives }: Scope): Promise<boolean> {
 async function allRows(scope: Scope): Promise<SharedRow[]> {
   // A drive whose date is edited between two pages can be in both.
   const rows = new Map<string, SharedRow>();
-  for await (const page of drivePages(scope))
+  for await (const page of drivePages(scope.drives, selectShared))
     for (const row of page) rows.set(`${row.userId} ${row.id}`, row);
   return [...rows.values()];
 }

@@ -6,8 +6,6 @@ import { type Viewer, type VisibleDrives, visibleDrives } from "../drives/visibi
 /** What one report is about: the drives, the filter that chose them, and whose name and money they are in. */
 export interface Scope {
   drives: VisibleDrives;
-  /** The same with no first date, for reading on from a cursor. Given both bounds, SQLite starts at the date. */
-  onward: VisibleDrives;
   filter: ReportFilter;
   team: Pick<Team, "name" | "unit" | "currency">;
 }
@@ -15,7 +13,6 @@ export interface Scope {
 export const chooseDrives = (db: Database, viewer: Viewer, filter: ReportFilter) => ({
   filter,
   drives: visibleDrives(db, viewer, filter),
-  onward: visibleDrives(db, viewer, { ...filter, from: undefined }),
 });
 
 /** A former team's drives are in that team's currency, and in the unit that the viewer uses now. */
