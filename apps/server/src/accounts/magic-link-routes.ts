@@ -10,7 +10,6 @@ import {
   normalizeEmail,
   Problem,
 } from "@team-mileage/domain";
-import Bowser from "bowser";
 import type { Context } from "../context.ts";
 import { type Api, PUBLIC } from "../http/api.ts";
 import { screenUrl } from "../http/public-url.ts";
@@ -25,7 +24,8 @@ import { throttle } from "./throttle.ts";
 const CODE_DIGITS = 8;
 
 /** "Safari on iOS". Only names that the parser knows get through, since the asker writes the header. */
-function describeDevice(userAgent = ""): string {
+async function describeDevice(userAgent = ""): Promise<string> {
+  const { default: Bowser } = await import("bowser");
   const { browser, os } = Bowser.parse(userAgent.slice(0, 300) || "-");
   const isBrowser = Object.values(Bowser.BROWSER_MAP).includes(browser.name ?? "");
   return [isBrowser ? browser.name : "an app", os.name].filter(Boolean).join(" on ");
@@ -58,7 +58,7 @@ export function magicLinkRoutes(app: Api, context: Context, sessions: Sessions) 
       await throttle(context, "mail", { ip, account: email }).spend();
       const request: LinkRequest = { secret: newSecret(), matchWord: readableCode(4) };
       const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, "0");
-      const device = describeDevice(headers["user-agent"]);
+      const device = await describeDevice(headers["user-agent"]);
       const token = await links.add({
         kind: "sign-in",
         email,

@@ -31,19 +31,14 @@ function outcomeOf({ code, command, response = "", responseCode }: NodemailerErr
   return { result: "unreachable", detail: `The relay could not be reached. ${cause}` };
 }
 
-/**
- * Sends one message to one address, so that recipients don't see each other and each answer is about one of them.
- * It adds a plugin to the relay: open a new one for each message.
- */
+/** Sends one message to one address, so that recipients don't see each other and each answer is about one of them. */
 export async function deliver(relay: Relay, address: string, message: SendMailOptions): Promise<Outcome> {
-  // An error looks the same before and after the message, which is read only once the relay has asked for it.
+  // An error looks the same before and after the message.
   let went = false;
-  relay.use("stream", (mail, done) => {
-    mail.message.processFunc((stream) => stream.once("end", () => (went = true)));
-    done();
-  });
   try {
-    await relay.sendMail({ ...message, to: { name: "", address } });
+    await relay.sendMail({ ...message, to: { name: "", address } }, () => {
+      went = true;
+    });
     return { result: "accepted", detail: null };
   } catch (error) {
     return outcomeOf(error as NodemailerError, went);
