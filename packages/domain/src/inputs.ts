@@ -7,7 +7,7 @@ import { Problem } from "./problem.ts";
 import { quickCheck } from "./quick-check.ts";
 import { fitsLength } from "./text.ts";
 import { isLocalDate, parseInstant } from "./time/calendar.ts";
-import { isTimeZone } from "./time/zones.ts";
+import { timeZoneNames } from "./time/zones.ts";
 
 const count = (amount: number) => amount.toLocaleString("en-US");
 
@@ -65,8 +65,17 @@ export const clockTimeInput = (label: string) =>
   string()
     .label(label)
     .matches(/^([01]\d|2[0-3]):[0-5]\d$/, `${label} must be a time such as 09:00.`);
+
+let zoneNames: Set<string> | undefined;
+
+/** As spelt: the zone data forgives "europe/berlin", but no country is found for it, and so no currency. */
+function isZoneName(name: string): boolean {
+  zoneNames ??= new Set(timeZoneNames());
+  return zoneNames.has(name);
+}
+
 export const timeZoneInput = () =>
-  checkedString("Time zone", "must be a name such as America/Denver", isTimeZone);
+  checkedString("Time zone", "must be a name such as America/Denver", isZoneName);
 export const currencyInput = () =>
   checkedString(
     "Currency",

@@ -23,6 +23,7 @@ test.each([
   ["endAt", { endAt: "9999-03-10T15:59:59Z" }],
   ["timeZone", { timeZone: "Mars/Olympus" }],
   ["timeZone", { timeZone: "constructor" }],
+  ["timeZone", { timeZone: "europe_berlin" }],
   ["notes", { notes: "x".repeat(501) }],
   ["notes", { notes: "a\u0000b" }],
   ["startAddress", { startAddress: 5 }],
@@ -132,3 +133,12 @@ test("a drive can come with its source, route and no end, and a purpose alone le
   await driver.patch(path, { endAt: "2026-03-10T17:00:00Z" });
   expect((await driver.patch(path, { endAt: null })).endAt).toBe(drive.startAt);
 });
+
+test.each([0, -1, 10.0001, "0.12345", "0,70"])(
+  "a rate of %j gets a 400 that names it, and is not stored",
+  async (ratePerUnit) => {
+    const reply = await careless.request("POST", "/purposes", { name: "Delivery", ratePerUnit });
+    expect(reply.body).toMatchObject({ status: 400, field: "ratePerUnit" });
+    expect((await careless.get("/purposes")).items).toHaveLength(2);
+  },
+);

@@ -85,3 +85,16 @@ test.each(PATHS)("%s tells a stranger nothing of a team that they name", async (
   const stranger = await server.signUp("Team admin", { timeZone: "Europe/Berlin" });
   expect(await stranger.get(`${path}team=${admin.session.user.teamId}`)).toEqual(await stranger.get(path));
 });
+
+test("a drive has the same distance in the reports of its day, its week and its year", async () => {
+  const driver = await server.signUp();
+  await driver.addDrive({ purposeId: await driver.purposeId(), distance: "12.345" });
+  for (const [from, to] of [
+    ["2026-03-10", "2026-03-10"],
+    ["2026-03-09", "2026-03-15"],
+    ["2026-01-01", "2026-12-31"],
+  ]) {
+    const report = await driver.get(`/reports?from=${from}&to=${to}`);
+    expect(report).toMatchObject({ totals: { distance: "12.35" }, items: [{ distance: "12.35" }] });
+  }
+});

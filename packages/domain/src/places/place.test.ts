@@ -27,3 +27,20 @@ test.each([
 ])("a private favorite's address %s", (_, place, point, label) => {
   expect(sharedLabel(place, 0, [{ ...home, point }])).toBe(label);
 });
+
+test.each([
+  "40.01500, -105.27000",
+  "N 40.015 W 105.270",
+  "lat: 40.015, lng: -105.270",
+  "47,3769; 8,5417",
+  `40°00'54.0"N 105°16'12.0"W`,
+])("a position written as %s is not shared", (address) => {
+  expect(sharedLabel(placeAt(address), 0, [])).toBe("Unnamed place");
+});
+
+test.each(["Suite 4,1200 Main St", "Km 12.500, Ruta 9", "Rua 1° de Maio 45"])(
+  "%s is an address",
+  (address) => {
+    expect(sharedLabel(placeAt(address), 0, [])).toBe(address);
+  },
+);

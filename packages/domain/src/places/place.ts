@@ -14,7 +14,8 @@ export interface Place {
 
 export const UNNAMED_PLACE = "Unnamed place";
 const PRIVATE_PLACE = "Private place";
-const COORDINATES = /-?\d{1,3}\.\d{3,}\s*°?\s*[NS]?[\s,;]+-?\d{1,3}\.\d{3,}/i;
+/** Two numbers to three decimals or more with little between them, or degrees and minutes. */
+const COORDINATES = /\d[.,]\d{3,}\D{1,16}\d{1,3}[.,]\d{3}|\d\s*°\s*\d[\d.]*\s*['′’]/;
 
 /** A geocoder can put an address this far from where the car was parked. */
 const SAME_STREET_M = 1_000;
