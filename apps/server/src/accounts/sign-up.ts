@@ -18,12 +18,12 @@ async function checkFirstTeam(trx: Database): Promise<void> {
 
 /** Makes a user with a vehicle, as the admin of a new team or a driver in an inviting one. Gives the user's id. */
 export async function signUp(
-  context: Pick<Context, "db" | "now" | "config">,
+  context: Pick<Context, "db" | "now" | "config" | "events">,
   form: Newcomer,
   login: Pick<UserRow, "email" | "passwordHash" | "emailProvenAt">,
   ip: string,
 ) {
-  const { db, now, config } = context;
+  const { db, now, config, events } = context;
   const team = form.team ?? (await findInvitingTeam(context, form.inviteCode ?? "", { ip }));
   const id = randomUUID();
   await db.transaction().execute(async (trx) => {
@@ -62,5 +62,6 @@ export async function signUp(
     records.put({ kind: "preferences", id: PREFERENCES_ID, fields: preferences, stamps: {} }, cause);
     await records.save();
   });
+  if ("inviteCode" in team) events.emit("reportChanged", { teamId: team.id, userId: id });
   return id;
 }

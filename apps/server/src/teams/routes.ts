@@ -92,7 +92,7 @@ export function teamRoutes(app: Api, context: Context) {
         await endMembership(trx, user, { at: now(), actorId: user.id, action: "left" });
         await addInvitedDriver(trx, user.id, team, now());
       });
-      events.emit("reportChanged", { teamId: user.teamId, userId: user.id });
+      for (const teamId of [user.teamId, team.id]) events.emit("reportChanged", { teamId, userId: user.id });
       return teamAfterChange(actor);
     },
   );

@@ -180,3 +180,14 @@ test("a toggle keeps the time it was switched on, and recipients are checked", a
     );
   }
 });
+
+test("a team's open screens hear of a newcomer, who signs up or moves there", async () => {
+  const [admin, mover] = [await server.signUp(), await server.signUp()];
+  const heard: unknown[] = [];
+  server.context.events.on("reportChanged", ({ teamId, userId }) => {
+    if (teamId === admin.session.user.teamId) heard.push(userId);
+  });
+  const newcomer = await admin.invite();
+  await join(mover, admin);
+  expect(heard).toEqual([newcomer.id, mover.id]);
+});
