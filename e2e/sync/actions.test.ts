@@ -224,3 +224,11 @@ describe("an import", () => {
     expect((await totals()).drives).toBe(1);
   });
 });
+
+test("a recorded track of 10.00 mi at 0.70 is 7.00, with no road factor, on the phone and the server", async () => {
+  const { phone, totals } = await signedIn(server);
+  const id = await phone.add({ ...recorded(10, "2026-03-10T16:00:00Z"), classification: phone.business });
+  expect(phone.log.drive(id)!.valueCents).toBe(700);
+  await phone.sync();
+  expect(await totals()).toMatchObject({ distance: "10.00", value: "7.00" });
+});

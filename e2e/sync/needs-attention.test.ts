@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from "@team-mileage/domain";
+import { cents, DAY_MS, HOUR_MS } from "@team-mileage/domain";
 import { miles } from "@team-mileage/domain/testing";
 import { expect, test } from "vitest";
 import { Device, newDrive, personal, recorded, signedIn, typed, useServer } from "./device.ts";
@@ -104,4 +104,37 @@ test("a merge of a drive changed elsewhere is refused, and what was built on it 
   ]);
   await phone.log.discard({ kind: "drive", id: first });
   expect(phone.now.needsAttention).toEqual([]);
+});
+
+test("a distance typed offline over a drive since split elsewhere is not paid on top of the second part", async () => {
+  const { user, phone, totals } = await signedIn(server);
+  const id = await phone.add({ ...recorded(20, "2026-03-10T16:00:00Z", 2), classification: phone.business });
+  await phone.sync();
+  const tablet = await Device.of(server, user);
+  await phone.log.splitDrive(id, 0);
+  await phone.sync();
+  server.clock.advance(60_000);
+  await tablet.log.editDrive(id, { notes: "Two calls" });
+  await tablet.log.editDrive(id, typed(21));
+  await tablet.sync();
+  expect(tablet.log.drive(id)!.problem!.message).toMatch(/merged or split/);
+  expect(await totals()).toMatchObject({ distance: "20.00", value: "14.00" });
+
+  await tablet.log.editDrive(id, typed(11));
+  await tablet.sync();
+  expect(tablet.now.needsAttention).toEqual([]);
+  expect(await user.get(`/drives/${id}`)).toMatchObject({ distance: "11.00", notes: "Two calls" });
+});
+
+test("a toll added offline to a drive since merged into another is not lost in silence", async () => {
+  const { user, phone } = await signedIn(server);
+  const ids = [await phone.add(), await phone.add(recorded(8, "2026-03-10T17:00:00Z"))];
+  await phone.sync();
+  const tablet = await Device.of(server, user);
+  await phone.log.mergeDrives(ids);
+  await phone.sync();
+  server.clock.advance(60_000);
+  await tablet.log.editDrive(ids[1]!, { tollCents: cents(450) });
+  await tablet.sync();
+  expect(tablet.now.needsAttention).toMatchObject([{ id: ids[1], problem: { code: "conflict" } }]);
 });

@@ -1,7 +1,9 @@
 import {
   type Change,
   type DriveRecord,
+  type EditOp,
   type HistoryAction,
+  isShared,
   knewOf,
   mergeEdit,
   NOT_VALUED,
@@ -10,6 +12,7 @@ import {
   type OwnedRecord,
   Problem,
   type ResendOp,
+  SHARED_OUT,
   type Stamp,
   type WriteOp,
 } from "@team-mileage/domain";
@@ -29,8 +32,9 @@ const ACTIONS = { create: "created", edit: "edited", resend: "resent" } as const
 /** Checks, merges and prices a change. It puts every record of the change, or throws a Problem and puts none. */
 export function applyChange(writer: Writer, change: Applied, stamp: Stamp): void {
   checkSpan(writer, change, stamp);
+  const marked = change.ops.length > 1 ? { ...stamp, regrouped: true } : stamp;
   const outcomes = change.ops.map((op) => ({
-    record: op.type === "resend" ? resend(writer, op) : applyOp(writer, op, change, stamp),
+    record: op.type === "resend" ? resend(writer, op) : applyOp(writer, op, change, marked),
     action: change.intent ?? ACTIONS[op.type],
   }));
   for (const { record, action } of outcomes) {
@@ -70,6 +74,31 @@ function checkSpan({ records }: Writer, { intent, ops }: Applied, stamp: Stamp):
   }
 }
 
+/**
+ * A figure typed over a drive that another device has since merged or split is one for other miles, so taking
+ * it would pay some twice or not at all. An edit that takes the drive out of the team's sight is never held up.
+ */
+function checkNotRegrouped(
+  before: DriveRecord,
+  after: DriveRecord,
+  { seen }: EditOp,
+  won: object,
+  { by }: Stamp,
+): void {
+  if (isShared(before.fields) && !isShared(after.fields)) return;
+  const figures = SHARED_OUT.filter((field) => field in won);
+  const missed = (field: string) => {
+    const held = before.stamps[field];
+    return held?.regrouped && !knewOf(held, by, seen[field]);
+  };
+  if (figures.length > 0 && [...figures, "deletedAt"].some(missed)) {
+    throw new Problem(
+      "conflict",
+      "This drive was merged or split on another device. Check its distance and fees.",
+    );
+  }
+}
+
 /** The record after a create or an edit. Null if that changes nothing. */
 function applyOp(writer: Writer, op: WriteOp, { intent }: Applied, stamp: Stamp): OwnedRecord | null {
   const current = writer.records.get(op.kind, op.id);
@@ -89,6 +118,7 @@ function applyOp(writer: Writer, op: WriteOp, { intent }: Applied, stamp: Stamp)
   const record = { ...current, fields, stamps } as OwnedRecord;
   checkRecord(writer, record, won);
   if (record.kind !== "drive") return record;
+  checkNotRegrouped(current as DriveRecord, record, op, won, stamp);
   return priceDrive(writer, record, stamp.at, intent === "undo" ? record.valuation.previousRate : null);
 }
 
@@ -102,8 +132,8 @@ function resend(writer: Writer, { record: copy }: ResendOp): OwnedRecord | null 
 
   const taken = Object.fromEntries(lackingOf(copy.fields));
   const stamps = { ...current?.stamps };
-  for (const [field, { at, by }] of lackingOf<Stamp>(copy.stamps))
-    stamps[field] = { at: Math.min(at, writer.now), by };
+  for (const [field, stamp] of lackingOf<Stamp>(copy.stamps))
+    stamps[field] = { ...stamp, at: Math.min(stamp.at, writer.now) };
   const fields = current ? { ...current.fields, ...taken } : taken;
   const record = { kind: copy.kind, id: copy.id, fields, stamps } as unknown as OwnedRecord;
   checkRecord(writer, record, taken);

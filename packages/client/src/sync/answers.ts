@@ -1,4 +1,10 @@
-import type { Change, ChangeAnswer, Op, ProblemDetail } from "@team-mileage/domain";
+import {
+  type Change,
+  type ChangeAnswer,
+  type Op,
+  type ProblemDetail,
+  SHARED_OUT,
+} from "@team-mileage/domain";
 import type { Ledger } from "../logbook/ledger.ts";
 import { type Pending, type Queued, type Row, spansRecords, targetOf } from "../logbook/row.ts";
 
@@ -29,9 +35,7 @@ function accept(ledger: Ledger, change: Queued): void {
 /** Whether a later change took its figures from a merge or split. Hiding a drive never has to wait for one. */
 function buildsOn(later: Pending, regrouping: Pending): boolean {
   if (spansRecords(later) || regrouping.op.type === "create") return true;
-  return ["distance", "parkingCents", "tollCents"].some(
-    (field) => sets(later, field) && sets(regrouping, field),
-  );
+  return SHARED_OUT.some((field) => sets(later, field) && sets(regrouping, field));
 }
 
 /** What builds on a refused merge or split falls with it, or the same miles could be paid twice. */

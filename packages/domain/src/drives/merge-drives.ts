@@ -7,6 +7,9 @@ import type { Basis, Distance, DriveFields, Route, Stop } from "./drive.ts";
 
 type Mergeable = Pick<DriveRecord, "id" | "fields" | "valuation">;
 
+/** The paid figures that a merge or split moves between drives. */
+export const SHARED_OUT = ["distance", "parkingCents", "tollCents"] as const satisfies (keyof DriveFields)[];
+
 /** A sum is only as well founded as its weakest part. */
 const WEAKEST_FIRST: Basis[] = ["edited", "typed", "estimated", "imported", "routed", "recorded"];
 

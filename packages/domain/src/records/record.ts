@@ -18,6 +18,8 @@ export const KINDS = ["preferences", "vehicle", "favorite", "drive"] as const sa
 export interface Stamp {
   at: number;
   by: string;
+  /** The edit was a merge or a split, or the undo of one. */
+  regrouped?: boolean;
 }
 /** A field with no stamp has not been edited since its record was made. */
 export type Stamps = Record<string, Stamp>;

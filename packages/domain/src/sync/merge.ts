@@ -63,7 +63,7 @@ export function mergeEdit<Fields extends object>(
       if (stamp.at <= held.at + uncovering * REQUEST_DELAY_MS) continue;
     }
     won[field] = edit.fields[field];
-    stamps[field] = held && held.at >= stamp.at ? { at: held.at + 1, by: stamp.by } : stamp;
+    stamps[field] = held && held.at >= stamp.at ? { ...stamp, at: held.at + 1 } : stamp;
   }
   return { fields: { ...record.fields, ...won }, stamps, won };
 }

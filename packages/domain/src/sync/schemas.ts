@@ -142,7 +142,7 @@ function opSchemas(kind: Kind) {
     Object.fromEntries(Object.entries(fields).map(([name, field]) => [name, schema(field)]));
   const identity = { kind: string().required(), id: idInput().required() };
   const all = exactObject(perField((field) => field.defined())).required();
-  const stamp = exactObject({ at: instant().required(), by: idInput().required() });
+  const stamp = exactObject({ at: instant().required(), by: idInput().required(), regrouped: boolean() });
   const valuation = exactObject({
     teamId: idInput().nullable().defined(),
     rate: frozenRate,
