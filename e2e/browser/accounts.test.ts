@@ -1,13 +1,11 @@
 import { startMailCatcher, TestUser } from "@team-mileage/server/testing";
-import type { Page } from "playwright-core";
 import { afterAll, expect, test } from "vitest";
+import { press } from "../support/controls.ts";
 import { expectAccessible, screenshot, signIn, useApp } from "../support/index.ts";
 
 const relay = await startMailCatcher();
 afterAll(relay.stop);
 const { server, open } = await useApp({ SMTP_URL: relay.url });
-
-const press = (page: Page, name: string) => page.getByRole("button", { name, exact: true }).click();
 
 async function askForMail(email: string, button: string) {
   const page = await open("sign-in");

@@ -2,11 +2,10 @@ import { trace, traceCsv } from "@team-mileage/detection/testing";
 import type { Page } from "playwright-core";
 import { expect, test } from "vitest";
 import writeWorkbook from "write-excel-file/node";
+import { eventually, press } from "../support/controls.ts";
 import { expectAccessible, screenshot, useApp } from "../support/index.ts";
 
 const { server, open } = await useApp();
-
-const press = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true }).click();
 
 async function choose(page: Page, button: string, name: string, content: string | Buffer) {
   const chooser = page.waitForEvent("filechooser");
@@ -113,7 +112,7 @@ test("a driver maps a spreadsheet's columns, is asked what it leaves open, and i
   await page.getByText('Line 4: "03/04/2026" could have the month or the day first. Pick one.').waitFor();
   await expectAccessible(page);
   await screenshot(page, "import-questions");
-  for (const name of ["Day first", "Kilometres", "Business"]) await page.getByRole("radio", { name }).click();
+  for (const name of ["Day first", "Kilometers", "Business"]) await page.getByRole("radio", { name }).click();
   await press(page, "Preview");
 
   await page.getByRole("radio", { name: "Share as already reimbursed", checked: true }).waitFor();
@@ -125,6 +124,11 @@ test("a driver maps a spreadsheet's columns, is asked what it leaves open, and i
   expect((await admin.get("/reports")).items).toMatchObject([
     { date: "2026-04-03", purpose: "Business", notes: "Purpose: Audit", basis: "imported" },
   ]);
+
+  await press(page, "See the drives");
+  await press(page, /^Depot Mill/);
+  await page.getByRole("switch", { name: "Already paid", checked: true }).click();
+  await eventually(async () => (await driver.get("/drives")).items).toMatchObject([{ reimbursed: false }]);
 });
 
 test("a Timeline's drives come in unclassified, with their ends named by town", async () => {

@@ -1,11 +1,10 @@
 import { TestUser } from "@team-mileage/server/testing";
 import type { Page } from "playwright-core";
 import { expect, test } from "vitest";
+import { press } from "../support/controls.ts";
 import { expectAccessible, screenshot, signIn, useApp } from "../support/index.ts";
 
 const { server, open } = await useApp();
-
-const press = (page: Page, name: string) => page.getByRole("button", { name, exact: true }).click();
 
 async function createAccount(page: Page, name: string, email: string) {
   await page.getByRole("textbox", { name: "Your name" }).fill(name);

@@ -36,7 +36,7 @@ export function Ends(props: EndsProps) {
           <View style={[styles.link, first && styles.drawn]} />
         </View>
         <View style={styles.words}>
-          <View style={styles.name}>
+          <View style={[styles.name, !!detail && styles.withDetail]}>
             <Text strong={strong} numberOfLines={2}>
               {name}
             </Text>
@@ -80,4 +80,5 @@ const useStyles = themedStyles((colors) => ({
   square: { width: 10, height: 10, backgroundColor: colors.route },
   words: { flex: 1, flexDirection: "row", alignItems: "center", gap: space.sm },
   name: { flexShrink: 1, paddingVertical: 2 },
+  withDetail: { paddingVertical: space.sm },
 }));

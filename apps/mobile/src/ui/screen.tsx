@@ -48,7 +48,7 @@ export function Screen({ title, actions, width = "form", scroll = true, footer, 
       <View style={[styles.fill, clear]}>
         <View style={[column, styles.header]}>
           {onBack && <IconButton label="Back" icon={ArrowLeft} onPress={onBack} style={styles.back} />}
-          <Text variant="title" level={1} style={styles.title}>
+          <Text variant="title" level={1} style={[styles.title, onBack && styles.besideBack]}>
             {title}
           </Text>
           {actions}
@@ -90,7 +90,9 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.sm,
   },
   back: { marginLeft: -space.md },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  title: { flexGrow: 1, flexShrink: 1 },
+  // A long title wraps within its own box, and stays on the arrow's line.
+  besideBack: { flexBasis: 120 },
   content: { gap: space.xl, paddingTop: space.xs, paddingBottom: space.xxl },
   footer: { backgroundColor: colors.surface, borderTopColor: colors.rule, borderTopWidth: 1 },
   actions: { gap: space.sm, paddingVertical: space.md },

@@ -51,7 +51,7 @@ export function SignInForm({ email, children }: SignInFormProps) {
       <FormText form={form} name="password" {...PASSWORD_FIELD} returnKeyType="go" />
       <FormSubmit form={form} label="Sign in" />
       {notice && <Banner {...notice} />}
-      <Stack row wrap gap="none" justify="space-between">
+      <Stack row wrap gap="none" justify={hasMail ? "space-between" : "center"}>
         {hasMail && (
           <Button
             kind="link"

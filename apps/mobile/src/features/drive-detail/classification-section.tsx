@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { useSnapshot } from "../../data";
-import { OptionSheet, Row, Segmented, Stack } from "../../ui";
+import { OptionSheet, Row, Segmented, Stack, Toggle, toastError } from "../../ui";
 import { PurposeSheet } from "../drives/purpose-sheet";
 import { useClassify } from "../drives/use-classify";
 import { KIND_OPTIONS } from "../manual-drive/drive-fields";
 import { personalAs } from "../manual-drive/manual-drive";
-import type { DriveProps } from "./use-drive-edit";
+import { type DriveProps, useDriveEdit } from "./use-drive-edit";
 import { ValueCard } from "./value-card";
 
 const STATUS_OPTIONS = [
@@ -41,6 +41,7 @@ export function ClassificationSection({ drive }: DriveProps) {
             value={purposes.get(now.purposeId)?.purpose.name}
             onPress={() => setChoosing("purpose")}
           />
+          {(drive.origin.source === "import" || drive.reimbursed) && <AlreadyPaid drive={drive} />}
         </View>
       )}
       {kind && kind !== "notDriving" && (
@@ -68,5 +69,21 @@ export function ClassificationSection({ drive }: DriveProps) {
         />
       )}
     </Stack>
+  );
+}
+
+/** An import gives all its drives the same answer, and some may differ. */
+function AlreadyPaid({ drive }: DriveProps) {
+  const edit = useDriveEdit(drive);
+  const change = (reimbursed: boolean) =>
+    edit({ reimbursed }, reimbursed ? "Marked as already paid." : "No longer marked as paid.").catch(
+      toastError,
+    );
+  return (
+    <Row
+      title="Already paid"
+      detail="Keeps it out of statements and your tax deduction"
+      trailing={<Toggle label="Already paid" value={drive.reimbursed} onChange={change} />}
+    />
   );
 }

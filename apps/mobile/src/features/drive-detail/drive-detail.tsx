@@ -1,6 +1,7 @@
 import X from "lucide-react-native/icons/x";
 import { useDrive, useSnapshot, useSyncStatus } from "../../data";
-import { dateText, EmptyState, IconButton, Loading, Stack, Text } from "../../ui";
+import { EmptyState, IconButton, Loading, Stack, Text } from "../../ui";
+import { dayName } from "../drives/day-name";
 import { ClassificationSection } from "./classification-section";
 import { DeletedDrive } from "./deleted-drive";
 import { DriveActions } from "./drive-actions";
@@ -18,7 +19,7 @@ interface DriveDetailProps {
 
 export function useDriveTitle(id: string): string {
   const drive = useDrive(id);
-  return drive ? dateText(drive.date, "day") : "Drive";
+  return drive ? dayName(drive.date) : "Drive";
 }
 
 /** A drive beside the list, under a heading of its own. It does not scroll by itself. */

@@ -19,7 +19,7 @@ import { DistanceSheet, FeesSheet, NotesSheet, TimesSheet } from "./edit-sheets"
 import { type DriveProps, useDriveEdit } from "./use-drive-edit";
 
 const BASES: Record<Basis, string> = {
-  recorded: "Recorded by your phone",
+  recorded: "Recorded by GPS",
   routed: "Routed along roads",
   estimated: "Estimated from a straight line",
   typed: "Typed by you",

@@ -18,14 +18,17 @@ const WHEN_ADDED: HistoryField[] = ["status", "distance", "value"];
 
 /** An entry's changes, a line each, with their figures in the device's locale. */
 export function changeLines({ action, changes }: HistoryEntry, drive: Drive, teamCurrency: string): string[] {
+  const currency = drive.rate?.currency ?? teamCurrency;
   function shown(field: HistoryField, value: string | null) {
     if (value === null) return null;
     if (field === "date") return dateText(value);
     if (field === "startAt" || field === "endAt") return timeText(Date.parse(value), drive.times.timeZone);
     if (field === "distance" || field === "rate")
-      return value.replace(/^[\d.]+/, (figure) => numberText(figure));
+      return value.replace(/^[\d.]+/, (figure) =>
+        numberText(figure, field === "rate" ? currency : undefined),
+      );
     const isMoney = field === "parkingFee" || field === "tollFee" || field === "value";
-    return isMoney ? moneyText(value, drive.rate?.currency ?? teamCurrency) : value;
+    return isMoney ? moneyText(value, currency) : value;
   }
   return changes
     .filter(({ field }) => action !== "created" || WHEN_ADDED.includes(field))

@@ -4,7 +4,7 @@ import type { DriveProps } from "./use-drive-edit";
 
 /** A business drive's value, and the sum that gives it. */
 export function ValueCard({ drive }: DriveProps) {
-  const { rate, valueCents, distance, parkingCents, tollCents, reimbursed } = drive;
+  const { rate, valueCents, distance, parkingCents, tollCents } = drive;
   if (!rate || valueCents === null) {
     return (
       <Card>
@@ -27,10 +27,7 @@ export function ValueCard({ drive }: DriveProps) {
         <Text variant="figure" color="business">
           {moneyText(valueCents, currency)}
         </Text>
-        <Stack row wrap gap="sm">
-          {rate.provisional && <Key tone="warning" label="Provisional" />}
-          {reimbursed && <Key label="Already paid" />}
-        </Stack>
+        {rate.provisional && <Key tone="warning" label="Provisional" />}
       </Stack>
       <Stack gap="xs">
         {line(

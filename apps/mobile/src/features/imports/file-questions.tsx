@@ -15,7 +15,7 @@ const ASKED: Record<Question["about"], { label: string; options: Option[] }> = {
     label: "Distances are in",
     options: [
       { value: "mi", label: "Miles" },
-      { value: "km", label: "Kilometres" },
+      { value: "km", label: "Kilometers" },
     ],
   },
   decimalMark: {

@@ -35,7 +35,7 @@ export function RepeatSheet({ onChoose, onClose }: { onChoose(drive: Drive): voi
           <Row
             key={key}
             title={`${from} to ${to}`}
-            detail={`${countText(count, "time")} · last on ${dateText(latest.date, "dayMonth")}`}
+            detail={`${countText(count, "time")} · last on ${dateText(latest.date)}`}
             value={distanceText(latest.distance.metres, unit)}
             onPress={() => onChoose(latest)}
           />

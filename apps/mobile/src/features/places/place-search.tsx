@@ -17,7 +17,7 @@ const SOURCES = {
   favorite: { icon: Star, word: "Favorite" },
   recent: { icon: Clock, word: "Recent" },
   geocoder: { icon: MapPin, word: "Address" },
-  town: { icon: Building, word: "At the town's centre" },
+  town: { icon: Building, word: "Town center" },
   coordinates: { icon: Crosshair, word: "Position" },
 };
 

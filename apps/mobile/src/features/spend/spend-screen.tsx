@@ -1,4 +1,4 @@
-import { cents } from "@team-mileage/domain";
+import { cents, formatMoney } from "@team-mileage/domain";
 import { useDeferredValue, useMemo } from "react";
 import { View } from "react-native";
 import { useAccount, useDrives, useSnapshot, useVehicles } from "../../data";
@@ -126,7 +126,9 @@ function Spending({ spent, currency }: { spent: ReturnType<typeof spending>; cur
               .reverse()
               .map((status) => ({ value: month[status], color: STATUS_LOOKS[status].color })),
           }))}
-          format={(amount) => moneyText(cents(Math.round(amount)), currency)}
+          format={(amount) =>
+            moneyText(formatMoney(cents(Math.round(amount)), currency).replace(/\.0+$/, ""), currency)
+          }
         />
       </Stack>
       <Section title="By vehicle">

@@ -22,8 +22,11 @@ const dollars = (amount: string) => moneyText(amount, TAX_CURRENCY);
 export const shareText = (share: string | null) => (share === null ? "–" : `${numberText(share)}%`);
 
 export function YearFigures({ taxYear }: { taxYear: TaxYear }) {
-  const { deductions, business, total, businessShare, unit } = taxYear;
-  const own = deductions?.find(({ use }) => use === "business");
+  const { deductions, claims, business, total, businessShare, unit } = taxYear;
+  // Where an employer was asked for every drive, a deduction of nothing would head a full year.
+  const own = deductions?.find(
+    ({ use, drives }) => use === "business" && (drives > 0 || claims.length === 0),
+  );
   return (
     <>
       <Figures
@@ -37,7 +40,7 @@ export function YearFigures({ taxYear }: { taxYear: TaxYear }) {
                 },
               ]
             : []),
-          { label: "Business", text: distanceText(business, unit) },
+          { label: own ? "Business" : "Business driving", text: distanceText(business, unit) },
           { label: "All driving", text: distanceText(total, unit) },
           { label: "Business share", text: shareText(businessShare) },
         ]}

@@ -16,15 +16,17 @@ import {
   Text,
   themedStyles,
 } from "../../ui";
-import { DistanceSheet, NotesSheet } from "../drive-detail/edit-sheets";
+import { DistanceSheet } from "../drive-detail/edit-sheets";
 import { EndSheet } from "../drive-detail/end-sheet";
 import { useDriveName } from "../drives/drive-ends";
+import { PurposeNoteSheet } from "./purpose-note-sheet";
 
 const REMEDIES: Record<Lack, string> = {
   classification: "A drive counts as other distance until you say what it was.",
   destination: "Give the address or a name for where the drive ended.",
   distance: "Enter how far you drove.",
-  purpose: "“Business” does not say what a drive was for. Add a note that does.",
+  purpose:
+    "“Business” does not say what a drive was for. Press one to add a note, to it alone or to many at once.",
 };
 
 /** The drives that lack something that a log must hold. Pressing one opens the form that mends it. */
@@ -33,6 +35,8 @@ export function Lacking({ lines }: { lines: readonly TaxLine<Drive>[] }) {
   const styles = useStyles();
   const [mending, setMending] = useState<{ drive: Drive; lack: Lack }>();
   const lacking = lines.filter(({ lacks }) => lacks.length > 0);
+  const drivesWith = (lack: Lack) =>
+    lacking.flatMap(({ drive, lacks }) => (lacks.includes(lack) ? [drive] : []));
   const sheet = mending && { drive: mending.drive, onClose: () => setMending(undefined) };
 
   function mend(drive: Drive, lack: Lack) {
@@ -48,7 +52,7 @@ export function Lacking({ lines }: { lines: readonly TaxLine<Drive>[] }) {
   return (
     <Section title="To complete your log" aside={countText(lacking.length, "drive")}>
       {LACKS.map((lack) => {
-        const drives = lacking.flatMap(({ drive, lacks }) => (lacks.includes(lack) ? [drive] : []));
+        const drives = drivesWith(lack);
         return (
           drives.length > 0 && (
             <View key={lack} role="group" aria-label={LACK_NAMES[lack]}>
@@ -71,7 +75,7 @@ export function Lacking({ lines }: { lines: readonly TaxLine<Drive>[] }) {
       })}
       {sheet && mending.lack === "destination" && <EndSheet {...sheet} which="end" />}
       {sheet && mending.lack === "distance" && <DistanceSheet {...sheet} unit={unit} />}
-      {sheet && mending.lack === "purpose" && <NotesSheet {...sheet} />}
+      {sheet && mending.lack === "purpose" && <PurposeNoteSheet {...sheet} lacking={drivesWith("purpose")} />}
     </Section>
   );
 }

@@ -2,8 +2,7 @@ import type { ScreenEntry } from "../../navigation/screen-entry";
 
 declare module "../../navigation/screen-entry" {
   interface ScreenParams {
-    /** `ownFirm` is "true" where an admin says that the team is their own business and does not reimburse them. */
-    TaxYear: { year?: string; ownFirm?: string };
+    TaxYear: { year?: string };
   }
 }
 

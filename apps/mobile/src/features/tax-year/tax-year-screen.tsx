@@ -2,7 +2,15 @@ import { isItemised, LIMITS, NOT_TAX_ADVICE, workOutTaxYear } from "@team-mileag
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import Download from "lucide-react-native/icons/download";
 import { useDeferredValue, useMemo, useState } from "react";
-import { useAccount, useDrives, useFavorites, useLogbook, useSnapshot, useVehicles } from "../../data";
+import {
+  useAccount,
+  useDrives,
+  useFavorites,
+  useLogbook,
+  usePreferences,
+  useSnapshot,
+  useVehicles,
+} from "../../data";
 import { navigate, setParams } from "../../navigation/navigate";
 import type { ScreenProps } from "../../navigation/screen-entry";
 import { saveFile } from "../../platform/files";
@@ -41,7 +49,9 @@ export default function TaxYearScreen({ params }: ScreenProps<"TaxYear">) {
 }
 
 function Year({ params }: ScreenProps<"TaxYear">) {
+  const logbook = useLogbook();
   const account = useAccount();
+  const { user, team } = account;
   const [vehicles, favorites] = [useVehicles(), useFavorites()];
   const drives = useDeferredValue(useDrives());
   const wide = useWide();
@@ -49,13 +59,12 @@ function Year({ params }: ScreenProps<"TaxYear">) {
   const year = Number(
     years.find(({ value }) => value === params.year)?.value ?? usualTaxYear(drives, today()),
   );
-  const ownFirm = params.ownFirm === "true";
+  const ownFirm = usePreferences().ownFirmTeamId === team.id;
   const { taxYear, lines } = useMemo(
     () => workOutTaxYear({ ...account, year, drives, vehicles, favorites, ownFirm }),
     [account, year, drives, vehicles, favorites, ownFirm],
   );
 
-  const { user, team } = account;
   const mayBeOwnFirm =
     user.role === "admin" &&
     (taxYear.ownFirm ||
@@ -96,9 +105,11 @@ function Year({ params }: ScreenProps<"TaxYear">) {
           {mayBeOwnFirm && (
             <SwitchField
               label={`${team.name} is my own business`}
-              hint={`Turn this on only if it does not reimburse you. Your ${year} drives then count as your own, except those in the dates of your statements.`}
+              hint={`Turn this on only if it does not reimburse you. Your drives then count as your own, except those in the dates of your statements.`}
               value={taxYear.ownFirm}
-              onChange={(on) => setParams<"TaxYear">({ year: `${year}`, ownFirm: on ? "true" : undefined })}
+              onChange={(on) =>
+                logbook.setPreferences({ ownFirmTeamId: on ? team.id : null }).catch(toastError)
+              }
             />
           )}
           <Lacking key={year} lines={lines} />
@@ -131,7 +142,7 @@ function YearChip({ year, options }: { year: number; options: ReturnType<typeof 
           label="Year"
           options={options}
           value={`${year}`}
-          onChange={(chosen) => setParams<"TaxYear">({ year: chosen, ownFirm: undefined })}
+          onChange={(chosen) => setParams<"TaxYear">({ year: chosen })}
           onClose={() => setOpen(false)}
         />
       )}

@@ -55,9 +55,11 @@ export default function PermissionsScreen() {
         <Text>
           Your team sees only the drives that you mark as business, and never a route or where you are.
         </Text>
-        <Text color="textMuted">
-          Street addresses come from the phone's map service, unless you switch that off below.
-        </Text>
+        {device.background && (
+          <Text color="textMuted">
+            Street addresses come from the phone's map service, unless you switch that off below.
+          </Text>
+        )}
       </Stack>
       {device.background && (
         <Section title="What it needs">
