@@ -100,7 +100,7 @@ test("a driver maps a spreadsheet's columns, is asked what it leaves open, and i
     page,
     "Choose a file",
     "log.csv",
-    "Log for spring\n\nDate;From;To;How far;Reason\n03/04/2026;Depot;Mill;16,09;Audit",
+    Buffer.from("Log for spring\n\nDate;From;To;How far;Reason\n03/04/2026;Depot;Mill;16,09;Señal", "latin1"),
   );
 
   await page.getByText("Pick the column with the distance").waitFor();
@@ -113,6 +113,8 @@ test("a driver maps a spreadsheet's columns, is asked what it leaves open, and i
   await expectAccessible(page);
   await screenshot(page, "import-questions");
   for (const name of ["Day first", "Kilometers", "Business"]) await page.getByRole("radio", { name }).click();
+  await press(page, /^Which reads right\?/);
+  await page.getByRole("radio", { name: /^Seńal/ }).click();
   await press(page, "Preview");
 
   await page.getByRole("radio", { name: "Share as already reimbursed", checked: true }).waitFor();
@@ -122,7 +124,7 @@ test("a driver maps a spreadsheet's columns, is asked what it leaves open, and i
   await press(page, "Import 1 drive");
   await totalsOf(admin).toMatchObject({ drives: 1, distance: "10.00", value: "7.25" });
   expect((await admin.get("/reports")).items).toMatchObject([
-    { date: "2026-04-03", purpose: "Business", notes: "Purpose: Audit", basis: "imported" },
+    { date: "2026-04-03", purpose: "Business", notes: "Purpose: Seńal", basis: "imported" },
   ]);
 
   await press(page, "See the drives");

@@ -2,7 +2,7 @@ import { offset } from "@team-mileage/detection/testing";
 import { DAY_MS, utcDate } from "@team-mileage/domain";
 import { seedDrives } from "@team-mileage/server/testing";
 import { expect, test } from "vitest";
-import { field, pickPlace, press } from "../support/controls.ts";
+import { eventually, field, pickPlace, press } from "../support/controls.ts";
 import { expectAccessible, screenshot, useApp } from "../support/index.ts";
 import { aRound } from "../support/rounds.ts";
 
@@ -69,7 +69,7 @@ test("a browser says once that it cannot record by itself, and records between S
   expect(log).not.toMatch(/39\.7|104\.9|Denver/);
 });
 
-test("a leg that is missing between two recorded drives is offered, and can be declined", async () => {
+test("a leg that is missing between two recorded drives is offered, and can be declined or added", async () => {
   const driver = await server.signUp();
   const [vehicle] = (await driver.get("/vehicles")).items;
   const [first, , third] = aRound(utcDate(Date.now() - 2 * DAY_MS), vehicle.id);
@@ -80,8 +80,18 @@ test("a leg that is missing between two recorded drives is offered, and can be d
   await press(page, "Add the missing drive");
   await page.getByRole("button", { name: "From: Depot" }).waitFor();
   await page.getByRole("button", { name: "To: North clinic" }).waitFor();
+  const form = page.url();
   await page.goto(`${server.url}/app/drives`);
   await press(page, "I didn't drive");
   await page.getByText("A drive may be missing").waitFor({ state: "hidden" });
   expect((await driver.get("/drives")).items).toHaveLength(2);
+
+  await page.goto(form);
+  await field(page, "Distance").fill("8");
+  await press(page, "Save drive");
+  await eventually(async () => (await driver.get("/drives")).items[1]).toMatchObject({
+    source: "manual",
+    startAddress: first.end.address,
+    endAddress: third.start.address,
+  });
 });

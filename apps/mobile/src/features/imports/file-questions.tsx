@@ -75,6 +75,19 @@ export function FileQuestions({ file, questions, answers, tried, onChange }: Fil
             onChange={(member) => answer({ member })}
           />
         )}
+        {table?.encodings && (
+          <SelectField
+            label="Which reads right?"
+            hint="The file does not say which alphabet it uses."
+            options={table.encodings.map(({ encoding, name, sample }) => ({
+              value: encoding,
+              label: sample,
+              detail: name,
+            }))}
+            value={answers.encoding ?? table.encodings[0]?.encoding ?? null}
+            onChange={(encoding) => answer({ encoding })}
+          />
+        )}
         <ZoneField
           value={answers.timeZone}
           onChange={(timeZone) => answer({ timeZone })}
