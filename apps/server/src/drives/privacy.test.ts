@@ -111,3 +111,19 @@ test.each(["", "39.73921, -104.99025", "Near 39.7392° N 104.9902° W"])(
     expect((await admin.get(`/drives/${id}`)).startAddress).toBe("Unnamed place");
   },
 );
+
+test("a new private favorite also hides the past drives that wrote its address another way", async () => {
+  const admin = await server.signUp();
+  const driver = await admin.invite();
+  const { id } = await driver.addDrive({
+    purposeId: await driver.purposeId(),
+    startAddress: "12 Elm Street",
+  });
+  await driver.post("/favorites", {
+    name: "Home",
+    address: "12 Elm St, Erie",
+    town: "Erie, CO",
+    private: true,
+  });
+  expect((await admin.get(`/drives/${id}`)).startAddress).toBe("Erie, CO");
+});

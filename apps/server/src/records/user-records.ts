@@ -43,7 +43,7 @@ export class UserRecords {
   private readonly stored = new Map<string, string | null>();
   private readonly sharedSince = new Map<string, number | null>();
   private favoriteList: FavoriteFields[] | null = null;
-  private favoritesChanged = false;
+  private readonly changedFavorites: FavoriteFields[] = [];
   private readonly recordRows = new Map<string, RecordRow>();
   private readonly driveRows = new Map<string, DriveRow>();
   private readonly history: DriveHistoryRow[] = [];
@@ -110,7 +110,11 @@ export class UserRecords {
     this.counter += 1;
     if (record.kind === "drive") this.putDrive(record, cause);
     else this.recordRows.set(recordKey(record), toRecordRow(record, this.userId, this.counter));
-    if (record.kind === "favorite") [this.favoriteList, this.favoritesChanged] = [null, true];
+    if (record.kind === "favorite") {
+      const before = this.get("favorite", record.id);
+      this.changedFavorites.push(record.fields, ...(before ? [before.fields] : []));
+      this.favoriteList = null;
+    }
     this.held.set(recordKey(record), record);
   }
 
@@ -137,7 +141,7 @@ export class UserRecords {
 
   /** Writes what was put. Gives the teams whose reports changed: never one for a private drive. */
   async save(): Promise<string[]> {
-    const { trx, userId } = this;
+    const { trx, userId, changedFavorites } = this;
     if (this.recordRows.size + this.driveRows.size === 0) return [];
     await insertRows(trx, "records", [...this.recordRows.values()], ["userId", "kind", "id"]);
     // Looking out for a conflict slows each insert, and most drives in a large batch are new.
@@ -148,7 +152,8 @@ export class UserRecords {
     await insertRows(trx, "drives", drives.stored ?? [], ["id", "userId"]);
     await insertRows(trx, "driveHistory", this.history);
     await trx.updateTable("users").set({ syncCounter: this.counter }).where("id", "=", userId).execute();
-    const relabelled = this.favoritesChanged ? await relabelDrives(trx, userId, this.favorites) : [];
+    const relabelled =
+      changedFavorites.length > 0 ? await relabelDrives(trx, userId, this.favorites, changedFavorites) : [];
     // A drive that became business and private again within one batch was never seen.
     const changed = this.history.flatMap(
       ({ driveId }) => this.driveRows.get(driveId)?.sharedTeamId ?? this.stored.get(driveId) ?? [],

@@ -95,3 +95,9 @@ export function sharedLabel(place: Place, startAt: number, favorites: readonly F
   const label = name ?? place.address;
   return label === "" || COORDINATES.test(label) ? UNNAMED_PLACE : label;
 }
+
+/** Whether any of these favorites, deleted or not, could have a say in a place's shared label. */
+export function bearsOnLabel(place: Place, favorites: readonly FavoriteFields[]): boolean {
+  if (nearestHolding(place, favorites, () => true)) return true;
+  return favorites.some((favorite) => favorite.private && namesHouseOf(place, favorite));
+}
