@@ -2,10 +2,7 @@ import type { Place, Point } from "@team-mileage/domain";
 import { type Pacing, pacer } from "../work.ts";
 import type { Plan } from "./plan.ts";
 
-/**
- * Gives a town, and an address where the file has none, to each end that came from a position.
- * An end at a place that the driver keeps private is private too.
- */
+/** Gives a town, and an address where the file has none, to each end that came from a position. */
 export async function nameEnds(
   { entries }: Plan,
   reverse: (point: Point) => Promise<Place>,
@@ -15,12 +12,7 @@ export async function nameEnds(
   async function named(place: Place): Promise<Place> {
     if (!place.point) return place;
     const found = await reverse(place.point);
-    return {
-      ...place,
-      address: place.address || found.address,
-      town: found.town,
-      private: place.private || found.private,
-    };
+    return { ...place, address: place.address || found.address, town: found.town };
   }
   for (const [index, { draft, standing }] of entries.entries()) {
     if (standing === "present" || draft.exportedId || !(draft.start.point || draft.end.point)) continue;
