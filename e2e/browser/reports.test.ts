@@ -123,6 +123,12 @@ test("an open report follows a driver's changes, also across a restart of the se
   await screenshot(page, "reports-provisional");
 
   await server.restart();
+  await lead.delete(`/team/members/${driver.id}`);
+  await page.getByRole("tab", { name: "Team" }).click();
+  await page.getByText("1 person").waitFor();
+  await page.getByRole("tab", { name: "Reports" }).click();
+  // The drives of a member who has left are not the admin's own.
+  await page.getByText(/^The team's business drives/).waitFor();
   await driver.patch(`/drives/${drive.id}`, { status: "personal" });
   await page.getByRole("heading", { name: "No business drives here" }).waitFor();
 });

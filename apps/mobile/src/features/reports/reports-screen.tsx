@@ -95,7 +95,9 @@ export default function ReportsScreen({ params }: ScreenProps<"Reports">) {
   const wide = useWide();
   const [customising, setCustomising] = useState(false);
 
-  const teamWide = user.role === "admin" && !team.solo && !filter.status && !filter.team;
+  // A team's last member still has the drives of those who left.
+  const hasOthers = !team.solo || Boolean(read.data?.byMember.some(({ id }) => id !== user.id));
+  const teamWide = user.role === "admin" && hasOthers && !filter.status && !filter.team;
   const whose = `${teamWide ? "The team's" : "Your"} ${filter.status ?? "business"} drives`;
   const tooLong = (read.data?.totals.drives ?? 0) > LIMITS.pdfRows;
   const exports = (

@@ -1,4 +1,4 @@
-import type { AdminTeam, Team } from "@team-mileage/domain";
+import type { AdminTeam, Member, Page, Team } from "@team-mileage/domain";
 import Coins from "lucide-react-native/icons/coins";
 import ScrollText from "lucide-react-native/icons/scroll-text";
 import { ServerRead, useServerRead } from "../../data";
@@ -43,10 +43,16 @@ function RatesRow() {
 }
 
 function AdminView({ team }: { team: AdminTeam }) {
+  const former = useServerRead<Page<Member>>(
+    "/team/members",
+    { status: "former", limit: 1 },
+    { enabled: team.solo },
+  );
+  const alone = team.solo && !former.data?.items.length;
   const manage = (
     <Section
-      title={team.solo ? "Just me" : "Manage"}
-      note={team.solo ? "You are the only member, so nobody else sees your drives." : undefined}
+      title={alone ? "Just me" : "Manage"}
+      note={alone ? "You are the only member, so nobody else sees your drives." : undefined}
     >
       <RatesRow />
       <MailRow team={team} />
@@ -64,11 +70,11 @@ function AdminView({ team }: { team: AdminTeam }) {
       side={
         <>
           <Invite team={team} />
-          {!team.solo && manage}
+          {!alone && manage}
         </>
       }
     >
-      {team.solo ? manage : <Members />}
+      {alone ? manage : <Members />}
       <TeamDetails team={team} editable />
     </Columns>
   );
