@@ -1,3 +1,4 @@
+import { HOUR_MS } from "@team-mileage/domain";
 import { beforeEach, expect, test } from "vitest";
 import { teamAt } from "../statements/testing/team.ts";
 import type { TestUser } from "../testing/index.ts";
@@ -50,6 +51,21 @@ test("pages give each entry once, even when many share a moment", async () => {
   expect(items.length).toBeGreaterThanOrEqual(13);
   for (const limit of [1, 2, 4])
     expect((await pages(admin, limit)).flatMap((page) => page.items)).toEqual(items);
+});
+
+test("pages reach across hours and months with no entries", async () => {
+  const { admin, driver, drive } = await teamAt(server, "0.70");
+  const { id } = await drive();
+  const moments = [server.clock.now()];
+  for (const hours of [100 * 24, 4, 2, 1]) {
+    server.clock.advance(hours * HOUR_MS);
+    await driver.patch(`/drives/${id}`, { distance: hours / 2 });
+    moments.unshift(server.clock.now());
+  }
+  for (const limit of [1, 2, 50]) {
+    const entries = (await pages(admin, limit)).flatMap((page) => page.items);
+    expect(entries.filter(({ driveId }) => driveId).map(({ at }) => Date.parse(at))).toEqual(moments);
+  }
 });
 
 test("it starts where a drive last became business, and its cursors count no private writes", async () => {

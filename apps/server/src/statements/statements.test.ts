@@ -151,6 +151,16 @@ describe("a statement's life", () => {
     });
   });
 
+  test("a month left to submit counts its days on both sides of statements, which may lie within another", async () => {
+    const { driver, drive } = await teamAt(server, "0.70");
+    for (const day of ["09", "10", "13", "20", "21"]) await drive(on(`2026-03-${day}`));
+    await driver.post("/statements", { from: "2026-03-12", to: "2026-03-14" });
+    await driver.post("/statements", { from: "2026-03-10", to: "2026-03-20" });
+    expect((await driver.get("/statements/periods")).items).toMatchObject([
+      { ...month(3), drives: 2, corrections: 0, total: "14.00" },
+    ]);
+  });
+
   test("the months left to submit are listed, with corrections in the first", async () => {
     const { driver, drive, close } = await teamAt(server, "0.70");
     const { id } = await drive();

@@ -1,0 +1,20 @@
+import { sql } from "kysely";
+import { expect, test } from "vitest";
+import { migrate } from "../database/migrate.ts";
+import { openSqliteFile } from "../database/sqlite.ts";
+import { pageOf } from "./shared-drives.ts";
+import { visibleDrives } from "./visibility.ts";
+
+test.each(["asc", "desc"] as const)(
+  "SQLite starts a later page at its cursor, not at the date filter (%s)",
+  async (order) => {
+    const db = openSqliteFile(":memory:");
+    await migrate(db);
+    const year = { from: "2026-01-01", to: "2026-12-31" };
+    const drives = visibleDrives(db, { id: null, teamId: "team", role: "admin" }, year).select("notes");
+    const cursor = Buffer.from("2026-06-01 0 drive").toString("base64url");
+    const plan = await pageOf(drives, { size: 50, cursor, order }).explain(undefined, sql`query plan`);
+    await db.destroy();
+    expect(plan[0]?.detail).toContain("(date,startAt,id)");
+  },
+);
