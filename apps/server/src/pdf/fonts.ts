@@ -41,6 +41,9 @@ function firaSans(style: string): Font {
   return font;
 }
 
+/** Shared by a thread's documents: reading their shaping tables takes longer than drawing a page. */
+const fira = { regular: firaSans("400Regular"), semibold: firaSans("600SemiBold") };
+
 /** Whether a CSS unicode-range such as "U+0E01-0E5B,U+25CC" holds any of the characters. */
 function holdsAny(unicodeRange: string, characters: Set<string>): boolean {
   const ranges = unicodeRange.replace(/[\da-f]+/gi, "\\u{$&}").replace(/U\+|,/g, "");
@@ -59,7 +62,6 @@ async function openSlice(family: string, slice: string): Promise<Font> {
 
 /** Loads the faces that `text` needs. The fallback families come in small slices, and only those in use are read. */
 export async function loadFaces(text: string): Promise<Faces> {
-  const fira = { regular: firaSans("400Regular"), semibold: firaSans("600SemiBold") };
   const missing = new Set([...new Set(text.match(/[^ -~]/gu))].filter((each) => !has(fira.regular, each)));
   const fallbacks = new Map<string, Font>();
 

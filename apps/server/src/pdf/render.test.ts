@@ -58,6 +58,12 @@ describe.skipIf(NO_PDF_TOOLS)("a rendered PDF", () => {
       if (name !== "दिल्ली") expect(text).toContain(name);
   });
 
+  test("reads the same whatever its thread drew before", async () => {
+    // The first uses the glyphs of the second's letters only as parts of accented ones, and as a ligature.
+    await renderPdf(withRows([["", "Źý ﬁ", "1"]]));
+    expect(pdfText(await renderPdf(withRows([["", "Zy office", "1"]])))).toContain("Zy office");
+  });
+
   test("repeats the column labels and numbers each page", async () => {
     const rows = Array.from({ length: 120 }, (_, index) => [`Row${index}`, "", "1"]);
     const pages = pdfText(await renderPdf(withRows(rows)))
