@@ -105,7 +105,13 @@ export function SignUpForm({ inviteCode, linkSecret }: SignUpFormProps) {
           <FormSegmented form={form} name="unit" label="Distance in" options={UNIT_OPTIONS} />
           <Stack row align="flex-start">
             <Stack fill>
-              <FormDecimal form={form} name="ratePerUnit" label="Rate" suffix={`per ${unit}`} />
+              <FormDecimal
+                form={form}
+                name="ratePerUnit"
+                label="Rate"
+                suffix={`per ${unit}`}
+                hint="You can change it later."
+              />
             </Stack>
             <Stack fill>
               <FormText form={form} name="currency" {...CURRENCY_FIELD} />

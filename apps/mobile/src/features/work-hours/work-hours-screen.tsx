@@ -66,8 +66,24 @@ export default function WorkHoursScreen() {
     );
   }
 
+  const wholeWeek =
+    workDays.length === 0 ? (
+      <Button
+        kind="primary"
+        label="Switch on Monday to Friday"
+        onPress={() => change(({ weekday }) => ({ enabled: weekday >= 1 && weekday <= 5 })).catch(toastError)}
+      />
+    ) : (
+      <Button
+        label="Switch all days off"
+        onPress={() =>
+          change(() => ({ enabled: false })).then((done) => toast("Work hours are off.", done), toastError)
+        }
+      />
+    );
+
   return (
-    <Screen title="Work hours">
+    <Screen title="Work hours" footer={wholeWeek}>
       {preferences.problem && <Banner tone="danger" title="Not sent" message={preferences.problem.message} />}
       <Text color="textMuted">
         {workDays.length > 0
@@ -81,21 +97,6 @@ export default function WorkHoursScreen() {
       >
         {week.map((_, index) => dayRow(addDays(monday, index)))}
       </Section>
-      {workDays.length === 0 ? (
-        <Button
-          label="Switch on Monday to Friday"
-          onPress={() =>
-            change(({ weekday }) => ({ enabled: weekday >= 1 && weekday <= 5 })).catch(toastError)
-          }
-        />
-      ) : (
-        <Button
-          label="Switch all days off"
-          onPress={() =>
-            change(() => ({ enabled: false })).then((done) => toast("Work hours are off.", done), toastError)
-          }
-        />
-      )}
       {editing && (
         <ShiftSheet
           title={editing.name}
