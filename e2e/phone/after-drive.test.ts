@@ -79,6 +79,22 @@ describe.each(PHONES)("%s", (os) => {
     expect((await look(phone)).logbook.snapshot().unclassified).toHaveLength(1);
   });
 
+  test("opening the app after a night makes the place private at once, and an evening there does not", async () => {
+    const { phone, world, drive, rest, user } = await scene(os);
+    drive(6_000);
+    await rest();
+    await phone.tap([...phone.tray.shown.keys()][0], "Business");
+    async function sharedAt(hours: number) {
+      await phone.runUntil(world.stayUntil(MONDAY + hours * HOUR_MS).now);
+      await phone.open();
+      await phone.runUntil(phone.time + 5_000);
+      phone.leave();
+      return Object.values((await user.get("/reports")).items[0]);
+    }
+    expect(await sharedAt(16)).not.toContain("Denver, CO");
+    expect(await sharedAt(25)).toContain("Denver, CO");
+  });
+
   test("where the phone rested overnight is private, for the drive that arrived and the one that left", async () => {
     const { phone, world, drive, rest, user } = await scene(os);
     drive(6_000);

@@ -182,3 +182,25 @@ describe.each(PHONES)("%s", (os) => {
     expect(phone.tray.scheduled.size).toBe(0);
   });
 });
+
+test("an iPhone that loses one fence's exit is woken by a wider one", async () => {
+  const { phone, world, drive } = await scene("ios", { lostExits: 1 });
+  phone.significant.metres = Number.POSITIVE_INFINITY;
+  const trip = drive(4_000);
+  while (metresBetween(world.at(phone.time).point, HOME) < 200) await phone.runUntil(phone.time + 1_000);
+  phone.quirks.lostExits = 0;
+  await phone.runUntil(trip.endAt);
+  expect(phone.gpsOn).toBe(true);
+});
+
+test("an iPhone that closes the app on the way soon relaunches it, so the drive ends where the car did", async () => {
+  const { phone, drive, rest } = await scene("ios");
+  const trip = drive(20_000);
+  await phone.runUntil(trip.endAt - minutes(5));
+  phone.kill();
+  phone.significant.metres = Number.POSITIVE_INFINITY;
+  await rest();
+  const { drives } = await look(phone);
+  expect(drives).toHaveLength(1);
+  expect(metresBetween(drives[0].end.point, trip.end)).toBeLessThan(100);
+});

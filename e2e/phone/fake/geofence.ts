@@ -1,4 +1,5 @@
-// One geofence. Its exits come late, sometimes never and sometimes falsely.
+// An app's geofences. Their exits come late, sometimes never and sometimes falsely.
+// The system has one idea of where the phone is, so all are equally late: more fences bring no exit sooner.
 import { HOUR_MS, MINUTE_MS, metresBetween } from "@team-mileage/domain";
 import type { FakePhone } from "./phone.ts";
 
@@ -8,6 +9,13 @@ export interface Region {
   radius: number;
 }
 
+interface Fence {
+  region: Region;
+  insideSince: number | null;
+  /** The phone is outside, and the system will notice at this time and this far beyond the edge. */
+  exit: { at: number; beyondM: number } | null;
+}
+
 const [ENTER, EXIT] = [1, 2];
 const [UNKNOWN, INSIDE, OUTSIDE] = [0, 1, 2];
 const FALSE_EXIT_EVERY_MS = 12 * HOUR_MS;
@@ -15,17 +23,19 @@ const FALSE_EXIT_EVERY_MS = 12 * HOUR_MS;
 export class Geofence {
   readonly #phone: FakePhone;
   readonly #task: string;
-  readonly #region: Region;
+  /** The smallest first. */
+  readonly #fences: Fence[];
   #replay = true;
-  #insideSince: number | null = null;
-  /** The phone is outside, and the system will notice at this time and distance. */
-  #exit: { at: number; metres: number } | null = null;
+  /** Drawn each time the phone leaves the smallest fence. */
+  #departure = { lateMs: 0, beyondM: 850, lost: false };
   #falseExitAt = 0;
 
-  constructor(phone: FakePhone, task: string, region: Region) {
+  constructor(phone: FakePhone, task: string, regions: Region[]) {
     this.#phone = phone;
     this.#task = task;
-    this.#region = region;
+    this.#fences = regions
+      .toSorted((a, b) => a.radius - b.radius)
+      .map((region) => ({ region, insideSince: null, exit: null }));
     this.#planFalseExit();
   }
 
@@ -34,38 +44,59 @@ export class Geofence {
   }
 
   tick(): void {
-    const { world, time, chance, os, quirks } = this.#phone;
+    const { time, chance, os, quirks } = this.#phone;
     if (!this.#phone.mayLocate(false)) return;
-    const { latitude: lat, longitude: lng, radius } = this.#region;
-    const metres = metresBetween({ lat, lng }, world.at(time).point);
-    const inside = metres <= radius;
-
     if (this.#replay) {
       this.#replay = false;
-      if (os === "ios" && chance.happens(0.3)) this.#send(EXIT, UNKNOWN);
-      else if (!inside) this.#send(EXIT, OUTSIDE);
-      else if (os === "ios") this.#send(ENTER, INSIDE);
+      const unknown = os === "ios" && chance.happens(0.3);
+      for (const fence of this.#fences) {
+        if (unknown) this.#send(fence, EXIT, UNKNOWN);
+        else if (this.#metresBeyond(fence) > 0) this.#send(fence, EXIT, OUTSIDE);
+        else if (os === "ios") this.#send(fence, ENTER, INSIDE);
+      }
     }
-    if (inside) {
-      this.#insideSince ??= time;
-      this.#exit = null;
-    } else if (this.#insideSince !== null) {
-      const slowest = (time - this.#insideSince > HOUR_MS ? 6 : 2) * MINUTE_MS;
-      const exit =
-        os === "ios"
-          ? { at: time, metres: chance.between(200, 1_000) }
-          : { at: time + chance.between(10_000, slowest), metres: 0 };
-      this.#exit = chance.happens(quirks.lostExits) ? null : exit;
-      this.#insideSince = null;
-    }
-    if (this.#exit && time >= this.#exit.at && metres >= this.#exit.metres) {
-      this.#exit = null;
-      this.#send(EXIT, OUTSIDE);
-    }
+    for (const fence of this.#fences) this.#watch(fence);
     if (time >= this.#falseExitAt) {
       this.#planFalseExit();
-      if (inside && quirks.falseExits) this.#send(EXIT, OUTSIDE);
+      const smallest = this.#fences[0] as Fence;
+      if (smallest.insideSince !== null && quirks.falseExits) this.#send(smallest, EXIT, OUTSIDE);
     }
+  }
+
+  #watch(fence: Fence) {
+    const { time, chance, quirks } = this.#phone;
+    const beyondM = this.#metresBeyond(fence);
+    if (beyondM <= 0) {
+      fence.insideSince ??= time;
+      fence.exit = null;
+    } else if (fence.insideSince !== null) {
+      const smallest = fence === this.#fences[0];
+      if (smallest) this.#depart(time - fence.insideSince);
+      const departure = this.#departure;
+      const lost = smallest || quirks.exitsLostTogether ? departure.lost : chance.happens(quirks.lostExits);
+      fence.exit = lost ? null : { at: time + departure.lateMs, beyondM: departure.beyondM };
+      fence.insideSince = null;
+    }
+    if (fence.exit && time >= fence.exit.at && beyondM >= fence.exit.beyondM) {
+      fence.exit = null;
+      this.#send(fence, EXIT, OUTSIDE);
+    }
+  }
+
+  /** On iOS that is 200 to 1,000 m from the middle of a 150 m fence. */
+  #depart(restedMs: number) {
+    const { chance, os, quirks } = this.#phone;
+    const slowest = (restedMs > HOUR_MS ? 6 : 2) * MINUTE_MS;
+    this.#departure = {
+      lateMs: os === "ios" ? 0 : chance.between(10_000, slowest),
+      beyondM: os === "ios" ? chance.between(50, 850) : 0,
+      lost: chance.happens(quirks.lostExits),
+    };
+  }
+
+  #metresBeyond({ region: { latitude: lat, longitude: lng, radius } }: Fence) {
+    const { world, time } = this.#phone;
+    return metresBetween({ lat, lng }, world.at(time).point) - radius;
   }
 
   #planFalseExit() {
@@ -73,7 +104,7 @@ export class Geofence {
     this.#falseExitAt = time - FALSE_EXIT_EVERY_MS * Math.log(1 - chance.between(0, 1));
   }
 
-  #send(eventType: number, state: number) {
-    this.#phone.deliver({ task: this.#task, data: { eventType, region: { ...this.#region, state } } });
+  #send({ region }: Fence, eventType: number, state: number) {
+    this.#phone.deliver({ task: this.#task, data: { eventType, region: { ...region, state } } });
   }
 }

@@ -58,9 +58,9 @@ export function locationModule(phone: FakePhone, runtime: Runtime) {
     getMotionActivityPermissionsAsync: native("permission", () => permission(settings.motion)),
     hasServicesEnabledAsync: native("permission", () => settings.locationOn),
     startLocationUpdatesAsync: native("startUpdates", startUpdates),
-    startGeofencingAsync: native("startFence", (name: string, regions: [Region]) => {
+    startGeofencingAsync: native("startFence", (name: string, regions: Region[]) => {
       if (settings.location !== "always") refuse("ERR_LOCATION_BACKGROUND");
-      const source = new Geofence(phone, name, regions[0]);
+      const source = new Geofence(phone, name, regions);
       phone.tasks.set(name, { type: "fence", options: { regions }, source });
     }),
     getMotionActivityAsync: native("motion", readMotion),

@@ -112,6 +112,34 @@ describe("a phone that wakes late", () => {
     expectWithin(drives[0]!.metres - drives[0]!.bridgedM, 9_000 - 2_170, 100);
   });
 
+  test("a fix too vague to prove a move wakes it only if the system sends it for a move", () => {
+    const { resting, seen } = wakeAfter(60);
+    const modeAfter = (fix: Fix, onMove: boolean) => {
+      const detector = feed(resting);
+      detector.handle({ type: "fixes", fixes: [{ ...fix, accuracy: 2_000 }], now: fix.ts, onMove });
+      return gps(detector);
+    };
+    expect([modeAfter(seen[0]!, true), modeAfter(seen[0]!, false)]).toEqual(["checking", "parked"]);
+    const parked = resting.at(-1)!;
+    expect(modeAfter({ ...parked, ts: parked.ts + 3_000 }, true)).toBe("parked");
+  });
+
+  test("sensors that still tell of the walk to the car do not cost the drive its start", () => {
+    const { drive, resting, seen } = wakeAfter(60);
+    const lagging = seen.map((fix, i) => (i < 4 ? { ...fix, activity: "walking", speed: null } : fix));
+    const { drives, missed } = feed([...resting, ...lagging]);
+    expectAt(drives[0]!.start, drive.start);
+    expect(missed).toEqual([]);
+  });
+
+  test("last seen on a walk 700 m from the car, and next seen driving near it: it starts at the car", () => {
+    const day = trace({ activity: true }).park(1).drive(3_000).walk(700, { heading: 0 }).park(6).silence(40);
+    const { fixes, truth } = day.walk(700, { heading: 180 }).drive(4_000, { heading: 90 }).park(6);
+    const { startAt, start } = truth[6]!;
+    const { drives } = feed([...between(fixes, 0, truth[4]!.startAt), ...between(fixes, startAt + 25_000)]);
+    expectAt(drives[1]!.start, start);
+  });
+
   test("waking at a red light still starts the drive at the parking place", () => {
     const { fixes, truth } = trace().park(1).silence(600).drive(450).park(1.5).drive(4_000).park(6);
     const { drives } = feed([...between(fixes, 0, truth[2]!.startAt), ...between(fixes, truth[3]!.startAt)]);

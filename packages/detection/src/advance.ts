@@ -1,6 +1,7 @@
 import type { Fix } from "./fix.ts";
 import { follow, takeFix } from "./follow.ts";
 import { accuracyOf, isFast } from "./movement.ts";
+import { rememberNight } from "./nights.ts";
 import { check, end, forgetPosition, open, settle } from "./outing.ts";
 import { isReachable, isWellFormed } from "./screening.ts";
 import type { DetectorState } from "./state.ts";
@@ -11,7 +12,7 @@ import { THRESHOLDS } from "./thresholds.ts";
 export type DetectorEvent = {
   now: number;
 } & ( // In any order, late or repeated. They are judged by their own times, since more may be on their way.
-  | { type: "fixes"; fixes: readonly Fix[]; live?: boolean }
+  | { type: "fixes"; fixes: readonly Fix[]; live?: boolean; onMove?: boolean }
   // Time has passed: ends a drive whose last movement is old enough.
   | { type: "time" }
   // A reason to look, such as a geofence exit.
@@ -41,12 +42,10 @@ export function advance(before: DetectorState, event: DetectorEvent): Advance {
       const coarse =
         accuracyOf(fix) > (event.live && awaitsGps(state, fix.ts) ? THRESHOLDS.wifiM : THRESHOLDS.coarseM);
       if (!coarse) track.push(fix);
-      takeFix(state, fix, coarse);
+      takeFix(state, fix, coarse, event.onMove);
     }
-    return { state, track };
-  }
+  } else settle(state, now);
 
-  settle(state, now);
   if (event.type === "wake") check(state, now);
   if (event.type === "motion") {
     state.motion = { activity: event.activity, at: now };
@@ -54,6 +53,7 @@ export function advance(before: DetectorState, event: DetectorEvent): Advance {
   }
   if (event.type === "start") pressStart(state, now);
   if (event.type === "stop") pressStop(state);
+  if (state.stay && !state.outing) state.nights = rememberNight(state.nights, state.stay, state.now);
   return { state, track };
 }
 

@@ -259,6 +259,22 @@ describe("the route", () => {
   });
 });
 
+test("a position that wanders indoors adds nothing to the drive, though the sensors say automotive", () => {
+  const { fixes, truth } = trace({ everyS: 1 }).park(1).drive(4_000).park(2).drift(10);
+  const indoors = fixes.map((fix) =>
+    fix.ts < truth[3]!.startAt ? fix : { ...fix, accuracy: 30, speed: null, activity: "automotive" },
+  );
+  const drive = onlyDrive(indoors);
+  expectWithin(drive.metres, 4_000, 40);
+  expectWithin(drive.endAt, truth[1]!.endAt, 20_000);
+});
+
+test("a hole that is entered fast and left slowly is not counted at the faster speed", () => {
+  const { fixes, truth } = trace().park(1).drive(6_000, { kmh: 100 }).drive(3_000, { kmh: 30 }).park(6);
+  const slowsAt = truth[1]!.endAt;
+  expectWithin(onlyDrive(fixes.filter(({ ts }) => Math.abs(ts - slowsAt) > MINUTE)).metres, 9_000, 250);
+});
+
 test("a place where the phone spent the night is marked at both ends, and a workplace is not", () => {
   const evening = Date.UTC(2026, 5, 15, 3);
   const day = trace({ startAt: evening }).park(1).silence(660).drive(5_000).park(1).silence(540);

@@ -18,11 +18,11 @@ import type { DetectorState } from "./state.ts";
 import { restsAt, wentSilent } from "./status.ts";
 import { THRESHOLDS } from "./thresholds.ts";
 
-export function takeFix(state: DetectorState, fix: Fix, coarse: boolean): void {
+export function takeFix(state: DetectorState, fix: Fix, coarse: boolean, onMove = false): void {
   const newest = state.leap ?? state.last;
   if (fix.ts < state.endedAt || (newest && fix.ts <= newest.ts)) return;
   if (coarse) {
-    takeCoarseFix(state, fix);
+    takeCoarseFix(state, fix, onMove);
     return;
   }
   const { believed, leap } = screenFix(state, fix);
@@ -31,7 +31,7 @@ export function takeFix(state: DetectorState, fix: Fix, coarse: boolean): void {
   if (leap) check(state, fix.ts);
 }
 
-function takeCoarseFix(state: DetectorState, fix: Fix): void {
+function takeCoarseFix(state: DetectorState, fix: Fix, onMove: boolean): void {
   settle(state, fix.ts);
   const { outing, last, wokenBy } = state;
   if (outing?.driving && last && wentSilent(state) && isFast(last, fix) && isReachable(last, fix)) {
@@ -42,7 +42,9 @@ function takeCoarseFix(state: DetectorState, fix: Fix): void {
   const isAwayFrom = (point?: Point | null) =>
     !point || metresBetween(point, fix) > THRESHOLDS.fenceM + accuracyOf(fix);
   const sameTower = wokenBy && fix.ts - wokenBy.ts < THRESHOLDS.sameTowerMs && !isAwayFrom(wokenBy);
-  if (sameTower || !isAwayFrom(outing ? last : state.stay?.centre)) return;
+  // The system's word counts however vague its fix, but the fix that follows switching GPS off is no such word.
+  const reported = onMove && fix.ts - Math.max(state.checkUntil, last?.ts ?? 0) > THRESHOLDS.holeMs;
+  if (sameTower || !(reported || isAwayFrom(outing ? last : state.stay?.centre))) return;
   state.wokenBy = fix;
   check(state, fix.ts);
 }

@@ -15,9 +15,16 @@ function wakeBefore(track: Fix[], first: number, earliest: number): number | nul
     if (i === first ? fix.ts - before.ts > THRESHOLDS.holeMs : isHole(before, fix)) return i;
     const waiting =
       setOff.ts - before.ts < THRESHOLDS.checkMs && certainMetres(before, setOff) < THRESHOLDS.restM;
-    if (!waiting || isOnFoot(before)) break;
+    // The sensors may still be telling of the walk to the car, so they are believed only for a longer wait.
+    if (!waiting || (isOnFoot(before) && setOff.ts - before.ts > THRESHOLDS.holeMs)) break;
   }
   return null;
+}
+
+/** Whether the way from `rest` began with a walk to the car. A longer walk is believed if it woke nearer the car. */
+function walkedTo(car: Point, rest: Fix, woke: Fix): boolean {
+  const cameBack = metresBetween(car, woke) < metresBetween(rest, woke);
+  return metresBetween(car, rest) <= (cameBack ? THRESHOLDS.awayFromCarM : THRESHOLDS.walkToCarM);
 }
 
 /**
@@ -30,7 +37,7 @@ export function beginningOf(track: Fix[], first: number, earliest: number, car: 
   const [rest, woke] = [track[index - 1] as Fix, track[index] as Fix];
   if (metresBetween(rest, woke) > THRESHOLDS.longestUnseenM) return { first: index, departure: null };
   // A phone that was first seen moving right where it had been lying did not come from a car further off.
-  const fromCar = car && metresBetween(car, rest) <= THRESHOLDS.walkToCarM && isHole(rest, woke);
+  const fromCar = car && isHole(rest, woke) && walkedTo(car, rest, woke);
   const point = pointOf(fromCar ? car : rest);
   const travelMs = Math.ceil((estimateRoadMetres(point, woke) / THRESHOLDS.townSpeed) * 1000);
   return { first: index, departure: { ...rest, ...point, ts: Math.max(rest.ts, woke.ts - travelMs) } };

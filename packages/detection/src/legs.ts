@@ -84,10 +84,20 @@ function isJam(between: Fix[]): boolean {
   );
 }
 
+/** Indoors a position wanders in steps that look driven, but a minute either way it has got nowhere. */
+function isWandering(track: Fix[], { from, to, fromIndex, toIndex }: Step): boolean {
+  if ((to.speed ?? 0) > THRESHOLDS.walkingSpeed || accuracyOf(from) + accuracyOf(to) < THRESHOLDS.stepM) return false;
+  let [first, last] = [fromIndex, toIndex];
+  while (from.ts - (track[first - 1]?.ts ?? -Infinity) <= THRESHOLDS.holeMs) first -= 1;
+  while ((track[last + 1]?.ts ?? Infinity) - to.ts <= THRESHOLDS.holeMs) last += 1;
+  return certainMetres(track[first] as Fix, track[last] as Fix) < THRESHOLDS.restM;
+}
+
 /** The steps made in a vehicle, in runs that have no stop in them. */
 function drivenRuns(track: Fix[]): Step[][] {
   const runs: Step[][] = [];
   for (const step of stepsOf(track).filter(({ from, to }) => isDriven(from, to))) {
+    if (isWandering(track, step)) continue;
     const run = runs.at(-1);
     const movingAt = step.hole ? step.from.ts : step.to.ts;
     if (run && movingAt - (run.at(-1) as Step).to.ts < THRESHOLDS.shortStopMs) run.push(step);

@@ -12,10 +12,12 @@ export interface Length {
 }
 
 /** Most of a fix's stated error is shared with its neighbours. Only the rest makes a track zigzag. */
-const JITTER_SHARE = 0.25;
+const JITTER_SHARE = 0.15;
 const LEAST_JITTER_M = 1;
 /** A car on a straight road keeps its course for this long. */
 const STEADY_SECONDS = 12;
+/** In m/s². Even then it drifts in speed and course by this much, which between sparse fixes is metres. */
+const STEADY_ACCELERATION = 0.3;
 /** Slower than this, in m/s, a smoothed position is only wandering. */
 const CREEP_SPEED = 0.2;
 
@@ -38,7 +40,9 @@ function observedJitter(fixes: Fix[]) {
     .map(([[a, b], [, c]]) => {
       const [toB, toC] = [displacement(a, b), displacement(a, c)];
       const share = secondsBetween(a, b) / secondsBetween(a, c);
-      return Math.hypot(toB.x - toC.x * share, toB.y - toC.y * share);
+      const stray = Math.hypot(toB.x - toC.x * share, toB.y - toC.y * share);
+      const driven = (STEADY_ACCELERATION * secondsBetween(a, b) * secondsBetween(b, c)) / 2;
+      return Math.sqrt(Math.max(0, stray ** 2 - driven ** 2));
     });
   return { floor: Math.max(LEAST_JITTER_M, 2 * quantile(strays, 0.25)), unstated: 3 * quantile(strays, 0.9) };
 }
@@ -76,9 +80,9 @@ export function measureLength(fixes: Fix[]): Length {
     const midway = (axis: "x" | "y") =>
       (1.5 * (b[axis].position - a[axis].position)) / seconds - (a[axis].velocity + b[axis].velocity) / 4;
     const curved = (seconds * (before + 4 * Math.hypot(midway("x"), midway("y")) + after)) / 6;
-    // In a hole the road may wind, but no more than the speed on either side leaves time for.
+    // In a hole the road may wind, but no more than the mean of the speeds on either side leaves time for.
     const hole = isHole(a.fix, b.fix);
-    const likely = hole ? Math.max(before, after) * seconds : curved;
+    const likely = hole ? ((before + after) / 2) * seconds : curved;
     const metres = Math.max(straight, Math.min(likely, straight * ROAD_FACTOR));
     length.metres += metres;
     if (hole) length.bridgedM += metres;

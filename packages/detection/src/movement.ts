@@ -8,7 +8,9 @@ const USUAL_ACCURACY_M = 10;
 export const accuracyOf = ({ accuracy }: Fix) =>
   accuracy !== null && accuracy > 0 ? accuracy : USUAL_ACCURACY_M;
 export const pointOf = ({ lat, lng }: Point): Point => ({ lat, lng });
-export const isOnFoot = ({ activity }: Fix) => activity === "walking" || activity === "running";
+/** The sensors go on saying "walking" for the first minute in the car, which the fix's own speed gives away. */
+export const isOnFoot = ({ activity, speed }: Fix) =>
+  (activity === "walking" || activity === "running") && (speed ?? 0) < THRESHOLDS.cruisingSpeed;
 
 export const secondsBetween = (a: Fix, b: Fix) => (b.ts - a.ts) / 1000;
 export const speedBetween = (a: Fix, b: Fix) => metresBetween(a, b) / secondsBetween(a, b);

@@ -11,7 +11,7 @@ const isNear = (a: Point, b: Point) => metresBetween(a, b) <= 2 * THRESHOLDS.fen
 export const isOvernightPlace = (nights: Point[], point: Point) =>
   nights.some((night) => isNear(night, point));
 
-/** Adds a stay that ends now, if it was overnight. The sun's time at its longitude stands in for a time zone. */
+/** Adds a stay if it has lasted a night by now. The sun's time at its longitude stands in for a time zone. */
 export function rememberNight(nights: Point[], { centre, since }: Stay, now: number): Point[] {
   const nightOf = (time: number) => Math.floor((time + (centre.lng / 15 - 3) * HOUR) / DAY);
   if (now - since < THRESHOLDS.nightMs || nightOf(since) === nightOf(now)) return nights;

@@ -8,7 +8,7 @@ export type GpsMode = "parked" | "checking" | "recording";
 /** What the detector wants of the phone. Times are on the phone's clock. */
 export interface DetectorStatus {
   gps: GpsMode;
-  /** Where the geofence belongs. Null until the first exact fix. */
+  /** Where the geofence belongs: at the resting place, or on the way at the newest fix. Null until the first exact fix. */
   fence: (Point & { radiusM: number }) | null;
   /** When a `time` event would next change something, if no fix comes first. */
   settleAt: number | null;
@@ -43,7 +43,7 @@ export function statusOf(state: DetectorState): DetectorStatus {
   const { outing, now, checkUntil, clockShiftMs, stay, last } = state;
   const underWay = outing !== null && now < restsAt(state, outing);
   const checking = underWay || now < checkUntil;
-  const centre = outing && !underWay ? last : stay?.centre;
+  const centre = outing ? last : stay?.centre;
   const due = [checkUntil, ...(outing ? [restsAt(state, outing), endsAt(state, outing)] : [])].filter(
     (time) => time > now,
   );

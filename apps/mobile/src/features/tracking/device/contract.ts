@@ -39,7 +39,8 @@ export type Answer = "business" | "personal";
 
 /** The recorder's side. A device keeps the app running until each promise settles, and none rejects. */
 export interface Listener {
-  fixes(fixes: Fix[]): Promise<void>;
+  /** `onMove`: a parked app is sent these only because the system believes that the phone has moved. */
+  fixes(fixes: Fix[], onMove?: boolean): Promise<void>;
   /** The geofence was left, or so the system believes. */
   leftFence(): Promise<void>;
   /** The system gave the app a turn with no news. */

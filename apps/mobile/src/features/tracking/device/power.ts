@@ -1,5 +1,5 @@
 // Turns the detector's wish into the system's location tasks. GPS is on only while checking or recording.
-import { MINUTE_MS } from "@team-mileage/domain";
+import { MINUTE_MS, metresBetween } from "@team-mileage/domain";
 import {
   Accuracy,
   ActivityType,
@@ -41,6 +41,20 @@ const ANDROID_WATCH = {
 const ANDROID_GPS = { accuracy: Accuracy.High, timeInterval: FIX_EVERY_MS, distanceInterval: 0 };
 const ANDROID_BY_HAND = { ...ANDROID_GPS, ...service("Recording a drive", "Open the app to stop.") };
 
+/** iOS loses some exits, and its only other wake can be kilometres away. Each wider fence is another chance. */
+const FENCE_SIZES = Platform.OS === "ios" ? [1, 2, 4, 8, 16] : [1];
+/** The fences follow the car, so that iOS soon relaunches an app that it has closed on the way. */
+const IOS_FOLLOW_M = 1_000;
+
+const regionsAround = ({ lat, lng, radiusM }: NonNullable<PowerPlan["fence"]>): LocationRegion[] =>
+  FENCE_SIZES.map((size) => ({
+    identifier: `${lat},${lng},${size}`,
+    latitude: lat,
+    longitude: lng,
+    radius: radiusM * size,
+    notifyOnEnter: false,
+  }));
+
 function trackOptions({ gps, automatic }: PowerPlan): LocationTaskOptions | null {
   if (Platform.OS === "ios") return gps !== "parked" ? IOS_GPS : automatic ? IOS_PARKED : null;
   return gps === "parked" ? null : automatic ? ANDROID_GPS : ANDROID_BY_HAND;
@@ -62,14 +76,11 @@ export async function setPower(plan: PowerPlan, restart: boolean): Promise<void>
 
   async function moveFence() {
     if (!automatic) return stop(TASKS.fence);
-    // The last fence stays while driving: it can still relaunch an app that was closed on the way.
-    if (!fence || gps !== "parked") return;
     const armed: LocationRegion | undefined = running.get(TASKS.fence)?.regions?.[0];
-    const identifier = `${fence.lat},${fence.lng}`;
-    if (!restart && armed?.identifier === identifier) return;
-    await startGeofencingAsync(TASKS.fence, [
-      { identifier, latitude: fence.lat, longitude: fence.lng, radius: fence.radiusM, notifyOnEnter: false },
-    ]);
+    if (!fence) return;
+    const offM = armed ? metresBetween({ lat: armed.latitude, lng: armed.longitude }, fence) : Infinity;
+    const due = gps === "parked" ? restart || offM > 1 : Platform.OS === "ios" && offM > IOS_FOLLOW_M;
+    if (due) await startGeofencingAsync(TASKS.fence, regionsAround(fence));
   }
 
   if (Platform.OS === "android") {

@@ -8,7 +8,7 @@ import {
 } from "expo-location";
 import * as Notifications from "expo-notifications";
 import { defineTask, type TaskManagerTaskBody } from "expo-task-manager";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 import type { Listener } from "./contract";
 import { fixOf } from "./fix-of";
 import { keepTimersAlive } from "./keep-alive";
@@ -30,7 +30,7 @@ export function listen(listener: Listener): void {
   for (const name of [TASKS.track, TASKS.watch]) {
     defineTask(name, async ({ data, error }: TaskManagerTaskBody<{ locations: LocationObject[] }>) => {
       const fixes = error ? [] : data.locations.map(fixOf);
-      if (!error) await listener.fixes(fixes);
+      if (!error) await listener.fixes(fixes, Platform.OS === "ios" && AppState.currentState !== "active");
       else if (error.code !== LOCATION_UNKNOWN) await listener.failed(String(error.code));
       await keepTimersAlive(fixes.some(({ speed }) => (speed ?? 0) > THRESHOLDS.cruisingSpeed));
     });

@@ -83,8 +83,8 @@ async function senseMotion(logbook: Logbook) {
   if (activity) await run(logbook, { change: taking({ type: "motion", activity }) });
 }
 
-async function takeFixes(logbook: Logbook, fixes: Fix[]) {
-  await run(logbook, { change: taking({ type: "fixes", fixes, live: true }) });
+async function takeFixes(logbook: Logbook, fixes: Fix[], onMove?: boolean) {
+  await run(logbook, { change: taking({ type: "fixes", fixes, live: true, onMove }) });
   // What the sensors say now is nothing to fixes that come late.
   if (fixes.some(({ ts }) => Math.abs(Date.now() - ts) < LEAST_WAIT_MS)) await senseMotion(logbook);
 }
@@ -117,9 +117,12 @@ async function review(logbook: Logbook, { log, restart, look }: Omit<Step, "chan
 }
 
 export const listener: Listener = {
-  fixes: (fixes) => attend((logbook) => takeFixes(logbook, fixes)),
+  fixes: (fixes, onMove) => attend((logbook) => takeFixes(logbook, fixes, onMove)),
   leftFence: () =>
     attend(async (logbook) => {
+      const { gps, lastFixAt } = trackingStatus.snapshot();
+      // The car leaves fence after fence, which is no news while its fixes are coming.
+      if (gps !== "parked" && Math.abs(Date.now() - (lastFixAt ?? 0)) < LEAST_WAIT_MS) return;
       await review(logbook, { log: "Left the resting place", look: true });
       await senseMotion(logbook);
     }),
