@@ -23,8 +23,9 @@ describe.each(PHONES)("%s", (os) => {
 
   test("a garage with no fix ends the drive on time, and GPS goes off", async () => {
     const { phone, world, drive, titles } = await scene(os);
-    drive(9_000);
-    await phone.runUntil(world.stay(6.5, "none").now);
+    const trip = drive(9_000);
+    world.stay(20, "none");
+    await phone.runUntil(trip.endAt + minutes(6.5));
     expect([phone.gpsOn, titles()]).toEqual([false, ["Drive recorded"]]);
   });
 

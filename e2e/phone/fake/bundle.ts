@@ -34,7 +34,7 @@ export const runBundle = new Function(
 );
 
 // Reading the gazetteer takes real time, which the phone's clock knows nothing of.
-await places.nearby({ south: 0, north: 0, west: 0, east: 0 }, 1);
+await places.nearby({ south: -90, north: 90, west: 0, east: 0 }, 1);
 
 /** What entry.js gives a test in place of the screens. */
 export interface AppHandles {

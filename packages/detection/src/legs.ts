@@ -86,7 +86,8 @@ function isJam(between: Fix[]): boolean {
 
 /** Indoors a position wanders in steps that look driven, but a minute either way it has got nowhere. */
 function isWandering(track: Fix[], { from, to, fromIndex, toIndex }: Step): boolean {
-  if ((to.speed ?? 0) > THRESHOLDS.walkingSpeed || accuracyOf(from) + accuracyOf(to) < THRESHOLDS.stepM) return false;
+  if ((to.speed ?? 0) > THRESHOLDS.walkingSpeed || accuracyOf(from) + accuracyOf(to) < THRESHOLDS.stepM)
+    return false;
   let [first, last] = [fromIndex, toIndex];
   while (from.ts - (track[first - 1]?.ts ?? -Infinity) <= THRESHOLDS.holeMs) first -= 1;
   while ((track[last + 1]?.ts ?? Infinity) - to.ts <= THRESHOLDS.holeMs) last += 1;

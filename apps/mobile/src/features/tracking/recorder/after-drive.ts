@@ -37,8 +37,7 @@ async function hideOvernightEnds(logbook: Logbook, nights: Point[]) {
       : undefined;
   const edits = logbook
     .snapshot()
-    .drives.filter(({ origin }) => origin.source === "auto")
-    .map(({ id, start, end }) => ({ id, start: hidden(start), end: hidden(end) }));
+    .drives.map(({ id, start, end }) => ({ id, start: hidden(start), end: hidden(end) }));
   await logbook.editDrives(edits.filter(({ start, end }) => start || end));
 }
 
