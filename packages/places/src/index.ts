@@ -1,6 +1,6 @@
 export { GAZETTEER_CREDIT, nearby } from "./gazetteer/gazetteer.ts";
-export type { Bounds, Town } from "./gazetteer/towns.ts";
+export type { Town } from "./gazetteer/towns.ts";
 export { createPlaceService, type PlaceService } from "./place-service.ts";
 export type { FoundRoute } from "./route.ts";
 export type { PlaceMatch, SearchOptions } from "./search.ts";
-export type { Geocoder, PlaceSources, RoadRoute, Router } from "./sources.ts";
+export type { Geocoder, PlaceSources, RoadRoute } from "./sources.ts";
