@@ -1,55 +1,352 @@
-export * from "./drives/bin.ts";
-export * from "./drives/check-drive.ts";
-export * from "./drives/drive.ts";
-export * from "./drives/history.ts";
-export * from "./drives/merge-drives.ts";
-export * from "./drives/overlaps.ts";
-export * from "./drives/split-drive.ts";
-export * from "./drives/suggestions.ts";
-export * from "./drives/valuation.ts";
-export * from "./inputs.ts";
-export * from "./limits.ts";
-export * from "./mail/relay.ts";
-export * from "./mail/report-job.ts";
-export * from "./mail/schedule.ts";
-export * from "./money/decimal.ts";
-export * from "./money/distance.ts";
-export * from "./money/irs-rates.ts";
-export * from "./money/money.ts";
-export * from "./money/rates.ts";
-export * from "./places/geometry.ts";
-export * from "./places/place.ts";
-export * from "./problem.ts";
-export * from "./records/favorite.ts";
-export * from "./records/preferences.ts";
-export * from "./records/record.ts";
-export * from "./records/vehicle.ts";
-export * from "./reports/export.ts";
-export * from "./reports/periods.ts";
-export * from "./reports/report.ts";
-export * from "./reports/series.ts";
-export * from "./statements/balance.ts";
-export * from "./statements/flags.ts";
-export * from "./statements/payroll.ts";
-export * from "./statements/payroll-presets.ts";
-export * from "./statements/statement.ts";
-export * from "./statements/team-history.ts";
-export * from "./sync/merge.ts";
-export * from "./sync/protocol.ts";
-export * from "./sync/recording-time.ts";
-export * from "./sync/schemas.ts";
-export * from "./tax-year/figures.ts";
-export * from "./tax-year/odometer.ts";
-export * from "./tax-year/tax-line.ts";
-export * from "./tax-year/tax-year.ts";
-export * from "./tax-year/wording.ts";
-export * from "./teams/magic-link.ts";
-export * from "./teams/rate-book.ts";
-export * from "./teams/repricing.ts";
-export * from "./teams/schemas.ts";
-export * from "./teams/team.ts";
-export * from "./text.ts";
-export * from "./time/calendar.ts";
-export * from "./time/known-zone.ts";
-export * from "./time/work-hours.ts";
-export * from "./time/zones.ts";
+// Each name is listed, since with `export *` the web app would run every one of these modules at launch.
+export { BIN_DAYS, daysLeftInBin } from "./drives/bin.ts";
+export { checkDrive, DISTANCE_RULE } from "./drives/check-drive.ts";
+export {
+  applyWorkHours,
+  BASES,
+  type Basis,
+  type Classification,
+  type Distance,
+  DOUBTS,
+  type Doubt,
+  type DriveFields,
+  driveDate,
+  driveFields,
+  editDistance,
+  isShared,
+  type Origin,
+  PERSONAL_KINDS,
+  type PersonalKind,
+  type Route,
+  SOURCES,
+  STATUSES,
+  type Status,
+  type Stop,
+  type Times,
+} from "./drives/drive.ts";
+export type { HistoryAction, HistoryEntry, HistoryField } from "./drives/history.ts";
+export { measuredMetres, mergeDrives, SHARED_OUT } from "./drives/merge-drives.ts";
+export { findOverlaps } from "./drives/overlaps.ts";
+export { splitDrive } from "./drives/split-drive.ts";
+export { habitsOf } from "./drives/suggestions.ts";
+export {
+  driveValue,
+  type FrozenRate,
+  freezeRate,
+  NOT_VALUED,
+  type Valuation,
+  valueDrive,
+} from "./drives/valuation.ts";
+export {
+  addressInput,
+  clockTimeInput,
+  currencyInput,
+  dateInput,
+  distanceInput,
+  emailInput,
+  exactObject,
+  feeInput,
+  idInput,
+  instantInput,
+  latitudeInput,
+  longitudeInput,
+  nameInput,
+  notesInput,
+  parseInput,
+  passwordInput,
+  polylineInput,
+  radiusInput,
+  rateInput,
+  textInput,
+  timeZoneInput,
+} from "./inputs.ts";
+export { LIMITS } from "./limits.ts";
+export {
+  MAIL_NOT_SET_UP,
+  RELAY_SECURITIES,
+  type RelaySettings,
+  type RelayTest,
+  type TeamRelayInput,
+  teamRelaySchema,
+} from "./mail/relay.ts";
+export {
+  type Delivery,
+  type DeliveryState,
+  type JobStatus,
+  jobOutcome,
+  jobStatus,
+  type ReportJob,
+  resendAddresses,
+} from "./mail/report-job.ts";
+export {
+  MAIL_PERIODS,
+  type MailPeriod,
+  nextToMail,
+  periodBefore,
+  REPORT_NAMES,
+  reportDueAt,
+  type UpcomingReport,
+} from "./mail/schedule.ts";
+export { divideRounding, formatDecimal, parseDecimal } from "./money/decimal.ts";
+export { formatDistance, parseDistance, toHundredths, toMetres, UNITS, type Unit } from "./money/distance.ts";
+export { IRS_RATES, IRS_TABLE_SOURCE } from "./money/irs-rates.ts";
+export {
+  type Cents,
+  cents,
+  formatMoney,
+  formatRate,
+  isSupportedCurrency,
+  mileageCents,
+  parseMoney,
+  parseRate,
+  type Rate,
+  type RateE4,
+  rateE4,
+  sumCents,
+} from "./money/money.ts";
+export {
+  describeRate,
+  editCurrentRate,
+  type Program,
+  type Purpose,
+  type PurposePeriod,
+  publishedRateOn,
+  type RateInForce,
+  type RatePeriod,
+  rateOn,
+  scheduleRate,
+  withoutPeriod,
+  withPeriod,
+} from "./money/rates.ts";
+export {
+  countPolylinePoints,
+  decodePolyline,
+  encodePolyline,
+  estimateRoadMetres,
+  METRES_PER_DEGREE,
+  metresBetween,
+  type Point,
+  ROAD_FACTOR,
+} from "./places/geometry.ts";
+export { favoriteAt, ownLabel, type Place, placeAt, sharedLabel, UNNAMED_PLACE } from "./places/place.ts";
+export { Problem, type ProblemCode, type ProblemDetail } from "./problem.ts";
+export { DEFAULT_RADIUS_M, type FavoriteFields, favoriteFields } from "./records/favorite.ts";
+export { PREFERENCES_ID, type PreferencesFields } from "./records/preferences.ts";
+export {
+  type DriveRecord,
+  type FieldsByKind,
+  KINDS,
+  type Kind,
+  type OwnedRecord,
+  type RecordOf,
+  type Stamp,
+  type Stamps,
+} from "./records/record.ts";
+export {
+  defaultVehicle,
+  type OdometerReading,
+  type VehicleFields,
+  vehicleFields,
+} from "./records/vehicle.ts";
+export {
+  PDF_COLUMN_NAMES,
+  PDF_COLUMNS,
+  PDF_GROUPINGS,
+  PDF_TITLE,
+  type PdfColumnName,
+  type PdfGrouping,
+  type PdfOptions,
+  type PdfPaper,
+  paperFor,
+  pdfOptionInputs,
+  reportExportSchema,
+  USUAL_PDF_COLUMNS,
+} from "./reports/export.ts";
+export { REPORT_PERIOD_NAMES, REPORT_PERIODS, type ReportPeriod } from "./reports/periods.ts";
+export {
+  inDateOrder,
+  type Named,
+  type Page,
+  type Report,
+  type ReportChoices,
+  type ReportFilter,
+  type ReportGroup,
+  type ReportTotals,
+  reportFilterSchema,
+  type SharedDrive,
+  type Unsettled,
+} from "./reports/report.ts";
+export { chartPeriods, type ReportSeries } from "./reports/series.ts";
+export {
+  type Amount,
+  balanceAfter,
+  NOTHING,
+  paymentOf,
+  subtractAmount,
+  sumAmounts,
+  wagesOf,
+} from "./statements/balance.ts";
+export {
+  FLAG_LABELS,
+  FLAG_THRESHOLDS,
+  overlapping,
+  type ReviewedDrive,
+  type ReviewFlag,
+  reviewFlags,
+} from "./statements/flags.ts";
+export {
+  DATE_FORMATS,
+  PAYROLL_COLUMNS,
+  PAYROLL_FIELDS,
+  type PayrollField,
+  type PayrollLayout,
+  type PayrollPerson,
+  payrollColumnSchema,
+  payrollLayoutSchema,
+  payrollPersonSchema,
+} from "./statements/payroll.ts";
+export { PAYROLL_PRESETS } from "./statements/payroll-presets.ts";
+export {
+  type BulkOutcome,
+  LINE_LABELS,
+  type LineKind,
+  type OpenPeriod,
+  periodSchema,
+  reasonInput,
+  STATEMENT_STATUSES,
+  STATEMENTS_PER_ACTION,
+  type Statement,
+  type StatementLine,
+  type StatementPreview,
+  type StatementStatus,
+  type StatementStep,
+  type StatementSummary,
+  statementListInput,
+  type Unsubmitted,
+  versionInput,
+} from "./statements/statement.ts";
+export {
+  changeText,
+  HISTORY_FIELD_LABELS,
+  HISTORY_TOPICS,
+  type HistoryTopic,
+  historyFilterSchema,
+  type TeamHistoryEntry,
+} from "./statements/team-history.ts";
+export { correctedTime, knewOf, mergeEdit, newerFields, REQUEST_DELAY_MS, seenOf } from "./sync/merge.ts";
+export {
+  type Account,
+  type Change,
+  type ChangeAnswer,
+  type CreateOp,
+  type EditOp,
+  INTENTS,
+  type Intent,
+  type Op,
+  type ResendOp,
+  SYNC_PROTOCOL,
+  type SyncReply,
+  type SyncRequest,
+  type WriteOp,
+} from "./sync/protocol.ts";
+export { withRecordingsInThePast } from "./sync/recording-time.ts";
+export { changeSchema, parseChange, syncRequestSchema, workHoursSchema } from "./sync/schemas.ts";
+export type { Claim, DeductionSums, TaxYear, UseDeduction, VehicleYear } from "./tax-year/figures.ts";
+export {
+  type OdometerCover,
+  readingInput,
+  taxYearSpan,
+  unloggedDistance,
+  withReading,
+  yearRange,
+} from "./tax-year/odometer.ts";
+export {
+  businessTable,
+  DEDUCTIBLE_USES,
+  type DeductibleUse,
+  type Deduction,
+  deduct,
+  isDeductible,
+  isItemised,
+  LACKS,
+  type Lack,
+  lacksOf,
+  TAX_CURRENCY,
+  type TaxDrive,
+  type TaxUse,
+  taxUse,
+  wasDriven,
+} from "./tax-year/tax-line.ts";
+export { employerOf, type TaxLine, type TaxYearInput, workOutTaxYear } from "./tax-year/tax-year.ts";
+export {
+  LACK_NAMES,
+  NOT_TAX_ADVICE,
+  PAID_BEFORE_IMPORT,
+  PROVISIONAL_RATE,
+  TOTAL_SOURCES,
+  USE_NAMES,
+} from "./tax-year/wording.ts";
+export { LINK_MINUTES, type LinkDetails, type LinkOutcome, type LinkRequest } from "./teams/magic-link.ts";
+export {
+  type Employment,
+  indexPurposes,
+  offeredPurposes,
+  type PurposeEntry,
+  type RateBook,
+} from "./teams/rate-book.ts";
+export {
+  type RepricingFilter,
+  type RepricingPreview,
+  type RepricingTotals,
+  repricingFilterSchema,
+} from "./teams/repricing.ts";
+export {
+  askLinkSchema,
+  collectLinkSchema,
+  inviteCodeInput,
+  inviteSchema,
+  linkSignUpSchema,
+  linkTokenSchema,
+  type Newcomer,
+  newTeamSchema,
+  profileSchema,
+  resetPasswordSchema,
+  signInSchema,
+  signUpSchema,
+  type TeamSettings,
+  teamSettingsSchema,
+  typedPasswordInput,
+} from "./teams/schemas.ts";
+export {
+  type AdminTeam,
+  type Member,
+  normalizeEmail,
+  type Profile,
+  ROLES,
+  type Role,
+  type Session,
+  type Team,
+  teamDefaults,
+  type User,
+} from "./teams/team.ts";
+export { fitsLength, foldText } from "./text.ts";
+export {
+  addDays,
+  DAY_MS,
+  type DateRange,
+  daysBetween,
+  EARLIEST_DATE,
+  HOUR_MS,
+  isLocalDate,
+  type LocalDate,
+  MINUTE_MS,
+  monthOf,
+  parseInstant,
+  utcDate,
+  weekdayOf,
+  weekOf,
+  yearOf,
+} from "./time/calendar.ts";
+export { knownZone } from "./time/known-zone.ts";
+export { isOutsideWorkHours, NO_WORK_HOURS, type WorkDay } from "./time/work-hours.ts";
+export { instantAt, isTimeZone, localDate, localTime, timeZoneNames } from "./time/zones.ts";

@@ -69,13 +69,16 @@ export const useColors = (): Colors => (useColorScheme() === "dark" ? dark : lig
 /** Whether there is room for the side rail, tables, dialogs, and a list beside its detail. */
 export const useWide = () => useWindowDimensions().width >= size.wide;
 
-/** Builds a style sheet once for each theme, and gives a hook that picks the current one. */
+/** Gives a hook for the current theme's style sheet, which is built when it is first wanted. */
 export function themedStyles<Styles extends Parameters<typeof StyleSheet.create>[0]>(
   build: (colors: Colors) => Styles & Parameters<typeof StyleSheet.create>[0],
 ) {
-  const [inLight, inDark] = [light, dark].map((colors) => StyleSheet.create(build(colors)));
+  const sheets = new Map<Colors, Styles>();
   // biome-ignore lint/correctness/noComponentHookFactories: called once for each module, never while rendering
   return function useStyles() {
-    return (useColors() === dark ? inDark : inLight) as Styles;
+    const colors = useColors();
+    const sheet = sheets.get(colors) ?? (StyleSheet.create(build(colors)) as Styles);
+    sheets.set(colors, sheet);
+    return sheet;
   };
 }
