@@ -39,7 +39,8 @@ export function TabBar({ current, rail }: { current: TabName | undefined; rail?:
               role="tab"
               aria-selected={selected}
               aria-label={waiting ? `${name}, ${waiting} to classify` : name}
-              onPress={() => (selected ? navigate(name) : returnTo(name))}
+              // Pressed again, Drives drops its filters and shows the pile.
+              onPress={() => (selected && name === "Drives" ? navigate(name) : returnTo(name))}
               style={[rail ? styles.railTab : styles.tab, selected && styles.selected]}
             >
               <Icon glyph={GLYPHS[name]} color={selected ? "route" : "textMuted"} size={22} />
@@ -72,7 +73,8 @@ const useStyles = themedStyles((colors) => ({
   bar: { backgroundColor: colors.surface, borderTopColor: colors.rule, borderTopWidth: 1 },
   tabs: { flexDirection: "row", marginTop: -1 },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: "center",
     gap: 2,
     paddingVertical: space.sm,

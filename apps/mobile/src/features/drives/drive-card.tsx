@@ -87,7 +87,7 @@ const useStyles = themedStyles((colors) => ({
     borderTopColor: colors.text,
     borderTopWidth: 1,
   },
-  when: { flexShrink: 1 },
+  when: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   suggestion: { position: "absolute", top: space.xs, left: space.xs, right: 40, pointerEvents: "none" },
   ends: { paddingHorizontal: space.lg },
   marks: { gap: space.xs, paddingHorizontal: space.xs, paddingBottom: space.xs },

@@ -32,6 +32,7 @@ export default function DrivesScreen({ params }: ScreenProps<"Drives">) {
   const suggestions = useSuggestions();
   const { filter, listed, nothing, change } = useLogFilter(params, suggestions);
   const [selection, setSelection] = useState<ReadonlySet<string> | null>(null);
+  const [searching, setSearching] = useState(false);
   // Only what is listed is acted on, whatever was ticked under an earlier filter.
   const selected = selection && listed.filter(({ id }) => selection.has(id));
 
@@ -89,10 +90,12 @@ export default function DrivesScreen({ params }: ScreenProps<"Drives">) {
   }
 
   const toClassify = <ToClassify suggestions={suggestions} onOpen={open} onReview={review} />;
+  // On a phone, what is found would otherwise lie beneath the pile and the keyboard.
+  const folded = !!selection || (searching && !twoPanes);
   const header = (
     <Stack gap="sm">
-      {!selection && notices}
-      {!selection && (
+      {!folded && notices}
+      {!folded && (
         <MonthSummary
           month={filter.month ? `${filter.month}-01` : today()}
           onMonth={(date) =>
@@ -100,11 +103,13 @@ export default function DrivesScreen({ params }: ScreenProps<"Drives">) {
           }
         />
       )}
-      {!selection && !twoPanes && toClassify}
+      {!folded && !twoPanes && toClassify}
 
       <LogControls
         filter={filter}
         onChange={change}
+        searching={searching}
+        onSearching={setSearching}
         onSelect={selection ? undefined : () => setSelection(new Set())}
       />
     </Stack>
@@ -150,6 +155,7 @@ export default function DrivesScreen({ params }: ScreenProps<"Drives">) {
           selection={selection}
           openId={twoPanes ? params.drive : undefined}
           header={header}
+          folded={folded}
           footer={footer}
           onOpen={open}
           onSelect={select}

@@ -1,6 +1,5 @@
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
-import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { useVehicles } from "../../data";
 import { Button, Chip, dateText, FilterChip, IconButton, Stack, space, Text, TextField } from "../../ui";
@@ -9,15 +8,16 @@ import { type LogFilter, type LogView, VIEWS } from "./log-filter";
 interface LogControlsProps {
   filter: LogFilter;
   onChange(change: Partial<LogFilter>): void;
+  searching: boolean;
+  onSearching(searching: boolean): void;
   /** Left out while the driver is selecting already. */
   onSelect?(): void;
 }
 
 const VIEW_OPTIONS = Object.entries(VIEWS).map(([value, { label }]) => ({ value: value as LogView, label }));
 
-export function LogControls({ filter, onChange, onSelect }: LogControlsProps) {
+export function LogControls({ filter, onChange, searching, onSearching, onSelect }: LogControlsProps) {
   const vehicles = useVehicles();
-  const [searching, setSearching] = useState(filter.search !== "");
   const month = filter.month && dateText(`${filter.month}-01`, "month");
   const tools = (
     <>
@@ -25,7 +25,7 @@ export function LogControls({ filter, onChange, onSelect }: LogControlsProps) {
         label={searching ? "Stop searching" : "Search"}
         icon={searching ? X : Search}
         onPress={() => {
-          setSearching(!searching);
+          onSearching(!searching);
           onChange({ search: "" });
         }}
       />

@@ -20,25 +20,28 @@ interface LogProps {
   selection: ReadonlySet<string> | null;
   openId: string | undefined;
   header: ReactElement;
+  /** Whether the header is down to its controls. */
+  folded: boolean;
   footer: ReactElement;
   onOpen(drive: Drive): void;
   onSelect(drives: readonly Drive[], selected: boolean): void;
 }
 
 /** Drives by day, newest first. Only the lines in view are drawn. */
-export function Log({ drives, suggestions, selection, openId, header, footer, onOpen, onSelect }: LogProps) {
+export function Log(props: LogProps) {
+  const { drives, suggestions, selection, openId, header, folded, footer, onOpen, onSelect } = props;
   const [count, setCount] = useState(PAGE);
   const lines = useMemo(() => logLines(drives, count), [drives, count]);
   const list = useRef<FlashListRef<Day | Drive>>(null);
-  const above = useRef({ height: 0, selecting: false, offset: 0 });
+  const above = useRef({ height: 0, folded: false, offset: 0 });
 
-  /** The header folds away for a selection and comes back after it. The lines in view stay where they are. */
+  /** The header folds away for a selection or a search. The lines in view stay where they are. */
   function keepPlace({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    const { height, selecting, offset } = above.current;
-    if (selecting !== !!selection && offset > 0) {
+    const { height, offset } = above.current;
+    if (above.current.folded !== folded && offset > 0) {
       list.current?.scrollToOffset({ offset: Math.max(0, offset + layout.height - height), animated: false });
     }
-    above.current = { height: layout.height, selecting: !!selection, offset };
+    above.current = { height: layout.height, folded, offset };
   }
 
   return (
@@ -46,7 +49,7 @@ export function Log({ drives, suggestions, selection, openId, header, footer, on
       <FlashList
         ref={list}
         onScroll={({ nativeEvent }) => {
-          if (above.current.selecting === !!selection) above.current.offset = nativeEvent.contentOffset.y;
+          if (above.current.folded === folded) above.current.offset = nativeEvent.contentOffset.y;
         }}
         data={lines}
         keyExtractor={(line) => (isDrive(line) ? line.id : line?.date)}

@@ -57,13 +57,15 @@ export function MonthSummary({ month, onMonth }: MonthSummaryProps) {
     runOnJS: true,
     activeOffsetX: [-12, 12],
     failOffsetY: [-16, 16],
+    // @ts-expect-error Lets a browser scroll. Set on the detector, it is forgotten at the next render.
+    touchAction: "pan-y",
     onDeactivate({ translationX, canceled }) {
       if (!canceled && Math.abs(translationX) > SWIPE) (translationX > 0 ? earlier : later)?.();
     },
   });
 
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
+    <GestureDetector gesture={pan}>
       <View role="group" aria-label="Monthly summary" collapsable={false}>
         <Stack row gap="none">
           <Stack fill gap="none">
@@ -91,7 +93,7 @@ export function MonthSummary({ month, onMonth }: MonthSummaryProps) {
           )}
           {business.length > 0 ? ` in ${countText(business.length, "business drive")}` : "No business drives"}
           {/* Where it is the whole pile, the pile's own heading says so. */}
-          {left > 0 && left < pile.length && ` · ${numberText(left)} to classify`}
+          {left > 0 && left < pile.length && ` · ${numberText(left)} unclassified`}
           {waiting > 0 && ` · ${numberText(waiting)} waiting`}
         </Text>
       </View>

@@ -55,6 +55,8 @@ export function SwipeCard({ place, worth, onSwipe, children }: SwipeCardProps) {
     enabled: top,
     activeOffsetX: [-12, 12],
     failOffsetY: [-16, 16],
+    // @ts-expect-error Lets a browser scroll. Set on the detector, it is forgotten at the next render.
+    touchAction: "pan-y",
     onActivate: () => held.set(true),
     onUpdate({ translationX }) {
       if (Math.abs(translationX) >= THRESHOLD !== Math.abs(x.get()) >= THRESHOLD) scheduleOnRN(tick);
@@ -77,7 +79,7 @@ export function SwipeCard({ place, worth, onSwipe, children }: SwipeCardProps) {
   }));
 
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
+    <GestureDetector gesture={pan}>
       <Animated.View
         // The browser's way to keep the keyboard out of a card that is not on top.
         {...{ inert: !top }}
