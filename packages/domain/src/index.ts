@@ -128,7 +128,15 @@ export {
   type Point,
   ROAD_FACTOR,
 } from "./places/geometry.ts";
-export { favoriteAt, ownLabel, type Place, placeAt, sharedLabel, UNNAMED_PLACE } from "./places/place.ts";
+export {
+  bearsOnLabel,
+  favoriteAt,
+  ownLabel,
+  type Place,
+  placeAt,
+  sharedLabel,
+  UNNAMED_PLACE,
+} from "./places/place.ts";
 export { Problem, type ProblemCode, type ProblemDetail } from "./problem.ts";
 export { DEFAULT_RADIUS_M, type FavoriteFields, favoriteFields } from "./records/favorite.ts";
 export { PREFERENCES_ID, type PreferencesFields } from "./records/preferences.ts";
