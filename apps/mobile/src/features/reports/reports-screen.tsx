@@ -1,7 +1,7 @@
 import { LIMITS, type Report, type ReportSeries } from "@team-mileage/domain";
 import Landmark from "lucide-react-native/icons/landmark";
 import Receipt from "lucide-react-native/icons/receipt";
-import { useState } from "react";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import { ServerRead, useAccount, useServerRead, useSyncStatus } from "../../data";
 import { navigate } from "../../navigation/navigate";
 import type { ScreenProps } from "../../navigation/screen-entry";
@@ -31,6 +31,9 @@ import { Totals, UnsettledNotes } from "./totals";
 import { useLive } from "./use-live";
 
 const PAGE_SIZE = 25;
+
+/** Redraws its content a moment later, so that a live total does not wait for the chart and the table. */
+const Later = ({ children }: { children: ReactNode }) => useDeferredValue(children);
 
 function NoDrives({ filter }: { filter: Filter }) {
   const { from, to, member, vehicle, purpose, status = "business" } = filter;
@@ -129,7 +132,7 @@ export default function ReportsScreen({ params }: ScreenProps<"Reports">) {
             {report.totals.drives === 0 ? (
               <NoDrives filter={filter} />
             ) : (
-              <>
+              <Later>
                 <ReportChart series={series} filter={filter} report={report} />
                 <Breakdowns report={report} filter={filter} teamWide={teamWide} />
                 {!teamWide && <OwnPages />}
@@ -140,7 +143,7 @@ export default function ReportsScreen({ params }: ScreenProps<"Reports">) {
                   <DriveLines report={report} teamWide={teamWide} />
                   <Pager pages={pages} page={report} total={report.totals.drives} />
                 </Section>
-              </>
+              </Later>
             )}
           </Stack>
         )}
