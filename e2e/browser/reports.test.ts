@@ -50,6 +50,7 @@ test("an admin pages and filters the team's report, and the address keeps the fi
   await total(page, "$229.00");
   await filterBy(page, "Vehicle", "Van");
   await total(page, "$19.00");
+  await page.getByRole("tab", { name: "Reports" }).click();
   await page.reload();
   await total(page, "$19.00");
   await page.getByRole("button", { name: "Vehicle: Van" }).waitFor();

@@ -21,7 +21,7 @@ test("it says who changed what and when, on screen and as CSV", async () => {
   server.clock.set("2026-04-04T05:30:00Z");
   await driver.patch(`/drives/${id}`, { distance: 15 });
 
-  const march = "Route driver, March 1, 2026 to March 31, 2026";
+  const march = "Route driver, March 2026";
   expect((await admin.get("/history?topic=statements")).items).toMatchObject([
     { by: "Team admin", action: "paid", details: `${march}: 14.00 USD` },
     { by: "Team admin", action: "approved" },

@@ -1,5 +1,5 @@
 // Figures and dates as printed documents give them, the same on every server.
-import type { DateRange, LocalDate } from "@team-mileage/domain";
+import { type DateRange, type LocalDate, monthOf } from "@team-mileage/domain";
 
 /** "-1234.50" as "-1,234.50", with every digit kept. */
 export const grouped = (decimal: string | number) =>
@@ -13,7 +13,9 @@ const dateWords = (date: LocalDate, options: Intl.DateTimeFormatOptions) =>
 export const longDate = (date: LocalDate) => dateWords(date, { dateStyle: "long" });
 export const monthName = (date: LocalDate) => dateWords(date, { month: "long", year: "numeric" });
 
+/** A whole calendar month goes by its name. */
 export function periodName({ from, to }: Partial<DateRange>): string {
+  if (from && from === monthOf(from).from && to === monthOf(from).to) return monthName(from);
   if (from && to) return from === to ? longDate(from) : `${longDate(from)} to ${longDate(to)}`;
   if (from) return `From ${longDate(from)}`;
   return to ? `Up to ${longDate(to)}` : "All dates";

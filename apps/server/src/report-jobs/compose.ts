@@ -1,7 +1,7 @@
 import { REPORT_NAMES } from "@team-mileage/domain";
 import type { Context } from "../context.ts";
 import { PDF_TYPE } from "../pdf/render.ts";
-import { driveCount, grouped, monthName, periodName } from "../pdf/wording.ts";
+import { driveCount, grouped, periodName } from "../pdf/wording.ts";
 import { teamReportPdf } from "../reports/report-pdf.ts";
 import { changeTables } from "./change-tables.ts";
 import { abridged, writeLetter } from "./letter.ts";
@@ -16,7 +16,7 @@ export async function composeReport(context: Context, job: ReportJobRow) {
   const { teamId, period, from, to } = job;
   const team = await db.selectFrom("teams").selectAll().where("id", "=", teamId).executeTakeFirstOrThrow();
   const title = `${REPORT_NAMES[period]} mileage report`;
-  const dates = period === "month" ? monthName(from) : periodName(job);
+  const dates = periodName(job);
   const { pdf, fileName, summary, rows } = await teamReportPdf(context, teamId, job, title);
   // The very rows that were printed, so that an edit made meanwhile is a correction next time.
   const drives =

@@ -89,7 +89,7 @@ describe.skipIf(NO_PDF_TOOLS)("PDF", () => {
     const { admin, driver, purposeId } = await teamAt("0.725");
     for (let count = 0; count < 3; count += 1) await driver.addDrive({ purposeId, distance: "1.40" });
     const text = await printed(admin, `member=${driver.id}&from=2026-03-01&to=2026-03-31`);
-    expect(text).toMatch(/Mileage report\s+Test team\s+Period +March 1, 2026 to March 31, 2026/);
+    expect(text).toMatch(/Mileage report\s+Test team\s+Period +March 2026/);
     expect(text).toMatch(/Member +Route driver/);
     expect(text.match(/2026-03-10 .* typed +1\.40 +0\.725 +0\.00 +1\.02/g)).toHaveLength(3);
     expect(text).toMatch(/Total, 3 drives +4\.20 +0\.00 +3\.06/);

@@ -24,7 +24,7 @@ test("the driver is told of each step, and the admin of the submission", async (
   ]) {
     await admin.post(`/statements/${action}`, { statements: [{ id }] });
     const { subject, text } = await relay.next(driver.email);
-    expect(subject).toBe(`Your mileage statement for March 1, 2026 to March 31, 2026 was ${status}`);
+    expect(subject).toBe(`Your mileage statement for March 2026 was ${status}`);
     expect(text).toContain("7.00 USD");
   }
 });

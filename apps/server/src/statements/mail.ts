@@ -75,7 +75,8 @@ export function statementMail(context: Context, log: FastifyBaseLogger) {
       const count =
         others.length === 1 ? "A mileage statement was" : `${others.length} mileage statements were`;
       const list = others.map(describeStep).join("\n");
-      send(email, `${count} ${done}`, mailText(config, "statements", `${count} ${done}.`, list));
+      const path = others.length === 1 ? `statements/${others[0]?.id}` : "statements";
+      send(email, `${count} ${done}`, mailText(config, path, `${count} ${done}.`, list));
     }
   }
 

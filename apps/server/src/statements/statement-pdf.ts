@@ -9,6 +9,13 @@ import {
 import type { PdfDocument, PdfRow, PdfTable } from "../pdf/document.ts";
 import { grouped, longDate, periodName } from "../pdf/wording.ts";
 
+const AMOUNT_LABELS = {
+  submitted: "Due if approved",
+  returned: "Due if approved",
+  approved: "Due",
+  paid: "Paid",
+};
+
 const capitalized = (word: string) => word.charAt(0).toUpperCase() + word.slice(1);
 
 function noteOn({ kind, drive, approvedBefore, flags }: StatementLine): string {
@@ -82,7 +89,7 @@ export function statementDocument(statement: Statement, timeZone: string): PdfDo
       }),
     ],
     figures: [
-      { label: status === "paid" ? "Paid" : "Due", value: money(statement.due) },
+      { label: AMOUNT_LABELS[status], value: money(statement.due) },
       ...(Number(statement.wages) > 0
         ? [
             { label: "Tax-free", value: money(statement.taxFree) },
