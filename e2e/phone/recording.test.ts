@@ -205,3 +205,18 @@ test("an iPhone that closes the app on the way soon relaunches it, so the drive 
   expect(drives).toHaveLength(1);
   expect(metresBetween(drives[0].end.point, trip.end)).toBeLessThan(100);
 });
+
+test("on Android a fix from the road that is delivered in the garage does not keep GPS on", async () => {
+  const { phone, world, drive } = await scene("android");
+  const trip = drive(9_000);
+  world.stay(30, "none");
+  await phone.runUntil(trip.endAt - minutes(2));
+  const { cached } = phone.receiver;
+  const late = { ...cached, coords: { ...cached.coords, speed: 15 } };
+  const [task] = [...phone.tasks].find(([, { source }]) => source?.usesGps);
+  while (phone.runtime.changedAt + minutes(2.1) > phone.time || phone.time < trip.endAt)
+    await phone.runUntil(phone.time + 1_000);
+  phone.deliver({ task, data: { locations: [late] } });
+  await phone.runUntil(trip.endAt + minutes(6.5));
+  expect(phone.gpsOn).toBe(false);
+});

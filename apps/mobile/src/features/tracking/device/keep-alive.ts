@@ -1,6 +1,7 @@
 // Android runs JavaScript's timers only while a task's event is unfinished, and for ten minutes at most.
 // In a garage no fix comes to end the drive, so one event is left unfinished for as long as GPS is on.
 // The system's job still ends after 15 seconds, and the app is not reloaded for each fix.
+import { type Fix, THRESHOLDS } from "@team-mileage/detection";
 import { MINUTE_MS } from "@team-mileage/domain";
 import { Platform } from "react-native";
 
@@ -9,6 +10,8 @@ const RENEW_MS = 4 * MINUTE_MS;
 /** Renewing leaves a few seconds with no timers, which is safest where no car enters a garage. */
 const RENEW_AT_SPEED_MS = 2 * MINUTE_MS;
 const LONGEST_MS = 9.5 * MINUTE_MS;
+/** A fix that comes later than this may be the last before a garage, with none to follow. */
+const FRESH_MS = 5_000;
 /** For overlapping events to finish before the next is held. */
 const PAUSE_MS = 3_000;
 /** Once GPS is off, the drive is still being named and sent. */
@@ -34,11 +37,13 @@ export function wantTimers(gpsOn: boolean): void {
   wanted = gpsOn;
 }
 
-/** A task's handler ends by awaiting this. */
-export async function keepTimersAlive(atSpeed = false): Promise<void> {
+/** A task's handler ends by awaiting this, with the fixes that it was given. */
+export async function keepTimersAlive(fixes: Fix[] = []): Promise<void> {
   if (Platform.OS !== "android") return;
   if (hold) {
-    if (Math.abs(Date.now() - hold.since) > (atSpeed ? RENEW_AT_SPEED_MS : RENEW_MS)) release();
+    const fresh = fixes.findLast(({ ts }) => Math.abs(Date.now() - ts) < FRESH_MS);
+    const renewMs = (fresh?.speed ?? 0) > THRESHOLDS.cruisingSpeed ? RENEW_AT_SPEED_MS : RENEW_MS;
+    if (fresh && Math.abs(Date.now() - hold.since) > renewMs) release();
   } else if (wanted && Math.abs(Date.now() - releasedAt) > PAUSE_MS) {
     await new Promise<void>((finish) => {
       hold = { since: Date.now(), timer: setTimeout(release, LONGEST_MS), finish };

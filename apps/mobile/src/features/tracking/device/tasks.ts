@@ -1,4 +1,3 @@
-import { THRESHOLDS } from "@team-mileage/detection";
 import * as BackgroundTask from "expo-background-task";
 import {
   GeofencingEventType,
@@ -32,7 +31,7 @@ export function listen(listener: Listener): void {
       const fixes = error ? [] : data.locations.map(fixOf);
       if (!error) await listener.fixes(fixes, Platform.OS === "ios" && AppState.currentState !== "active");
       else if (error.code !== LOCATION_UNKNOWN) await listener.failed(String(error.code));
-      await keepTimersAlive(fixes.some(({ speed }) => (speed ?? 0) > THRESHOLDS.cruisingSpeed));
+      await keepTimersAlive(fixes);
     });
   }
   defineTask<FenceEvent>(TASKS.fence, async ({ data, error }) => {
