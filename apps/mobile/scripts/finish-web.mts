@@ -1,4 +1,4 @@
-// After `expo export`: tells the service worker which files make up the app, and compresses them for the server.
+// After `expo export`: tells the service worker which files make up the app, and readies them for the server.
 import { createHash } from "node:crypto";
 import { globSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
@@ -11,6 +11,13 @@ const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } };
 
 process.chdir(join(import.meta.dirname, "../dist"));
 const files = globSync(["index.html", "favicon.ico", "_expo/**/*.js", "assets/**/*.ttf"]).sort();
+
+// The app starts just after its script has run. Were the script still on the stack when the browser took
+// a stack trace, all of it would be parsed again to find the line.
+for (const file of globSync("_expo/**/index-*.js")) {
+  const script = readFileSync(file, "utf8");
+  writeFileSync(file, script.replace(/^(__r\(\d+\));$/gm, "queueMicrotask(() => $1);"));
+}
 
 const id = createHash("sha1").update(files.join()).update(readFileSync("index.html")).digest("hex");
 const worker = readFileSync(WORKER, "utf8");
