@@ -14,12 +14,10 @@ import { Button, Failed, Loading, Screen, ToastHost, toastError, useColors, useF
 
 void SplashScreen.preventAutoHideAsync();
 // The store and the first screen's code are on their way while the rest starts. Whoever needs them reports a failure.
-client
-  .open()
-  .then(
-    (logbook) => logbook && Promise.all([logbook.loadRecent(), import("./features/drives/drives-screen")]),
-  )
-  .catch(() => {});
+void Promise.allSettled([
+  client.open().then((logbook) => logbook?.loadRecent()),
+  import("./features/drives/drives-screen"),
+]);
 
 export function App() {
   const { ground } = useColors();

@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactNode, useDeferredValue, useEffect } from "react";
+import { Platform, StyleSheet, View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import Animated, {
   type SharedValue,
@@ -44,6 +44,8 @@ export function SwipeCard({ place, worth, onSwipe, children }: SwipeCardProps) {
   const held = useSharedValue(false);
   const tilt = useReducedMotion() ? 0 : 1 / 28;
   const top = place === "top";
+  // The stamps show only in a drag, so the card is drawn without waiting for them.
+  const stamped = useDeferredValue(true, false);
 
   useEffect(() => {
     const rest = place === "top" || place === "under" ? 0 : SIGNS[place] * THROW;
@@ -88,8 +90,8 @@ export function SwipeCard({ place, worth, onSwipe, children }: SwipeCardProps) {
       >
         <Plate style={styles.plate}>
           {children}
-          <Stamp side="business" x={x} word="Business" detail={worth} />
-          <Stamp side="personal" x={x} word="Personal" />
+          {stamped && <Stamp side="business" x={x} word="Business" detail={worth} />}
+          {stamped && <Stamp side="personal" x={x} word="Personal" />}
         </Plate>
       </Animated.View>
     </GestureDetector>
@@ -131,7 +133,8 @@ function Stamp({ side, x, word, detail }: StampProps) {
 const over = { position: "absolute", top: 0, right: 0, bottom: 0, left: 0, pointerEvents: "none" } as const;
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radius.control },
+  // Told that a card will move, a browser does not paint it again for each frame.
+  card: { borderRadius: radius.control, ...Platform.select({ web: { willChange: "transform, opacity" } }) },
   top: { zIndex: 1 },
   under: over,
   thrown: { ...over, zIndex: 2 },
