@@ -63,7 +63,10 @@ test("acceptance check 3: business swipe", async () => {
   });
   await drag(page, 30);
   await page.mouse.up();
-  await drag(page, 110);
+  // A finger on the card can still scroll the page.
+  const touchAction = (button) => button.closest('[style*="touch-action"]').style.touchAction;
+  expect(await topCard(page).evaluate(touchAction)).toBe("pan-y");
+  await drag(page, 140);
   if (process.env.SCREENSHOTS) await page.screenshot({ path: "screenshots/drives-swipe.png" });
   await page.mouse.up();
   await page.getByRole("radio", { name: /^Business.*7\.25/, checked: true }).waitFor();

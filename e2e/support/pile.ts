@@ -8,6 +8,8 @@ export const topCard = (page: Page) =>
 export async function drag(page: Page, pixels: number) {
   await topCard(page).hover();
   const { x, y, width, height } = (await topCard(page).boundingBox())!;
+  // It may have been springing back, and so have moved since.
+  await page.mouse.move(x + width / 2, y + height / 2);
   await page.mouse.down();
   await page.mouse.move(x + width / 2 + pixels, y + height / 2, { steps: 8 });
 }
