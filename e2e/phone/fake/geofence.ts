@@ -73,7 +73,7 @@ export class Geofence {
       const smallest = fence === this.#fences[0];
       if (smallest) this.#depart(time - fence.insideSince);
       const departure = this.#departure;
-      const lost = smallest || quirks.exitsLostTogether ? departure.lost : chance.happens(quirks.lostExits);
+      const lost = smallest ? departure.lost : chance.happens(quirks.lostExits);
       fence.exit = lost ? null : { at: time + departure.lateMs, beyondM: departure.beyondM };
       fence.insideSince = null;
     }

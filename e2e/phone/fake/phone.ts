@@ -26,8 +26,6 @@ const QUIRKS = {
   motionSilent: false,
   /** The share of geofence exits that never come. */
   lostExits: 0.1,
-  /** When the smallest fence's exit is lost, so are those of the fences around it. */
-  exitsLostTogether: false,
   falseExits: true,
 };
 export type Quirks = typeof QUIRKS;
