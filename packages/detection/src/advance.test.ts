@@ -360,3 +360,14 @@ describe("the saved state", () => {
     expect(stored.size).toBeLessThan(50);
   });
 });
+
+test("a drive of which only the slow end was seen is offered as missed", () => {
+  const whole = trace().park(10).drive(1_500).ride(700, { kmh: 19 }).park(10);
+  const [, drive, crawl] = whole.truth;
+  const resting = whole.fixes.filter(({ ts }) => ts < drive!.startAt);
+  const seen = whole.fixes.filter(({ ts }) => ts >= crawl!.startAt + 10_000);
+  const { drives, missed } = feed([...resting, ...seen]);
+  expect(drives).toEqual([]);
+  expect(missed).toHaveLength(1);
+  expectAt(missed[0]!.start, drive!.start);
+});

@@ -80,7 +80,11 @@ function collectOuting(collected: Collected, outing: EndedOuting, track: Fix[]):
     const interrupted = outing.interrupted && legs === journeys.at(-1);
     if (interrupted && outing.glimpse) journey.at(-1)?.push(outing.glimpse);
     const drive = driveOf(state, journey, departure, outing.pressedAt !== null);
-    if (!drive) continue;
+    if (!drive) {
+      // What was seen was too slow for a car, but it may have been the last streets of a drive that was not.
+      if (departure) offerMissed(collected, track.slice(first - 1, first + 1));
+      continue;
+    }
     collected.drives.push({ ...drive, interrupted });
     if (drive.doubt !== "transit") state.car = { ...pointOf(drive.end), seenAt: (track[last] as Fix).ts };
     else state.car ??= { ...pointOf(drive.start), seenAt: (track[first] as Fix).ts };

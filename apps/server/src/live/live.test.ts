@@ -116,7 +116,8 @@ describe.runIf(inject("postgresUrl"))("two servers on one database", () => {
   test("a change on one is heard once on each", async () => {
     const { admin, driver, purposeId } = await newTeam();
     const { url } = await secondServer();
-    const streams = [await listen(admin), await listen(admin, url), await listen(await admin.invite(), url)];
+    const colleague = await admin.invite();
+    const streams = [await listen(admin), await listen(admin, url), await listen(colleague, url)];
     await driver.addDrive({ purposeId });
     await streams[1]?.hears(1);
     await settle();
