@@ -3,7 +3,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { setTimeout } from "node:timers/promises";
 import { readConfig } from "../config.ts";
-import { inBatches } from "../database/batches.ts";
+import { insertRows } from "../database/insert-rows.ts";
 import type { Tables } from "../database/tables.ts";
 import { startServer } from "../server.ts";
 import { beginNewEpoch } from "../sync/installation.ts";
@@ -78,11 +78,7 @@ export async function startTestServer(env: Record<string, string | undefined> = 
         await running.context.db.transaction().execute(async (trx) => {
           for (const [index, table] of tables.entries()) {
             await trx.deleteFrom(table).execute();
-            for (const rows of inBatches(copies[index]!))
-              await trx
-                .insertInto(table)
-                .values(rows as any)
-                .execute();
+            await insertRows(trx, table, copies[index]!);
           }
           for (const { id, syncCounter } of counters) {
             await trx.updateTable("users").set({ syncCounter }).where("id", "=", id).execute();
