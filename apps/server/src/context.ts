@@ -14,6 +14,8 @@ export interface Context {
   config: Config;
   db: Database;
   now: () => number;
+  /** False on a clock that the caller sets, where a task that real time fires would land at a random moment. */
+  runsSchedules: boolean;
   secret: string;
   installation: Installation;
   /** Emitted after a commit in this process. */

@@ -12,21 +12,22 @@ import { loadInstallation } from "./sync/installation.ts";
 const GRACE_MS = 5_000;
 
 /** Opens the database and brings it up to date. Close it with `context.db.destroy()`. */
-export async function openContext(config: Config, now = Date.now): Promise<Context> {
+export async function openContext(config: Config, setClock?: () => number): Promise<Context> {
   mkdirSync(config.dataDir, { recursive: true, mode: 0o700 });
   const db = await openDatabase(config);
   try {
     await migrate(db);
     const installation = await loadInstallation(db);
-    return { config, db, now, secret: loadSecret(config), installation, events: new EventEmitter() };
+    const clock = { now: setClock ?? Date.now, runsSchedules: setClock === undefined };
+    return { config, db, ...clock, secret: loadSecret(config), installation, events: new EventEmitter() };
   } catch (error) {
     await db.destroy();
     throw error;
   }
 }
 
-export async function startServer(config: Config, now = Date.now) {
-  const context = await openContext(config, now);
+export async function startServer(config: Config, setClock?: () => number) {
+  const context = await openContext(config, setClock);
   const app = await buildApp(context);
   async function stop() {
     // A browser's spare connection, or a stalled download, would otherwise keep the server up for minutes.

@@ -35,5 +35,5 @@ export async function takeNightlyBackup({ config, now }: Pick<Context, "config" 
 /** PostgreSQL has its own ways, and its operator chooses among them. */
 export function nightlyBackups(app: Api, context: Context) {
   if (context.config.databaseUrl || context.config.backupsKept === 0) return;
-  schedule(app, "backup", "5 * * * *", () => takeNightlyBackup(context));
+  schedule(app, context, "backup", "5 * * * *", () => takeNightlyBackup(context));
 }

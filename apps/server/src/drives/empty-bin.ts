@@ -65,4 +65,4 @@ export async function emptyBin({ db, now }: Pick<Context, "db" | "now">): Promis
 }
 
 export const binSchedule = (app: Api, context: Context) =>
-  schedule(app, "bin", "17 * * * *", () => emptyBin(context));
+  schedule(app, context, "bin", "17 * * * *", () => emptyBin(context));

@@ -35,7 +35,7 @@ export function reportJobRoutes(app: Api, context: Context) {
     worker.wake();
   }
   app.addHook("onReady", tick);
-  schedule(app, "report mail", "*/20 * * * * *", tick);
+  schedule(app, context, "report mail", "*/20 * * * * *", tick);
 
   app.get(
     "/report-jobs",

@@ -93,5 +93,5 @@ export async function remindDrivers(context: Context, log: FastifyBaseLogger): P
 }
 
 export function statementReminders(app: Api, context: Context) {
-  schedule(app, "statement reminders", "*/5 * * * *", () => remindDrivers(context, app.log));
+  schedule(app, context, "statement reminders", "*/5 * * * *", () => remindDrivers(context, app.log));
 }
