@@ -22,7 +22,7 @@ export async function buildApp(context: Context): Promise<Api> {
   validateWithYup(app);
   app.setErrorHandler(replyWithProblem);
   app.setNotFoundHandler((request, reply) => replyWithProblem(notFound("page"), request, reply));
-  await addSecurityHeaders(app, config);
+  addSecurityHeaders(app, config);
   await requireSignIn(app, context);
   for (const feature of FEATURES) await feature(app, context);
   return app;

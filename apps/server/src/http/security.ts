@@ -1,9 +1,10 @@
-import helmet from "@fastify/helmet";
+import helmet from "helmet";
 import type { Config } from "../config.ts";
 import type { Api } from "./api.ts";
 
-export async function addSecurityHeaders(app: Api, { tiles, publicUrl }: Config) {
-  await app.register(helmet, {
+export function addSecurityHeaders(app: Api, { tiles, publicUrl }: Config) {
+  // Built once: the Fastify plug-in would read these options again for each request.
+  const setHeaders = helmet({
     strictTransportSecurity: publicUrl?.startsWith("https:") ? { includeSubDomains: false } : false,
     contentSecurityPolicy: {
       useDefaults: false,
@@ -19,4 +20,5 @@ export async function addSecurityHeaders(app: Api, { tiles, publicUrl }: Config)
       },
     },
   });
+  app.addHook("onRequest", (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 }
