@@ -1,4 +1,5 @@
-import { CompiledQuery, PostgresAdapter } from "kysely";
+import { randomUUID } from "node:crypto";
+import { CompiledQuery, PostgresAdapter, sql } from "kysely";
 import { inBatches } from "./batches.ts";
 import type { Database, Tables } from "./tables.ts";
 
@@ -16,18 +17,55 @@ export async function insertRows<Table extends keyof Tables>(
   rows: readonly Tables[Table][],
   key?: readonly (keyof Tables[Table] & string)[],
 ): Promise<void> {
-  const columns = Object.keys(rows[0] ?? {}) as (keyof Tables[Table] & string)[];
+  if (!rows[0]) return;
+  const columns = Object.keys(rows[0]) as (keyof Tables[Table] & string)[];
   const into = `insert into "${table}" (${quoted(columns)})`;
-  const replacements = columns.map((column) => `"${column}" = excluded."${column}"`);
-  const orReplace = key ? `on conflict (${quoted(key)}) do update set ${replacements.join(", ")}` : "";
+  const orReplace = key
+    ? `on conflict (${quoted(key)}) do update set ${columns.map((name) => `"${name}" = excluded."${name}"`)}`
+    : "";
+  const valuesOf = (row: Tables[Table]) => columns.map((column) => row[column]);
 
   if (isPostgres(trx)) {
-    const sql = `${into} select ${quoted(columns)} from json_populate_recordset(null::"${table}", $1) ${orReplace}`;
+    const types = await columnTypes(trx, table);
+    const values = columns.map((column, index) => `cells[${index + 1}]::${types.get(column)}`);
+    // Without the offset, PostgreSQL would split each line again for each column.
+    const lines =
+      "select string_to_array(line, $3, $4) as cells from string_to_table($1, $2) as line offset 0";
+    const statement = `${into} select ${values} from (${lines}) as lines ${orReplace}`;
     for (const batch of inBatches(rows))
-      await trx.executeQuery(CompiledQuery.raw(sql, [JSON.stringify(batch)]));
+      await trx.executeQuery(CompiledQuery.raw(statement, delimited(batch.map(valuesOf))));
     return;
   }
-  const statement = CompiledQuery.raw(`${into} values (${columns.map(() => "?").join(", ")}) ${orReplace}`);
-  for (const row of rows)
-    await trx.executeQuery({ ...statement, parameters: columns.map((column) => row[column]) });
+  const statement = CompiledQuery.raw(`${into} values (${columns.map(() => "?")}) ${orReplace}`);
+  for (const row of rows) await trx.executeQuery({ ...statement, parameters: valuesOf(row) });
+}
+
+const UNIT_SEPARATOR = "\x1f";
+
+/**
+ * Rows as one text, with the three marks that divide it. No value holds a mark, so none needs escaping,
+ * which takes half the time of JSON at both ends.
+ */
+function delimited(rows: unknown[][]): [text: string, rowEnd: string, cellEnd: string, nothing: string] {
+  const taken = rows.some((row) =>
+    row.some((cell) => typeof cell === "string" && cell.includes(UNIT_SEPARATOR)),
+  );
+  const mark = taken ? UNIT_SEPARATOR + randomUUID() : UNIT_SEPARATOR;
+  const [rowEnd, cellEnd, nothing] = [`${mark};`, `${mark},`, `${mark}-`];
+  const text = rows.map((row) => row.map((cell) => cell ?? nothing).join(cellEnd)).join(rowEnd);
+  return [text, rowEnd, cellEnd, nothing];
+}
+
+const knownTypes = new Map<string, Map<string, string>>();
+
+async function columnTypes(trx: Database, table: string): Promise<Map<string, string>> {
+  let types = knownTypes.get(table);
+  if (!types) {
+    const { rows } = await sql<{ name: string; type: string }>`
+      select attname as name, atttypid::regtype::text as type
+      from pg_attribute where attrelid = quote_ident(${table})::regclass`.execute(trx);
+    types = new Map(rows.map(({ name, type }) => [name, type]));
+    knownTypes.set(table, types);
+  }
+  return types;
 }
