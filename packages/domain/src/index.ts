@@ -252,10 +252,12 @@ export {
   type Intent,
   type Op,
   type ResendOp,
+  type SentRecord,
   SYNC_PROTOCOL,
   type SyncReply,
   type SyncRequest,
   type WriteOp,
+  wholeRecords,
 } from "./sync/protocol.ts";
 export { withRecordingsInThePast } from "./sync/recording-time.ts";
 export { changeSchema, parseChange, syncRequestSchema, workHoursSchema } from "./sync/schemas.ts";
@@ -346,6 +348,7 @@ export {
   EARLIEST_DATE,
   HOUR_MS,
   isLocalDate,
+  isoInstant,
   type LocalDate,
   MINUTE_MS,
   monthOf,

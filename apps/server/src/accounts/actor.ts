@@ -1,4 +1,5 @@
 import type { Team, User } from "@team-mileage/domain";
+import { builtOnce } from "../database/built-once.ts";
 import type { Database } from "../database/tables.ts";
 
 /** Who is asking, and their team as it is at this moment. */
@@ -8,7 +9,7 @@ export interface Actor {
   team: Omit<Team, "solo">;
 }
 
-const compileQuery = (db: Database) =>
+const selectActor = builtOnce((db, sessionId: string) =>
   db
     .selectFrom("sessions")
     .innerJoin("users", "users.id", "sessions.userId")
@@ -16,17 +17,13 @@ const compileQuery = (db: Database) =>
     .innerJoin("teams", "teams.id", "memberships.teamId")
     .select(["users.id", "email", "displayName", "teamId", "role"])
     .select(["name", "unit", "currency", "timeZone", "activeProgramId"])
-    .where("sessions.id", "=", "")
-    .where("leftAt", "is", null)
-    .compile();
-// Every request asks this, and building the query takes as long as answering it.
-const queries = new WeakMap<Database, ReturnType<typeof compileQuery>>();
+    .where("sessions.id", "=", sessionId)
+    .where("leftAt", "is", null),
+);
 
 /** Null once the session has ended. */
 export async function findActor(db: Database, sessionId: string): Promise<Actor | null> {
-  const query = queries.get(db) ?? compileQuery(db);
-  queries.set(db, query);
-  const [row] = (await db.executeQuery({ ...query, parameters: [sessionId] } as typeof query)).rows;
+  const [row] = await selectActor(db, sessionId);
   if (!row?.email) return null;
   const { id, email, displayName, teamId, role, ...team } = row;
   return { sessionId, user: { id, email, displayName, teamId, role }, team: { id: teamId, ...team } };

@@ -2,6 +2,7 @@ import { randomInt } from "node:crypto";
 import {
   askLinkSchema,
   collectLinkSchema,
+  isoInstant,
   type LinkDetails,
   type LinkOutcome,
   type LinkRequest,
@@ -77,7 +78,7 @@ export function magicLinkRoutes(app: Api, context: Context, sessions: Sessions) 
     { config: PUBLIC, schema: { summary: "Which request a link would approve", body: linkTokenSchema } },
     async ({ body }) => {
       const { email, device, matchWord, askedAt } = await findUnanswered(body.token);
-      return { email, device, matchWord, askedAt: new Date(askedAt).toISOString() } as LinkDetails;
+      return { email, device, matchWord, askedAt: isoInstant(askedAt) } as LinkDetails;
     },
   );
 

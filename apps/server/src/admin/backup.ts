@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { closeSync, existsSync, fsyncSync, mkdirSync, openSync, renameSync, rmSync } from "node:fs";
 import { dirname, join } from "node:path";
+import { isoInstant } from "@team-mileage/domain";
 import { sql } from "kysely";
 import { type Config, SetupError } from "../config.ts";
 import { isPostgres } from "../database/insert-rows.ts";
@@ -13,10 +14,7 @@ export const backupFolder = ({ dataDir }: Config) => join(dataDir, "backups");
 
 /** A file in the backup folder, named so that those of one kind sort by age. */
 export const backupFile = (config: Config, kind: string, at: number) =>
-  join(
-    backupFolder(config),
-    `${kind}-${new Date(at).toISOString().slice(0, 19).replaceAll(":", "")}Z.sqlite`,
-  );
+  join(backupFolder(config), `${kind}-${isoInstant(at).slice(0, 19).replaceAll(":", "")}Z.sqlite`);
 
 export function removeSqliteFile(file: string): void {
   for (const suffix of ["", "-wal", "-shm"]) rmSync(file + suffix, { force: true });

@@ -1,6 +1,7 @@
 import { randomBytes } from "node:crypto";
 import { existsSync } from "node:fs";
 import { resolve } from "node:path";
+import { isoInstant } from "@team-mileage/domain";
 import { resetPassword } from "../accounts/set-password.ts";
 import { type Config, SetupError } from "../config.ts";
 import { openDatabase } from "../database/open.ts";
@@ -43,7 +44,7 @@ export async function runAdminCommand(
   if (command === "restore" && argument) {
     const { takenAt, replaced } = await restore(config, fromCaller(argument), now);
     return [
-      `Restored the backup of ${new Date(takenAt).toISOString()}.`,
+      `Restored the backup of ${isoInstant(takenAt)}.`,
       ...(replaced ? [`What it replaced is kept as ${replaced}`] : []),
       "Phones will send their newer drives, edits and deletions again; some will ask to sign in first.",
       "Report mail that fell due since then is marked unknown, and is not sent again unasked.",

@@ -5,6 +5,7 @@ import {
   type HistoryAction,
   type HistoryEntry,
   type HistoryField,
+  isoInstant,
 } from "@team-mileage/domain";
 import type { Database } from "../database/tables.ts";
 import type { Units } from "./shared-drives.ts";
@@ -24,8 +25,8 @@ function describe(
     status: drive.status,
     purpose,
     date: drive.date,
-    startAt: new Date(drive.startAt).toISOString(),
-    endAt: new Date(drive.endAt).toISOString(),
+    startAt: isoInstant(drive.startAt),
+    endAt: isoInstant(drive.endAt),
     distance: `${formatDistance(drive.metres, unit)} ${unit}`,
     basis: drive.basis,
     vehicle,
@@ -102,7 +103,7 @@ export async function readHistories(db: Database, drives: VisibleDrives, forOwne
     const sameDrive = rows[index - 1]?.userId === userId && rows[index - 1]?.driveId === driveId;
     const before = (sameDrive && snapshots[index - 1]) || null;
     const entry: HistoryEntry = {
-      at: new Date(at).toISOString(),
+      at: isoInstant(at),
       by,
       // How it came to be business, as by an undo, would tell of its time as a private drive.
       action: before || forOwner || action === "resent" ? (action as HistoryAction) : "shared",

@@ -1,3 +1,4 @@
+import { isoInstant } from "@team-mileage/domain";
 import { DRIVE_RECORD_COLUMNS, toDriveRecord } from "../records/rows.ts";
 import { selectShared, toSharedDrive, type Units } from "./shared-drives.ts";
 import type { VisibleDrives } from "./visibility.ts";
@@ -30,6 +31,6 @@ export function toOwnDrive(row: OwnRow, units: Units) {
     endLng: end.point?.lng ?? null,
     routePolyline: fields.route?.polyline ?? null,
     reimbursed: fields.reimbursed,
-    updatedAt: new Date(row.updatedAt).toISOString(),
+    updatedAt: isoInstant(row.updatedAt),
   };
 }

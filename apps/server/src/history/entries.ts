@@ -5,6 +5,7 @@ import {
   HOUR_MS,
   type historyFilterSchema,
   instantAt,
+  isoInstant,
   type Page,
   type TeamHistoryEntry,
 } from "@team-mileage/domain";
@@ -107,7 +108,7 @@ export async function readEntries({ db, team, drives, teamRows }: HistoryScope, 
     .where("position", "in", [0, ...places.flatMap(({ source, sequence }) => (source ? [] : sequence))])
     .execute();
   for (const { position, at, subject, ...entry } of own) {
-    const rest = { at: new Date(at).toISOString(), topic: TOPICS[subject], driveId: null, changes: [] };
+    const rest = { at: isoInstant(at), topic: TOPICS[subject], driveId: null, changes: [] };
     entries.set(` ${position}`, { ...entry, ...rest });
   }
 

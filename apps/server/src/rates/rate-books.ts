@@ -1,12 +1,31 @@
-import { EARLIEST_DATE, type Program, type Purpose, type RateBook } from "@team-mileage/domain";
+import {
+  EARLIEST_DATE,
+  type Employment,
+  type Program,
+  type Purpose,
+  type RateBook,
+} from "@team-mileage/domain";
+import { builtOnce } from "../database/built-once.ts";
 import type { Database, ProgramRow, PurposeRow } from "../database/tables.ts";
 import { loadEmployments } from "../teams/employment.ts";
 
-export function toProgram({ id, name, rateSource, rates }: ProgramRow): Program {
+export function toProgram({
+  id,
+  name,
+  rateSource,
+  rates,
+}: Omit<ProgramRow, "teamId" | "createdAt">): Program {
   return { id, name, rateSource, rates: JSON.parse(rates) };
 }
 
-export function toPurpose({ id, programId, name, isDefault, archived, rates }: PurposeRow): Purpose {
+export function toPurpose({
+  id,
+  programId,
+  name,
+  isDefault,
+  archived,
+  rates,
+}: Omit<PurposeRow, "teamId" | "createdAt">): Purpose {
   return {
     id,
     programId,
@@ -21,46 +40,61 @@ export interface MemberBook {
   book: RateBook;
   /** When the user left that team. Purposes made since then are left out of the book. */
   leftAt: number | null;
+  /** The team has no other member now. */
+  solo: boolean;
+}
+
+/** A row for each purpose, and one for a program that has none. Every sync asks this, so it is one query. */
+const selectBooks = builtOnce((db, userId: string) =>
+  db
+    .selectFrom("memberships as mine")
+    .innerJoin("teams", "teams.id", "mine.teamId")
+    .innerJoin("programs", "programs.teamId", "mine.teamId")
+    .leftJoin("purposes", (join) =>
+      join.onRef("purposes.teamId", "=", "mine.teamId").onRef("programId", "=", "programs.id"),
+    )
+    .select(["mine.teamId", "teams.name as teamName", "currency", "activeProgramId", "leftAt", "role"])
+    .select(["programs.id as programId", "programs.name as programName", "rateSource"])
+    .select(["programs.rates as programRates", "programs.createdAt as programCreatedAt"])
+    .select(["purposes.id", "purposes.name", "isDefault", "archived", "purposes.rates", "purposes.createdAt"])
+    .select((eb) =>
+      eb
+        .selectFrom("memberships as other")
+        .select("other.userId")
+        .whereRef("other.teamId", "=", "mine.teamId")
+        .whereRef("other.userId", "!=", "mine.userId")
+        .where("other.leftAt", "is", null)
+        .limit(eb.lit(1))
+        .as("colleague"),
+    )
+    .where("mine.userId", "=", userId)
+    .orderBy("leftAt", (order) => order.desc().nullsFirst())
+    .orderBy("purposes.createdAt")
+    .orderBy("purposes.name"),
+);
+
+type BookRow = Awaited<ReturnType<typeof selectBooks>>[number];
+
+function toBook(rows: BookRow[], employments: Map<string, Employment> | null): MemberBook {
+  const { teamId, teamName, currency, activeProgramId, leftAt, role, colleague } = rows[0] as BookRow;
+  const known = (createdAt: number | null) => createdAt !== null && createdAt <= (leftAt ?? createdAt);
+  const programs = [...new Map(rows.map((row) => [row.programId, row])).values()]
+    .filter((row) => known(row.programCreatedAt))
+    .sort((a, b) => a.programCreatedAt - b.programCreatedAt)
+    .map(({ programId: id, programName: name, rateSource, programRates: rates }) =>
+      toProgram({ id, name, rateSource, rates }),
+    );
+  const purposes = rows.filter((row) => known(row.createdAt)).map((row) => toPurpose(row as PurposeRow));
+  const employment = role === "admin" ? employments?.get(teamId) : { from: EARLIEST_DATE, to: null };
+  const book = { teamId, teamName, currency, activeProgramId, programs, purposes, employment };
+  return { leftAt, solo: colleague === null, book };
 }
 
 /** The rate book of each team that a user is or was in, the current team's first. */
 export async function loadMemberBooks(db: Database, userId: string): Promise<MemberBook[]> {
-  const teams = await db
-    .selectFrom("memberships")
-    .innerJoin("teams", "teams.id", "memberships.teamId")
-    .select(["teamId", "name as teamName", "currency", "activeProgramId", "leftAt", "role"])
-    .where("userId", "=", userId)
-    .orderBy("leftAt", (order) => order.desc().nullsFirst())
-    .execute();
-  const teamIds = teams.map(({ teamId }) => teamId);
-  const programs = await db
-    .selectFrom("programs")
-    .selectAll()
-    .where("teamId", "in", teamIds)
-    .orderBy("createdAt")
-    .execute();
-  const purposes = await db
-    .selectFrom("purposes")
-    .selectAll()
-    .where("teamId", "in", teamIds)
-    .orderBy("createdAt")
-    .orderBy("name")
-    .execute();
-  const employments = teams.some(({ role }) => role === "admin") ? await loadEmployments(db, userId) : null;
-
-  return teams.map(({ leftAt, role, ...team }) => {
-    const known = (row: ProgramRow | PurposeRow) =>
-      row.teamId === team.teamId && (leftAt === null || row.createdAt <= leftAt);
-    return {
-      leftAt,
-      book: {
-        ...team,
-        programs: programs.filter(known).map(toProgram),
-        purposes: purposes.filter(known).map(toPurpose),
-        employment: role === "admin" ? employments?.get(team.teamId) : { from: EARLIEST_DATE, to: null },
-      },
-    };
-  });
+  const rows = await selectBooks(db, userId);
+  const employments = rows.some(({ role }) => role === "admin") ? await loadEmployments(db, userId) : null;
+  return [...Map.groupBy(rows, ({ teamId }) => teamId).values()].map((own) => toBook(own, employments));
 }
 
 /** What a user may see of a book: a former member gets the names on their drives, but no rates. */

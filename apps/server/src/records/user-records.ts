@@ -7,6 +7,7 @@ import type {
   RecordOf,
 } from "@team-mileage/domain";
 import { isAmong } from "../database/among.ts";
+import { builtOnce } from "../database/built-once.ts";
 import { insertRows } from "../database/insert-rows.ts";
 import type { Database, DriveHistoryRow, DriveRow, RecordRow } from "../database/tables.ts";
 import { snapshotOf } from "../drives/snapshot.ts";
@@ -21,6 +22,20 @@ import {
 } from "./rows.ts";
 
 export const recordKey = ({ kind, id }: { kind: Kind; id: string }) => `${kind} ${id}`;
+
+const lockUser = builtOnce((db, userId: string) =>
+  db
+    .updateTable("users")
+    .set((eb) => ({ syncCounter: eb.ref("syncCounter") }))
+    .where("id", "=", userId)
+    .returning("syncCounter"),
+);
+const setCounter = builtOnce((db, userId: string, syncCounter: number) =>
+  db.updateTable("users").set({ syncCounter }).where("id", "=", userId),
+);
+const selectRecords = builtOnce((db, userId: string) =>
+  db.selectFrom("records").selectAll().where("userId", "=", userId),
+);
 
 /** Why a record was written, for its history. */
 export interface Cause {
@@ -57,14 +72,10 @@ export class UserRecords {
 
   /** Waits for the user's other writes to end, and loads all their records but the drives. */
   static async lock(trx: Database, userId: string): Promise<UserRecords> {
-    const { syncCounter } = await trx
-      .updateTable("users")
-      .set((eb) => ({ syncCounter: eb.ref("syncCounter") }))
-      .where("id", "=", userId)
-      .returning("syncCounter")
-      .executeTakeFirstOrThrow();
-    const records = new UserRecords(trx, userId, syncCounter);
-    const rows = await trx.selectFrom("records").selectAll().where("userId", "=", userId).execute();
+    const [user] = await lockUser(trx, userId);
+    if (!user) throw new Error(`There is no user ${userId}`);
+    const records = new UserRecords(trx, userId, user.syncCounter);
+    const rows = await selectRecords(trx, userId);
     for (const row of rows) records.held.set(recordKey(row), toRecord(row));
     return records;
   }
@@ -151,7 +162,7 @@ export class UserRecords {
     await insertRows(trx, "drives", drives.added ?? []);
     await insertRows(trx, "drives", drives.stored ?? [], ["id", "userId"]);
     await insertRows(trx, "driveHistory", this.history);
-    await trx.updateTable("users").set({ syncCounter: this.counter }).where("id", "=", userId).execute();
+    await setCounter(trx, userId, this.counter);
     const relabelled =
       changedFavorites.length > 0 ? await relabelDrives(trx, userId, this.favorites, changedFavorites) : [];
     // A drive that became business and private again within one batch was never seen.

@@ -1,6 +1,7 @@
 // What an admin can do with the team's report jobs, and see of them.
 import {
   HOUR_MS,
+  isoInstant,
   jobOutcome,
   jobStatus,
   localDate,
@@ -39,7 +40,7 @@ function toReportJob(row: Pick<ReportJobRow, (typeof SHOWN)[number]>): ReportJob
       state,
       attempts,
       detail,
-      retryAt: retryAt === null ? null : new Date(retryAt).toISOString(),
+      retryAt: retryAt === null ? null : isoInstant(retryAt),
     };
   });
   return {
@@ -49,7 +50,7 @@ function toReportJob(row: Pick<ReportJobRow, (typeof SHOWN)[number]>): ReportJob
     from,
     to,
     scheduled: row.scheduled === 1,
-    dueAt: new Date(row.dueAt).toISOString(),
+    dueAt: isoInstant(row.dueAt),
     status: jobStatus(deliveries),
     attempts: Math.max(0, ...deliveries.map(({ attempts }) => attempts)),
     outcome: jobOutcome(deliveries),

@@ -1,3 +1,4 @@
+import { isoInstant } from "@team-mileage/domain";
 import type { Database } from "../database/tables.ts";
 import { afterAttempt, atRest, isDue, readDeliveries } from "./deliveries.ts";
 import { planJobs } from "./plan.ts";
@@ -8,7 +9,7 @@ import { planJobs } from "./plan.ts";
  */
 export async function markMailUnknown(db: Database, backupTakenAt: number, now: number): Promise<number> {
   await planJobs(db, now);
-  const taken = new Date(backupTakenAt).toISOString().slice(0, 16).replace("T", " ");
+  const taken = isoInstant(backupTakenAt).slice(0, 16).replace("T", " ");
   const detail = `The server was restored from a backup of ${taken} UTC, so this may have gone out already.`;
   const jobs = await db
     .selectFrom("reportJobs")

@@ -1,5 +1,6 @@
 import {
   exactObject,
+  isoInstant,
   MAIL_PERIODS,
   nextToMail,
   type Page,
@@ -56,7 +57,7 @@ export function reportJobRoutes(app: Api, context: Context) {
       const items = MAIL_PERIODS.filter((period) => canMail && settings[SWITCHED_ON[period]] !== null).map(
         (period) => {
           const range = nextToMail(period, now(), team.timeZone);
-          return { period, ...range, dueAt: new Date(reportDueAt(range, team.timeZone)).toISOString() };
+          return { period, ...range, dueAt: isoInstant(reportDueAt(range, team.timeZone)) };
         },
       );
       return { items: items.sort((a, b) => a.to.localeCompare(b.to)), next: null };

@@ -1,5 +1,6 @@
 import {
   formatMoney,
+  isoInstant,
   Problem,
   paymentOf,
   type StatementStatus,
@@ -39,7 +40,7 @@ async function takeStep(
   before: Omit<StatementRow, "status" | "changedAt">,
   { status, at, user, reason }: { status: StatementStatus; at: number; user: User; reason?: string },
 ): Promise<StatementRow> {
-  const step: StatementStep = { status, at: new Date(at).toISOString(), by: user.displayName, reason };
+  const step: StatementStep = { status, at: isoInstant(at), by: user.displayName, reason };
   // A driver's statements queue in this order, which must hold even where two servers' clocks differ.
   const { latest } = await trx
     .selectFrom("statements")

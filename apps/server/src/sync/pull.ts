@@ -1,10 +1,15 @@
 import { type OwnedRecord, Problem } from "@team-mileage/domain";
 import type { Context } from "../context.ts";
+import { builtOnce } from "../database/built-once.ts";
 import { DRIVE_RECORD_COLUMNS, toDriveRecord, toRecord } from "../records/rows.ts";
 import type { Installation } from "./installation.ts";
 
 const PAGE = 1_000;
 const NEWEST_DRIVES = 200;
+
+const selectCounter = builtOnce((db, userId: string) =>
+  db.selectFrom("users").select("syncCounter").where("id", "=", userId),
+);
 
 /** The user's records written since a cursor, in the order in which they were written. */
 export async function pull(
@@ -13,33 +18,27 @@ export async function pull(
   cursor: Cursor | null,
 ) {
   // The counter commits with the rows that it numbers, so nothing at or below it can still appear.
-  const { syncCounter } = await db
-    .selectFrom("users")
-    .select("syncCounter")
-    .where("id", "=", userId)
-    .executeTakeFirstOrThrow();
+  const [{ syncCounter } = { syncCounter: 0 }] = await selectCounter(db, userId);
   const restored = isFromBeforeRestore(cursor, installation, syncCounter);
   const since = cursor && !restored ? cursor.version : 0;
+  if (since >= syncCounter) return { ...upToDate(installation, syncCounter), restored };
+
   const others = db.selectFrom("records").selectAll().where("userId", "=", userId);
   const drives = db.selectFrom("drives").select(DRIVE_RECORD_COLUMNS).where("userId", "=", userId);
-
-  const written =
-    since >= syncCounter
-      ? []
-      : [
-          ...(await others
-            .where("version", ">", since)
-            .orderBy("version")
-            .limit(PAGE + 1)
-            .execute()),
-          ...(await drives
-            .where("version", ">", since)
-            .orderBy("version")
-            .limit(PAGE + 1)
-            .execute()),
-        ]
-          .filter(({ version }) => version <= syncCounter)
-          .sort((a, b) => a.version - b.version);
+  const written = [
+    ...(await others
+      .where("version", ">", since)
+      .orderBy("version")
+      .limit(PAGE + 1)
+      .execute()),
+    ...(await drives
+      .where("version", ">", since)
+      .orderBy("version")
+      .limit(PAGE + 1)
+      .execute()),
+  ]
+    .filter(({ version }) => version <= syncCounter)
+    .sort((a, b) => a.version - b.version);
   const rows = written.slice(0, PAGE);
   const more = written.length > PAGE;
   const upTo = more ? (rows.at(-1)?.version ?? since) : syncCounter;
@@ -50,7 +49,12 @@ export async function pull(
     rows.push(...ahead.filter(({ version }) => version > upTo));
   }
   const records: OwnedRecord[] = rows.map((row) => ("kind" in row ? toRecord(row) : toDriveRecord(row)));
-  return { records, cursor: `${installation.epoch}.${upTo}`, more, restored };
+  return { ...upToDate(installation, upTo), records, more, restored };
+}
+
+/** What a device pulls when it has everything up to `version`, and there is no more. */
+export function upToDate({ epoch }: Installation, version: number) {
+  return { records: [] as OwnedRecord[], cursor: `${epoch}.${version}`, more: false, restored: false };
 }
 
 export interface Cursor {

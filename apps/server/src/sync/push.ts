@@ -43,7 +43,10 @@ async function loadRefusals(trx: Database, userId: string, changes: Change[]) {
   return new Map(rows.map(({ changeId, refusal }) => [changeId, refusal]));
 }
 
-/** Applies a device's changes in order, in one transaction. `touched` is each record they name, as it now is. */
+/**
+ * Applies a device's changes in order, in one transaction. `touched` is each record they name, as it now is.
+ * One whose very `fields` are in `created` is as the device sent it.
+ */
 export async function push(
   context: Context,
   actor: Actor,
@@ -90,5 +93,6 @@ export async function push(
     const touched = targets.flatMap(({ kind, id }): OwnedRecord | [] => records.get(kind, id) ?? []);
     return { answers, touched, writer };
   });
-  return { ...outcome, written: writer.records.written(), books: writer.books };
+  const created = new Set<object>(ops.flatMap((op) => (op.type === "create" ? op.fields : [])));
+  return { ...outcome, created, written: writer.records.written(), books: writer.books };
 }

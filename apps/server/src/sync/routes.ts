@@ -1,10 +1,15 @@
-import { LIMITS, type OwnedRecord, type SyncReply, syncRequestSchema } from "@team-mileage/domain";
+import {
+  LIMITS,
+  type OwnedRecord,
+  type SentRecord,
+  type SyncReply,
+  syncRequestSchema,
+} from "@team-mileage/domain";
 import type { Context } from "../context.ts";
 import type { Api } from "../http/api.ts";
 import { loadMemberBooks, visibleBook } from "../rates/rate-books.ts";
 import { recordKey } from "../records/user-records.ts";
-import { isSolo } from "../teams/membership.ts";
-import { parseCursor, pull } from "./pull.ts";
+import { parseCursor, pull, upToDate } from "./pull.ts";
 import { push } from "./push.ts";
 import { sealOf } from "./seal.ts";
 import { createTurns } from "./turns.ts";
@@ -26,30 +31,35 @@ export function syncRoutes(app: Api, context: Context) {
       const pushed =
         body.changes.length > 0 ? await inTurn(reply, () => push(context, actor, batch, arrivedAt)) : null;
       // A device that was up to date need not have its own writes read back.
-      const ahead =
-        cursor && cursor.version === pushed?.written.after
-          ? { ...cursor, version: pushed.written.upTo }
-          : cursor;
-      const { records, ...position } = await pull(context, userId, ahead);
+      const wasCurrent =
+        pushed && cursor?.epoch === installation.epoch && cursor.version === pushed.written.after;
+      const { records, ...position } = wasCurrent
+        ? upToDate(installation, pushed.written.upTo)
+        : await pull(context, userId, cursor);
 
       // What was pulled was read last, so it replaces an earlier copy.
       const copies = [...(pushed?.touched ?? []), ...(pushed?.written.records ?? []), ...records];
       const latest = new Map(copies.map((record) => [recordKey(record), record]));
-      const sealed = (record: OwnedRecord) =>
-        record.kind === "drive" && record.valuation.teamId
-          ? { ...record, seal: sealOf(installation, userId, record) }
-          : record;
+      function toSent(record: OwnedRecord): SentRecord {
+        const { kind, id, stamps } = record;
+        const fields = pushed?.created.has(record.fields) ? undefined : record.fields;
+        if (record.kind !== "drive") return { kind, id, stamps, fields } as SentRecord;
+        const { valuation } = record;
+        const seal = valuation.teamId ? sealOf(installation, userId, record) : undefined;
+        return { kind, id, stamps, fields, valuation, seal } as SentRecord;
+      }
+      const books = pushed?.books ?? (await loadMemberBooks(db, userId));
       const account = {
         user: actor.user,
-        team: { ...actor.team, solo: await isSolo(db, actor.team.id) },
-        rateBooks: (pushed?.books ?? (await loadMemberBooks(db, userId))).map(visibleBook),
+        team: { ...actor.team, solo: books[0]?.solo ?? true },
+        rateBooks: books.map(visibleBook),
       };
       return {
         ...position,
         clock: now(),
         answers: pushed?.answers ?? [],
         account,
-        records: [...latest.values()].map(sealed),
+        records: [...latest.values()].map(toSent),
       };
     },
   );

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { DAY_MS, HOUR_MS, MINUTE_MS, seenOf } from "@team-mileage/domain";
+import { DAY_MS, HOUR_MS, MINUTE_MS, seenOf, wholeRecords } from "@team-mileage/domain";
 import { aDrive, miles, timesAt } from "@team-mileage/domain/testing";
 import { beforeEach, describe, expect, test } from "vitest";
 import type { TestUser } from "../testing/test-user.ts";
@@ -40,7 +40,7 @@ function deviceOf(user: TestUser, skewMs = 0) {
     },
     async sync(request = device.request()) {
       const reply = await user.post("/sync", request);
-      for (const record of reply.records) device.records.set(record.id, record);
+      for (const record of wholeRecords(request.changes, reply)) device.records.set(record.id, record);
       [device.cursor, device.after] = [reply.cursor, reply.clock];
       return reply;
     },
@@ -346,4 +346,18 @@ test("a former member can correct a drive, but not date it or a part of it after
   ]);
   expect((await phone.sync()).answers[0].refused.field).toBe("startAt");
   expect((await admin.get("/reports")).totals).toMatchObject({ drives: 1, value: "8.40" });
+});
+
+test("a new drive's fields are not sent back, unless the batch changed them or is a replay", async () => {
+  const phone = deviceOf(await server.signUp());
+  await phone.sync();
+  const [plain, edited] = [phone.create({ notes: "As sent" }), phone.create()];
+  phone.edit(edited, { notes: "Changed" });
+  const request = phone.request();
+  const withFields = ({ records }: any) => records.filter((it: any) => it.fields).map((it: any) => it.id);
+
+  expect(withFields(await phone.sync(request))).toEqual([edited]);
+  const taken = phone.records.get(plain);
+  expect(withFields(await phone.sync(request))).toEqual([plain, edited]);
+  expect(phone.records.get(plain)).toEqual(taken);
 });

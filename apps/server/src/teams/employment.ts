@@ -1,13 +1,9 @@
 import { EARLIEST_DATE, type Employment, localDate } from "@team-mileage/domain";
+import { builtOnce } from "../database/built-once.ts";
 import type { Database } from "../database/tables.ts";
 
-/**
- * When each team that a user is or was an admin of stood to them as an employer, by team id.
- * A team that never had another member is left out. It counts from the day on which someone else joined them to the day on
- * which they were left alone, and always over their own statements.
- */
-export async function loadEmployments(db: Database, userId: string): Promise<Map<string, Employment>> {
-  const teams = await db
+const selectTeams = builtOnce((db, userId: string) =>
+  db
     .selectFrom("memberships as mine")
     .innerJoin("teams", "teams.id", "mine.teamId")
     .innerJoin("memberships as other", (join) =>
@@ -29,8 +25,16 @@ export async function loadEmployments(db: Database, userId: string): Promise<Map
     })
     .where("mine.userId", "=", userId)
     .where("mine.role", "=", "admin")
-    .groupBy(["mine.teamId", "mine.joinedAt", "mine.leftAt", "timeZone"])
-    .execute();
+    .groupBy(["mine.teamId", "mine.joinedAt", "mine.leftAt", "timeZone"]),
+);
+
+/**
+ * When each team that a user is or was an admin of stood to them as an employer, by team id.
+ * A team that never had another member is left out. It counts from the day on which someone else joined them to the day on
+ * which they were left alone, and always over their own statements.
+ */
+export async function loadEmployments(db: Database, userId: string): Promise<Map<string, Employment>> {
+  const teams = await selectTeams(db, userId);
 
   const employments = new Map<string, Employment>();
   for (const { teamId, timeZone, claimedFrom, claimedTo, ...team } of teams) {

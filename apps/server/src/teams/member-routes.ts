@@ -1,4 +1,12 @@
-import { exactObject, foldText, LIMITS, type Member, ROLES, textInput } from "@team-mileage/domain";
+import {
+  exactObject,
+  foldText,
+  isoInstant,
+  LIMITS,
+  type Member,
+  ROLES,
+  textInput,
+} from "@team-mileage/domain";
 import { string } from "yup";
 import type { Context } from "../context.ts";
 import type { Database } from "../database/tables.ts";
@@ -39,8 +47,8 @@ type MemberRow = Awaited<ReturnType<ReturnType<typeof selectMembers>["executeTak
 const toMember = ({ email, joinedAt, leftAt, ...member }: MemberRow): Member => ({
   ...member,
   email: leftAt === null ? email : null,
-  joinedAt: new Date(joinedAt).toISOString(),
-  leftAt: leftAt === null ? null : new Date(leftAt).toISOString(),
+  joinedAt: isoInstant(joinedAt),
+  leftAt: leftAt === null ? null : isoInstant(leftAt),
 });
 
 export function memberRoutes(app: Api, context: Context) {

@@ -1,4 +1,10 @@
-import { type Change, driveValue, type OwnedRecord, type SyncReply } from "@team-mileage/domain";
+import {
+  type Change,
+  driveValue,
+  type OwnedRecord,
+  type SyncReply,
+  wholeRecords,
+} from "@team-mileage/domain";
 import { foldRefused } from "../actions/fold-refused.ts";
 import type { Ledger } from "../logbook/ledger.ts";
 import { keyOf, spansRecords } from "../logbook/row.ts";
@@ -42,7 +48,7 @@ export async function saveReply(ledger: Ledger, sent: Change[], reply: SyncReply
   ledger.useAccount(reply.account);
   await ledger.writer.put([{ key: layout.account, value: reply.account }]);
   await saveAnswers(ledger, sent, reply.answers);
-  for (const record of reply.records) confirm(ledger, record, reply.clock - progress.lastSyncAt);
+  for (const record of wholeRecords(sent, reply)) confirm(ledger, record, reply.clock - progress.lastSyncAt);
 
   for (const { row, cents } of shown) {
     const value = centsOf(ledger.current(row));

@@ -72,6 +72,13 @@ export interface Account {
   rateBooks: RateBook[];
 }
 
+type MaybeBare<Record> = Record extends OwnedRecord
+  ? Omit<Record, "fields"> & Partial<Pick<Record, "fields">>
+  : never;
+
+/** Has no `fields` when they are still those with which the request created it, so no route travels twice. */
+export type SentRecord = MaybeBare<OwnedRecord>;
+
 export interface SyncReply {
   clock: number;
   answers: ChangeAnswer[];
@@ -79,11 +86,26 @@ export interface SyncReply {
    * Records changed since the cursor, and every record that the request's changes touched, as they are now.
    * A new device also gets its vehicles, favorites and newest drives in its first reply.
    */
-  records: OwnedRecord[];
+  records: SentRecord[];
   cursor: string;
   /** More records wait behind the cursor. */
   more: boolean;
   /** The cursor is from before a backup was restored. No change was applied, pulling starts over, and the device resends what is lacking. */
   restored: boolean;
   account: Account;
+}
+
+/** A reply's records, each with its fields. Of several creates of one record, the first that was taken made it. */
+export function wholeRecords(sent: Change[], { answers, records }: SyncReply): OwnedRecord[] {
+  const taken = new Set(answers.flatMap(({ id, refused }) => (refused ? [] : id)));
+  const ops = sent.flatMap(({ id, ops }) => (taken.has(id) ? ops : [])).reverse();
+  const created = new Map(
+    ops.flatMap((op) => (op.type === "create" ? [[`${op.kind} ${op.id}`, op.fields]] : [])),
+  );
+  return records.map(
+    (record) =>
+      (record.fields
+        ? record
+        : { ...record, fields: created.get(`${record.kind} ${record.id}`) }) as OwnedRecord,
+  );
 }

@@ -12,7 +12,27 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const EARLIEST_DATE: LocalDate = "1970-01-01";
 
-export const utcDate = (ms: number): LocalDate => new Date(ms).toISOString().slice(0, 10);
+// `toISOString` is slow, and lists and batches ask about one day many times in a row.
+const lastAsked = { day: Number.NaN, date: "" };
+
+export function utcDate(ms: number): LocalDate {
+  const day = Math.floor(ms / DAY_MS);
+  if (day !== lastAsked.day) {
+    lastAsked.date = new Date(ms).toISOString().slice(0, 10);
+    lastAsked.day = day;
+  }
+  return lastAsked.date;
+}
+
+/** An instant as the API writes it: "2026-03-09T08:30:00.000Z". */
+export function isoInstant(ms: number): string {
+  const inDay = ms - Math.floor(ms / DAY_MS) * DAY_MS;
+  // The leading 1 that is cut off again pads with zeros.
+  const part = (unitMs: number, count: number) => `${100 + (Math.floor(inDay / unitMs) % count)}`.slice(1);
+  const thousandths = `${1_000 + (Math.floor(inDay) % 1_000)}`.slice(1);
+  return `${utcDate(ms)}T${part(HOUR_MS, 24)}:${part(MINUTE_MS, 60)}:${part(1_000, 60)}.${thousandths}Z`;
+}
+
 export const yearOf = (date: LocalDate) => Number(date.slice(0, 4));
 export const addDays = (date: LocalDate, days: number) => utcDate(Date.parse(date) + days * DAY_MS);
 export const daysBetween = (from: LocalDate, to: LocalDate) => (Date.parse(to) - Date.parse(from)) / DAY_MS;

@@ -1,5 +1,6 @@
+import * as fc from "fast-check";
 import { expect, test } from "vitest";
-import { isLocalDate, monthOf, parseInstant, weekOf } from "./calendar.ts";
+import { isLocalDate, isoInstant, monthOf, parseInstant, weekOf } from "./calendar.ts";
 import { isOutsideWorkHours, NO_WORK_HOURS } from "./work-hours.ts";
 import { instantAt, localDate, localTime } from "./zones.ts";
 
@@ -46,3 +47,11 @@ test.each(["2026-02-30T10:00:00Z", "2026-03-10T10:00:00", "2026-03-10", "2026-03
   "%s is not an instant",
   (text) => expect(parseInstant(text)).toBeNull(),
 );
+
+test("an instant is written as toISOString writes it", async () => {
+  const instants = fc.date({ min: new Date("1900-01-01"), max: new Date("3000-01-01"), noInvalidDate: true });
+  await fc.assert(
+    fc.property(instants, (date) => isoInstant(date.getTime()) === date.toISOString()),
+    { seed: 7, numRuns: 2_000 },
+  );
+});
