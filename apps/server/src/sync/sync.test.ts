@@ -40,7 +40,8 @@ function deviceOf(user: TestUser, skewMs = 0) {
     },
     async sync(request = device.request()) {
       const reply = await user.post("/sync", request);
-      for (const record of wholeRecords(request.changes, reply)) device.records.set(record.id, record);
+      for (const record of wholeRecords(request.changes.filter(Boolean), reply))
+        device.records.set(record.id, record);
       [device.cursor, device.after] = [reply.cursor, reply.clock];
       return reply;
     },
