@@ -145,6 +145,7 @@ export {
   type FieldsByKind,
   KINDS,
   type Kind,
+  type Move,
   type OwnedRecord,
   type RecordOf,
   type Stamp,
@@ -241,7 +242,15 @@ export {
   historyFilterSchema,
   type TeamHistoryEntry,
 } from "./statements/team-history.ts";
-export { correctedTime, knewOf, mergeEdit, newerFields, REQUEST_DELAY_MS, seenOf } from "./sync/merge.ts";
+export { hides, outOfSight, shows } from "./sync/exposure.ts";
+export {
+  correctedTime,
+  knewOf,
+  mergeEdit,
+  newerFields,
+  REQUEST_DELAY_MS,
+  seenOf,
+} from "./sync/merge.ts";
 export {
   type Account,
   type Change,

@@ -3,6 +3,8 @@ export const LIMITS = {
   syncChanges: 500,
   syncBytes: 5_000_000,
   bodyBytes: 256_000,
+  /** How many moves of its miles, by merges and splits, a drive remembers. */
+  moves: 100,
   routePoints: 10_000,
   recordingMs: 24 * 3_600_000,
   driveMs: 31 * 24 * 3_600_000,

@@ -2,6 +2,7 @@ import {
   type Change,
   type ChangeAnswer,
   correctedTime,
+  hides,
   type OwnedRecord,
   Problem,
   parseChange,
@@ -13,6 +14,7 @@ import { isAmong } from "../database/among.ts";
 import { insertRows } from "../database/insert-rows.ts";
 import type { Database, ReceiptRow } from "../database/tables.ts";
 import { applyChange } from "../records/apply-change.ts";
+import { loadMovedTo } from "../records/regrouping.ts";
 import { write } from "../records/write.ts";
 import { type Cursor, isFromBeforeRestore } from "./pull.ts";
 
@@ -68,6 +70,10 @@ export async function push(
       ...targets.filter(({ kind }) => kind === "drive").map(({ id }) => id),
       ...ops.flatMap((op) => (op.type === "create" && op.rateFrom) || []),
     ]);
+    await loadMovedTo(
+      records,
+      ops.flatMap((op) => (op.type === "edit" && hides(op.fields) ? op.id : [])),
+    );
     const refusals = await loadRefusals(trx, userId, changes);
     const receipts: ReceiptRow[] = [];
 
@@ -75,7 +81,7 @@ export async function push(
       if (change instanceof Problem)
         return { id: String(Object(inputs[index]).id), refused: change.toJSON() };
       if (!refusals.has(change.id)) {
-        const stamp = { at: correctedTime(change, clock, arrivedAt), by: deviceId };
+        const stamp = { ...correctedTime(change, clock, arrivedAt), by: deviceId };
         const dated = withRecordingsInThePast(change, stamp.at, arrivedAt);
         const outcome = attempt(() => applyChange(writer, dated, stamp));
         const refusal = outcome instanceof Problem ? JSON.stringify(outcome) : null;

@@ -80,18 +80,19 @@ export async function addDriveIn(ledger: Ledger, drive: NewDrive) {
   return { inverses, drive: viewOf(ledger.row(`drive/${write.id}`), record) as Drive };
 }
 
-/** What a merge or split moves between drives, as it stands. */
+/** What a merge or split moves between drives, and who may see it, as it stands. */
 async function sharesOf(ledger: Ledger, writes: Write[]) {
   const shares = [];
   for (const { id } of writes) {
     const drive = (await ledger.find("drive", id))?.fields;
-    shares.push(drive && [drive.distance.metres, drive.parkingCents, drive.tollCents, drive.deletedAt]);
+    const sight = [drive?.classification.status, drive?.deletedAt];
+    shares.push([drive?.distance.metres, drive?.parkingCents, drive?.tollCents, ...sight]);
   }
   return shares;
 }
 
 export function driveActions(transact: Transact): DriveActions {
-  /** Its undo is refused once those shares have moved on, since it would then lose or double some. */
+  /** Its undo is refused once those shares have moved on, since it would then lose, double or show some. */
   async function regroup(ledger: Ledger, writes: Write[], intent: "merge" | "split"): Promise<Undoable> {
     const inverses = await writeEach(ledger, [writes], { intent });
     const left = await sharesOf(ledger, writes);

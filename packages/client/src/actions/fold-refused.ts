@@ -46,6 +46,6 @@ export async function foldRefused(ledger: Ledger, row: Row): Promise<void> {
     ? { type: "edit", kind, id, fields: Object.fromEntries(fields), seen: seenOf(confirmed.stamps) }
     : { type: "create", kind, id, fields: record.fields };
   const rate = record.kind === "drive" ? record.valuation.rate : undefined;
-  const { at, after } = oldest.change;
-  ledger.enqueue([{ op: op as Op, rate }], LANES.ordinary, { at, after });
+  const { at, after, offset } = oldest.change;
+  ledger.enqueue([{ op: op as Op, rate }], LANES.ordinary, { at, after, offset });
 }

@@ -97,9 +97,11 @@ export class Ledger {
 
   /** Puts a change in the outbox and its ops in their rows. */
   enqueue(parts: Pick<Pending, "op" | "rate">[], lane: Lane, header: Partial<Queued> = {}): void {
+    const { serverClock, lastSyncAt } = this.progress;
     const change: Queued = {
       at: this.platform.now(),
-      after: this.progress.serverClock,
+      after: serverClock,
+      offset: lastSyncAt === null ? undefined : serverClock - lastSyncAt,
       ...header,
       id: this.platform.newId(),
       number: ++this.progress.changes,

@@ -1,12 +1,16 @@
 import {
   type Change,
   type ChangeAnswer,
+  type EditOp,
+  hides,
   type Op,
+  outOfSight,
   type ProblemDetail,
   SHARED_OUT,
+  shows,
 } from "@team-mileage/domain";
 import type { Ledger } from "../logbook/ledger.ts";
-import { type Pending, type Queued, type Row, spansRecords, targetOf } from "../logbook/row.ts";
+import { keyOf, LANES, type Pending, type Queued, type Row, spansRecords, targetOf } from "../logbook/row.ts";
 
 export const recordsOf = (changes: Change[]) => changes.flatMap(({ ops }) => ops.map(targetOf));
 const partIn = (row: Row, changeId: string) => row.pending.find(({ change }) => change.id === changeId);
@@ -32,14 +36,30 @@ function accept(ledger: Ledger, change: Queued): void {
   }
 }
 
-/** Whether a later change took its figures from a merge or split. Hiding a drive never has to wait for one. */
+const fieldsOf = ({ op }: Pending) => (op.type === "edit" ? op.fields : {});
+
+/** Whether a later change was meant for the miles that a merge or split left. Hiding a drive never has to wait for one. */
 function buildsOn(later: Pending, regrouping: Pending): boolean {
-  if (spansRecords(later) || regrouping.op.type === "create") return true;
+  if (spansRecords(later) || regrouping.op.type === "create" || shows(fieldsOf(later))) return true;
   return SHARED_OUT.some((field) => sets(later, field) && sets(regrouping, field));
 }
 
-/** What builds on a refused merge or split falls with it, or the same miles could be paid twice. */
-async function refuse(ledger: Ledger, change: Queued, problem: ProblemDetail): Promise<void> {
+/** A drive as a refused merge or split found it, some of whose miles a later change meant to hide. */
+interface Exposed {
+  found: EditOp;
+  hiding: Queued;
+}
+
+/**
+ * What builds on a refused merge or split falls with it, or the same miles could be paid twice.
+ * Gives the last change that hid any drive which the fallen ones would have left.
+ */
+async function refuse(
+  ledger: Ledger,
+  change: Queued,
+  problem: ProblemDetail,
+  exposed: Exposed[],
+): Promise<Queued | null> {
   ledger.dequeue(change);
   await ledger.load(change.records);
   const parts = change.records.map((key) => {
@@ -49,23 +69,43 @@ async function refuse(ledger: Ledger, change: Queued, problem: ProblemDetail): P
     ledger.touch(row);
     return { row, own };
   });
-  if (parts.length === 1) return;
+  if (parts.length === 1) return null;
+  let hiding: Queued | null = null;
   for (const { row, own } of parts) {
     for (const later of row.pending.slice(row.pending.indexOf(own))) {
-      if (!later.refused && buildsOn(later, own)) await refuse(ledger, later.change, problem);
+      if (!spansRecords(later) && hides(fieldsOf(later))) hiding = later.change;
+      if (later.refused || !buildsOn(later, own)) continue;
+      hiding = (await refuse(ledger, later.change, problem, exposed)) ?? hiding;
     }
+  }
+  for (const { own } of parts) if (hiding && own.op.type === "edit") exposed.push({ found: own.op, hiding });
+  return hiding;
+}
+
+/** Call once the server's copies are in their rows. Only the driver knows what such a drive is as a whole. */
+export function hideExposed(ledger: Ledger, exposed: Exposed[]): void {
+  for (const { found, hiding } of exposed) {
+    const row = ledger.row(keyOf(found));
+    const taken = { ...row, pending: row.pending.filter(({ refused }) => !refused) };
+    const drive = ledger.current(taken);
+    if (drive?.kind !== "drive") continue;
+    const fields = { classification: outOfSight(drive.fields.classification) };
+    const { at, after, offset } = hiding;
+    ledger.enqueue([{ op: { ...found, kind: "drive", fields } }], LANES.ordinary, { at, after, offset });
   }
 }
 
 /** Takes answered changes out of the outbox. The ops of a refused one stay in their rows. */
 export async function saveAnswers(ledger: Ledger, sent: Change[], answers: ChangeAnswer[]) {
   await ledger.load(recordsOf(sent));
+  const exposed: Exposed[] = [];
   const byId = new Map(answers.map((answer) => [answer.id, answer]));
   for (const { id, ops } of sent) {
     const answer = byId.get(id);
     const change = ops[0] && partIn(ledger.row(targetOf(ops[0])), id)?.change;
     if (!answer || !change) continue;
-    if (answer.refused) await refuse(ledger, change, answer.refused);
+    if (answer.refused) await refuse(ledger, change, answer.refused, exposed);
     else accept(ledger, change);
   }
+  return exposed;
 }

@@ -34,12 +34,12 @@ async function readBatch(reader: Reader, layout: Layout, batchSize: number): Pro
   const regrouped = new Set<string>();
   let size = 0;
   for (const { value } of entries) {
-    const { id, at, after, intent, records } = value;
+    const { id, at, after, offset, intent, records } = value;
     // What follows a merge or split of its drives waits for that answer, since it may fall with it.
     if (records.some((key) => regrouped.has(key))) break;
     if (records.length > 1) for (const key of records) regrouped.add(key);
     const ops = records.flatMap((key) => rows.get(key)?.pending.find((it) => it.change.id === id)?.op ?? []);
-    const change = { id, at, after, intent, ops };
+    const change = { id, at, after, offset, intent, ops };
     size += JSON.stringify(change).length;
     if (size > batchSize && changes.length > 0) break;
     changes.push(change);

@@ -1,6 +1,8 @@
 import {
   type Change,
   driveValue,
+  hides,
+  knewOf,
   type OwnedRecord,
   type SyncReply,
   wholeRecords,
@@ -8,7 +10,7 @@ import {
 import { foldRefused } from "../actions/fold-refused.ts";
 import type { Ledger } from "../logbook/ledger.ts";
 import { keyOf, spansRecords } from "../logbook/row.ts";
-import { recordsOf, saveAnswers, supersede } from "./answers.ts";
+import { hideExposed, recordsOf, saveAnswers, supersede } from "./answers.ts";
 import { resendIfAhead, resendMissing } from "./resend.ts";
 
 const centsOf = (record: OwnedRecord | null) =>
@@ -21,9 +23,10 @@ function confirm(ledger: Ledger, record: OwnedRecord, clockOffset: number): void
   row.confirmed = record;
   row.restores = restores;
   // Else sending it again could undo a switch to personal that this device never showed.
-  supersede(row, (field, { change }) => {
+  supersede(row, (field, { change, op }) => {
     const stamp = record.stamps[field];
-    return stamp !== undefined && stamp.by !== deviceId && stamp.at > change.at + clockOffset;
+    if (!stamp || op.type !== "edit" || knewOf(stamp, deviceId, op.seen[field])) return false;
+    return stamp.at > change.at + clockOffset || hides({ [field]: Reflect.get(record.fields, field) });
   });
   ledger.touch(row);
 }
@@ -47,8 +50,9 @@ export async function saveReply(ledger: Ledger, sent: Change[], reply: SyncReply
   }
   ledger.useAccount(reply.account);
   await ledger.writer.put([{ key: layout.account, value: reply.account }]);
-  await saveAnswers(ledger, sent, reply.answers);
+  const exposed = await saveAnswers(ledger, sent, reply.answers);
   for (const record of wholeRecords(sent, reply)) confirm(ledger, record, reply.clock - progress.lastSyncAt);
+  hideExposed(ledger, exposed);
 
   for (const { row, cents } of shown) {
     const value = centsOf(ledger.current(row));

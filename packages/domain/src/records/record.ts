@@ -18,10 +18,23 @@ export const KINDS = ["preferences", "vehicle", "favorite", "drive"] as const sa
 export interface Stamp {
   at: number;
   by: string;
-  /** The edit was a merge or a split, or the undo of one. */
-  regrouped?: boolean;
+  /** All that is sure of the time, where a device's clock was changed or `at` had to rise above an earlier stamp. */
+  between?: readonly [earliest: number, latest: number];
+  /** Only under `regrouped`, oldest first. */
+  moves?: Move[];
 }
-/** A field with no stamp has not been edited since its record was made. */
+
+/** A merge, a split or the undo of one took some of a drive's miles to another drive. */
+export interface Move {
+  at: number;
+  by: string;
+  to: string;
+}
+
+/**
+ * A field with no stamp has not been edited since its record was made.
+ * Beside its fields a drive may have `regrouped`, the stamp of its last merge or split, or the undo of one.
+ */
 export type Stamps = Record<string, Stamp>;
 
 interface RecordBase<K extends Kind> {

@@ -1,6 +1,6 @@
-import type { Classification } from "../drives/drive.ts";
 import type { Stamp, Stamps } from "../records/record.ts";
 import { MINUTE_MS } from "../time/calendar.ts";
+import { exposure } from "./exposure.ts";
 import type { Change } from "./protocol.ts";
 
 /**
@@ -10,17 +10,22 @@ import type { Change } from "./protocol.ts";
 export const REQUEST_DELAY_MS = 2 * MINUTE_MS;
 
 /**
- * When a change was made, on the server's clock: shifted by the difference between the two clocks, and
- * never past `now`. A change dated after its own batch shows that the device's clock has jumped back,
- * so only its lower bound is believed.
+ * Shifts a change's time by the difference between the two clocks, and never past `now`. A difference that is not
+ * what it was at the device's last reply shows that its clock was changed, before the change or after.
+ * One dated after its own batch shows that it has jumped back since, so the lower bound is the best guess.
  */
 export function correctedTime(
-  change: Pick<Change, "at" | "after">,
+  { at, after, offset }: Pick<Change, "at" | "after" | "offset">,
   deviceClock: number,
   now: number,
-): number {
-  const shifted = change.at > deviceClock ? change.after : change.at + (now - deviceClock);
-  return Math.min(now, Math.max(change.after, shifted));
+): Pick<Stamp, "at" | "between"> {
+  const shifted = at + (now - deviceClock);
+  const guess = Math.min(now, at > deviceClock ? after : Math.max(after, shifted));
+  const steady =
+    at <= deviceClock &&
+    shifted >= after - REQUEST_DELAY_MS &&
+    Math.abs(at + (offset ?? now - deviceClock) - shifted) <= REQUEST_DELAY_MS;
+  return steady ? { at: guess } : { at: guess, between: [Math.min(after, now), now] };
 }
 
 /** What to put in an edit's `seen`. */
@@ -33,16 +38,34 @@ export function knewOf(stamp: Stamp, deviceId: string, seenAt: number | undefine
   return stamp.by === deviceId || seenAt === stamp.at;
 }
 
-/** 1 if a field's value lets others see more of a drive, else 0. */
-function exposure(field: string, value: unknown): number {
-  if (field === "deletedAt") return Number(value === null);
-  if (field === "private") return Number(value === false);
-  return Number(field === "classification" && (value as Classification).status === "business");
-}
-
 interface Stamped<Fields> {
   fields: Fields;
   stamps: Stamps;
+}
+
+const boundsOf = ({ at, between }: Stamp) => between ?? ([at, at] as const);
+
+/** Stands for the device where two made the same choice, and nobody can tell which was last. */
+const SEVERAL = "several";
+
+/**
+ * The stamp with which an edit takes a field from one that its device did not know of. Null if it loses.
+ * To show more it must surely be the later one; to hide, it is enough that it may be.
+ */
+function contest(edit: Stamp, held: Stamp, level: number, heldLevel: number): Stamp | null {
+  const [[earliest, latest], [heldEarliest, heldLatest]] = [boundsOf(edit), boundsOf(held)];
+  if (level > heldLevel) return earliest > heldLatest + REQUEST_DELAY_MS ? edit : null;
+  if (level < heldLevel) return latest > heldEarliest - REQUEST_DELAY_MS ? edit : null;
+  const eitherMayBeLast = earliest < heldLatest && heldEarliest < latest;
+  // Else the device that took the field could go on to undo the other's hiding as if it were its own.
+  if (level <= 0 && eitherMayBeLast) {
+    return {
+      at: edit.at,
+      by: SEVERAL,
+      between: [Math.max(earliest, heldEarliest), Math.max(latest, heldLatest)],
+    };
+  }
+  return edit.at > held.at ? edit : null;
 }
 
 /**
@@ -58,12 +81,14 @@ export function mergeEdit<Fields extends object>(
   const stamps = { ...record.stamps };
   for (const field of Object.keys(edit.fields) as (keyof Fields & string)[]) {
     const held = stamps[field];
-    if (held && !knewOf(held, stamp.by, edit.seen[field])) {
-      const uncovering = exposure(field, edit.fields[field]) - exposure(field, record.fields[field]);
-      if (stamp.at <= held.at + uncovering * REQUEST_DELAY_MS) continue;
-    }
+    const taken =
+      held && !knewOf(held, stamp.by, edit.seen[field])
+        ? contest(stamp, held, exposure(field, edit.fields[field]), exposure(field, record.fields[field]))
+        : stamp;
+    if (!taken) continue;
     won[field] = edit.fields[field];
-    stamps[field] = held && held.at >= stamp.at ? { ...stamp, at: held.at + 1 } : stamp;
+    stamps[field] =
+      held && held.at >= taken.at ? { ...taken, at: held.at + 1, between: boundsOf(taken) } : taken;
   }
   return { fields: { ...record.fields, ...won }, stamps, won };
 }

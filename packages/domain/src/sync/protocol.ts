@@ -43,6 +43,8 @@ export interface Change {
   at: number;
   /** The server's clock in the last reply that the device had by then. The change cannot be older. */
   after: number;
+  /** How far the server's clock was ahead of the device's at that reply. Absent before the first. */
+  offset?: number;
   intent?: Intent;
   ops: Op[];
 }

@@ -142,7 +142,9 @@ function opSchemas(kind: Kind) {
     Object.fromEntries(Object.entries(fields).map(([name, field]) => [name, schema(field)]));
   const identity = { kind: string().required(), id: idInput().required() };
   const all = exactObject(perField((field) => field.defined())).required();
-  const stamp = exactObject({ at: instant().required(), by: idInput().required(), regrouped: boolean() });
+  const made = { at: instant().required(), by: idInput().required() };
+  const stamp = exactObject({ ...made, between: array(instant().required()).length(2) });
+  const moves = array(exactObject({ ...made, to: idInput().required() }).required()).max(LIMITS.moves);
   const valuation = exactObject({
     teamId: idInput().nullable().defined(),
     rate: frozenRate,
@@ -154,14 +156,17 @@ function opSchemas(kind: Kind) {
       type: string(),
       ...identity,
       fields: exactObject(fields).required(),
-      seen: exactObject(perField(instant)).required(),
+      seen: exactObject({ ...perField(instant), regrouped: instant() }).required(),
     }),
     resend: exactObject({
       type: string(),
       record: exactObject({
         ...identity,
         fields: all,
-        stamps: exactObject(perField(() => stamp)).required(),
+        stamps: exactObject({
+          ...perField(() => stamp),
+          regrouped: exactObject({ ...made, moves }),
+        }).required(),
         ...(kind === "drive" && { valuation: valuation.required(), seal: idInput() }),
       }),
     }),
@@ -179,6 +184,7 @@ export const changeSchema = exactObject({
   id: idInput().required(),
   at: instant().required(),
   after: instant().required(),
+  offset: number().integer(),
   intent: string().oneOf(INTENTS),
   ops: array(lazy((op) => OP_SCHEMAS.get(`${op?.type} ${op?.kind ?? op?.record?.kind}`) ?? unknownOp))
     .min(1)
