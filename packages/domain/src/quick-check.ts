@@ -35,36 +35,49 @@ function compile(schema: Schema): Check {
   const { internalTests, conditions } = schema as unknown as Internals;
   if (conditions.length > 0 || schema.type === "tuple") return () => false;
   const { typeError: _, nullable: __, optionality: ___, ...choices } = internalTests;
-  const tests = [...Object.values(choices), ...schema.tests].flatMap((test) => test?.OPTIONS ?? []);
+  const all = [...Object.values(choices), ...schema.tests].flatMap((test) => test?.OPTIONS ?? []);
+  // An object's keys are checked on the way through its fields.
+  const exact = all.some(({ name }) => name === "exact");
+  const tests = all.filter(({ name }) => name !== "exact");
+  const ifPresent = tests.map(({ test }) => test);
+  const ifAbsent = tests.filter(({ skipAbsent }) => !skipAbsent).map(({ test }) => test);
+  const isType = schema.isType.bind(schema);
   const context = {
     schema,
+    parent: undefined,
     createError: () => false,
     resolve: (limit: unknown) => limit,
   } as unknown as TestContext;
-  const children = compileChildren(schema);
+  const children = compileChildren(schema, exact);
 
   return (value, parent) => {
-    if (!schema.isType(value)) return false;
+    if (!isType(value)) return false;
     const absent = value === undefined || value === null;
     context.parent = parent;
-    for (const { test, skipAbsent } of tests) {
-      if (!(absent && skipAbsent) && test.call(context, value, context) !== true) return false;
+    for (const test of absent ? ifAbsent : ifPresent) {
+      if (test.call(context, value, context) !== true) return false;
     }
-    return absent || children(value);
+    return absent || children === null || children(value);
   };
 }
 
-function compileChildren(schema: Schema): Check {
-  if (schema instanceof ObjectSchema) {
-    const fields = Object.entries(schema.fields).map(([key, field]) => ({
-      key,
-      check: quickCheck(field as Schema),
-    }));
-    return (value) => fields.every(({ key, check }) => check((value as Record<string, unknown>)[key], value));
-  }
-  if (schema instanceof ArraySchema && schema.innerType) {
-    const check = quickCheck(schema.innerType);
-    return (value) => (value as unknown[]).every((item) => check(item, value));
-  }
-  return () => true;
+function compileChildren(schema: Schema, exact: boolean): Check | null {
+  if (schema instanceof ObjectSchema) return compileFields(schema.fields, exact);
+  if (!(schema instanceof ArraySchema && schema.innerType)) return null;
+  const check = quickCheck(schema.innerType);
+  return (value) => (value as unknown[]).every((item) => check(item, value));
+}
+
+function compileFields(shape: Record<string, unknown>, exact: boolean): Check {
+  const fields = Object.entries(shape).map(([key, field]) => ({ key, check: quickCheck(field as Schema) }));
+  return (value) => {
+    const object = value as Record<string, unknown>;
+    let given = 0;
+    for (const { key, check } of fields) {
+      const field = object[key];
+      if (!check(field, object)) return false;
+      if (field !== undefined || key in object) given += 1;
+    }
+    return !exact || given === Object.keys(object).length;
+  };
 }
