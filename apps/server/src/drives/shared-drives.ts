@@ -7,35 +7,20 @@ import {
   type SharedDrive,
   type Team,
 } from "@team-mileage/domain";
-import { ExpressionWrapper, expressionBuilder, type SqlBool, sql, type WhereNode } from "kysely";
+import { ExpressionWrapper, type SqlBool, sql, type WhereNode } from "kysely";
 import type { Tables } from "../database/tables.ts";
 import { readCursor, toPage } from "../http/paging.ts";
+import { withNames } from "./names.ts";
 import type { VisibleDrives } from "./visibility.ts";
 
 export type Units = Pick<Team, "unit" | "currency">;
 
-const eb = expressionBuilder<Tables, "drives">();
-
-/** The names that go with a drive's ids. */
-export const DRIVE_NAMES = [
-  eb.selectFrom("users").select("displayName").whereRef("users.id", "=", "drives.userId").as("member"),
-  eb.selectFrom("purposes").select("name").whereRef("purposes.id", "=", "drives.purposeId").as("purpose"),
-  eb
-    .selectFrom("records")
-    .select("name")
-    .whereRef("records.userId", "=", "drives.userId")
-    .where("kind", "=", "vehicle")
-    .whereRef("records.id", "=", "drives.vehicleId")
-    .as("vehicle"),
-] as const;
-
 /** The columns that anyone but a drive's owner may be given. */
 export function selectShared(drives: VisibleDrives) {
-  return drives
+  return withNames(drives)
     .select(["drives.id", "drives.userId", "status", "date", "startAt", "endAt", "startLabel", "endLabel"])
     .select(["metres", "firstM", "basis", "vehicleId", "purposeId", "notes", "parkingCents", "tollCents"])
-    .select(["rateE4", "rateUnit", "provisional", "valueCents"])
-    .select(DRIVE_NAMES);
+    .select(["rateE4", "rateUnit", "provisional", "valueCents"]);
 }
 
 type SharedQuery = ReturnType<typeof selectShared>;

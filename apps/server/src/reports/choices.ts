@@ -1,6 +1,7 @@
 import type { Named, ReportChoices } from "@team-mileage/domain";
 import type { Database } from "../database/tables.ts";
-import { DRIVE_NAMES } from "../drives/shared-drives.ts";
+import { withNames } from "../drives/names.ts";
+import type { VisibleDrives } from "../drives/visibility.ts";
 import type { Scope } from "./scope.ts";
 import { byName } from "./totals.ts";
 
@@ -27,11 +28,10 @@ function formerTeams(db: Database, userId: string): Promise<Named[]> {
 
 /** Read off the drives themselves, so a vehicle that is only driven privately is never named to an admin. */
 export async function reportChoices(db: Database, userId: string, { drives }: Scope): Promise<ReportChoices> {
-  const rows = await db
-    .selectFrom(drives.select(["userId", "vehicleId", "purposeId"]).distinct().as("drives"))
-    .selectAll()
-    .select(DRIVE_NAMES)
-    .execute();
+  const ids = ["userId", "vehicleId", "purposeId"] as const;
+  // It has the three columns of `drives` that names are found by.
+  const distinct = db.selectFrom(drives.select(ids).distinct().as("drives")) as unknown as VisibleDrives;
+  const rows = await withNames(distinct).select(ids).execute();
   const members = onceEach(rows.map((row) => ({ id: row.userId, name: row.member ?? "" })));
   const ofMember = Map.groupBy(rows, (row) => row.userId);
   return {
