@@ -1,4 +1,5 @@
 import type { Team, User } from "@team-mileage/domain";
+import { isInList, type List, listOf } from "../database/among.ts";
 import { builtOnce } from "../database/built-once.ts";
 import type { Database } from "../database/tables.ts";
 
@@ -9,22 +10,40 @@ export interface Actor {
   team: Omit<Team, "solo">;
 }
 
-const selectActor = builtOnce((db, sessionId: string) =>
+const selectActors = builtOnce((db, sessionIds: List) =>
   db
     .selectFrom("sessions")
     .innerJoin("users", "users.id", "sessions.userId")
     .innerJoin("memberships", "memberships.userId", "users.id")
     .innerJoin("teams", "teams.id", "memberships.teamId")
-    .select(["users.id", "email", "displayName", "teamId", "role"])
+    .select(["sessions.id as sessionId", "users.id", "email", "displayName", "teamId", "role"])
     .select(["name", "unit", "currency", "timeZone", "activeProgramId"])
-    .where("sessions.id", "=", sessionId)
+    .where(isInList(db, "sessions.id", sessionIds))
     .where("leftAt", "is", null),
 );
 
-/** Null once the session has ended. */
-export async function findActor(db: Database, sessionId: string): Promise<Actor | null> {
-  const [row] = await selectActor(db, sessionId);
-  if (!row?.email) return null;
-  const { id, email, displayName, teamId, role, ...team } = row;
-  return { sessionId, user: { id, email, displayName, teamId, role }, team: { id: teamId, ...team } };
+/** The actor of each session in turn, or null once it has ended. */
+export async function findActors(db: Database, sessionIds: readonly string[]): Promise<(Actor | null)[]> {
+  const actors = new Map<string, Actor>();
+  for (const row of await selectActors(db, listOf(db, sessionIds))) {
+    const {
+      sessionId,
+      id,
+      email,
+      displayName,
+      teamId,
+      role,
+      name,
+      unit,
+      currency,
+      timeZone,
+      activeProgramId,
+    } = row;
+    const team = { id: teamId, name, unit, currency, timeZone, activeProgramId };
+    if (email) actors.set(sessionId, { sessionId, user: { id, email, displayName, teamId, role }, team });
+  }
+  return sessionIds.map((sessionId) => actors.get(sessionId) ?? null);
 }
+
+export const findActor = async (db: Database, sessionId: string) =>
+  (await findActors(db, [sessionId]))[0] ?? null;

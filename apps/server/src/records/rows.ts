@@ -82,11 +82,11 @@ export function deriveColumns({ fields, valuation }: DriveRecord, favorites: rea
   } satisfies Partial<DriveRow>;
 }
 
-export function storedColumns({ fields: { route, ...fields }, stamps, valuation }: DriveRecord) {
+export function storedColumns({ fields, stamps, valuation }: DriveRecord) {
   return {
     valuation: JSON.stringify(valuation),
     stamps: JSON.stringify(stamps),
-    fields: JSON.stringify(fields),
-    route: route && JSON.stringify(route),
+    fields: JSON.stringify({ ...fields, route: undefined }),
+    route: fields.route && JSON.stringify(fields.route),
   } satisfies Partial<DriveRow>;
 }

@@ -6,7 +6,7 @@ import type {
   OwnedRecord,
   RecordOf,
 } from "@team-mileage/domain";
-import { isAmong } from "../database/among.ts";
+import { isInList, type List, listOf } from "../database/among.ts";
 import { builtOnce } from "../database/built-once.ts";
 import { insertRows } from "../database/insert-rows.ts";
 import type { Database, DriveHistoryRow, DriveRow, RecordRow } from "../database/tables.ts";
@@ -36,6 +36,13 @@ const setCounter = builtOnce((db, userId: string, syncCounter: number) =>
 const selectRecords = builtOnce((db, userId: string) =>
   db.selectFrom("records").selectAll().where("userId", "=", userId),
 );
+const selectDrives = builtOnce((db, userId: string, ids: List) =>
+  db
+    .selectFrom("drives")
+    .select([...DRIVE_RECORD_COLUMNS, "sharedSince", "sharedTeamId"])
+    .where(isInList(db, "id", ids))
+    .where("userId", "=", userId),
+);
 
 /** Why a record was written, for its history. */
 export interface Cause {
@@ -53,7 +60,12 @@ export class UserRecords {
   private readonly userId: string;
   private readonly counterAtLock: number;
   private counter: number;
-  private readonly held = new Map<string, OwnedRecord>();
+  private readonly held: Record<Kind, Map<string, OwnedRecord>> = {
+    drive: new Map(),
+    vehicle: new Map(),
+    favorite: new Map(),
+    preferences: new Map(),
+  };
   /** The drives that have a row, each with the team that sees that row. */
   private readonly stored = new Map<string, string | null>();
   private readonly sharedSince = new Map<string, number | null>();
@@ -76,22 +88,15 @@ export class UserRecords {
     if (!user) throw new Error(`There is no user ${userId}`);
     const records = new UserRecords(trx, userId, user.syncCounter);
     const rows = await selectRecords(trx, userId);
-    for (const row of rows) records.held.set(recordKey(row), toRecord(row));
+    for (const row of rows) records.held[row.kind].set(row.id, toRecord(row));
     return records;
   }
 
   async loadDrives(ids: readonly string[]): Promise<void> {
     const missing = ids.filter((id) => !this.get("drive", id));
     if (missing.length === 0) return;
-    const rows = await this.trx
-      .selectFrom("drives")
-      .select([...DRIVE_RECORD_COLUMNS, "sharedSince", "sharedTeamId"])
-      .where(isAmong(this.trx, "id", missing))
-      .where("userId", "=", this.userId)
-      .execute();
-    for (const row of rows) {
-      const drive = toDriveRecord(row);
-      this.held.set(recordKey(drive), drive);
+    for (const row of await selectDrives(this.trx, this.userId, listOf(this.trx, missing))) {
+      this.held.drive.set(row.id, toDriveRecord(row));
       this.stored.set(row.id, row.sharedTeamId);
       this.sharedSince.set(row.id, row.sharedSince);
     }
@@ -99,17 +104,18 @@ export class UserRecords {
 
   /** Deleted records too. A drive is here only once it has been loaded. */
   get<K extends Kind>(kind: K, id: string) {
-    return this.held.get(recordKey({ kind, id })) as RecordOf<K> | undefined;
+    return this.held[kind].get(id) as RecordOf<K> | undefined;
   }
 
   all<K extends Kind>(kind: K) {
-    return [...this.held.values()].filter((record) => record.kind === kind) as RecordOf<K>[];
+    return [...this.held[kind].values()] as RecordOf<K>[];
   }
 
   /** The records put so far, and the versions that they took: above `after`, up to `upTo`. */
   written() {
-    const drives = [...this.driveRows.keys()].map((id) => recordKey({ kind: "drive", id }));
-    const records = [...this.recordRows.keys(), ...drives].flatMap((key) => this.held.get(key) ?? []);
+    const others = [...this.recordRows.values()].map(({ kind, id }) => this.held[kind].get(id));
+    const drives = [...this.driveRows.keys()].map((id) => this.held.drive.get(id));
+    const records = [...others, ...drives] as OwnedRecord[];
     return { records, after: this.counterAtLock, upTo: this.counter };
   }
 
@@ -126,7 +132,7 @@ export class UserRecords {
       this.changedFavorites.push(record.fields, ...(before ? [before.fields] : []));
       this.favoriteList = null;
     }
-    this.held.set(recordKey(record), record);
+    this.held[record.kind].set(record.id, record);
   }
 
   private get favorites(): FavoriteFields[] {

@@ -10,7 +10,8 @@ import {
 } from "@team-mileage/domain";
 import type { Actor } from "../accounts/actor.ts";
 import type { Context } from "../context.ts";
-import { isAmong } from "../database/among.ts";
+import { isInList, type List, listOf } from "../database/among.ts";
+import { builtOnce } from "../database/built-once.ts";
 import { insertRows } from "../database/insert-rows.ts";
 import type { Database, ReceiptRow } from "../database/tables.ts";
 import { applyChange } from "../records/apply-change.ts";
@@ -34,14 +35,17 @@ function attempt<Result>(action: () => Result): Result | Problem {
   }
 }
 
-async function loadRefusals(trx: Database, userId: string, changes: Change[]) {
-  const ids = changes.map(({ id }) => id);
-  const rows = await trx
+const selectReceipts = builtOnce((db, userId: string, ids: List) =>
+  db
     .selectFrom("receipts")
     .selectAll()
     .where("userId", "=", userId)
-    .where(isAmong(trx, "changeId", ids))
-    .execute();
+    .where(isInList(db, "changeId", ids)),
+);
+
+async function loadRefusals(trx: Database, userId: string, changes: Change[]) {
+  const ids = changes.map(({ id }) => id);
+  const rows = await selectReceipts(trx, userId, listOf(trx, ids));
   return new Map(rows.map(({ changeId, refusal }) => [changeId, refusal]));
 }
 
