@@ -134,6 +134,7 @@ export {
   ownLabel,
   type Place,
   placeAt,
+  privateLabel,
   sharedLabel,
   UNNAMED_PLACE,
 } from "./places/place.ts";

@@ -11,6 +11,7 @@ import { builtOnce } from "../database/built-once.ts";
 import { insertRows } from "../database/insert-rows.ts";
 import type { Database, DriveHistoryRow, DriveRow, RecordRow } from "../database/tables.ts";
 import { snapshotOf } from "../drives/snapshot.ts";
+import { coverLines, marksAnEndPrivate } from "../statements/cover-lines.ts";
 import { relabelDrives } from "./relabel.ts";
 import {
   DRIVE_RECORD_COLUMNS,
@@ -71,6 +72,7 @@ export class UserRecords {
   private readonly sharedSince = new Map<string, number | null>();
   private favoriteList: FavoriteFields[] | null = null;
   private readonly changedFavorites: FavoriteFields[] = [];
+  private readonly withEndsHidden: string[] = [];
   private readonly recordRows = new Map<string, RecordRow>();
   private readonly driveRows = new Map<string, DriveRow>();
   private readonly history: DriveHistoryRow[] = [];
@@ -144,6 +146,7 @@ export class UserRecords {
     const { id } = drive;
     const { userId, counter: version } = this;
     const previous = this.get("drive", id);
+    if (previous && marksAnEndPrivate(previous.fields, drive.fields)) this.withEndsHidden.push(id);
     const before = previous && deriveColumns(previous, this.favorites);
     const after = deriveColumns(drive, this.favorites);
     const sharedSince = after.sharedTeamId === null ? null : (this.sharedSince.get(id) ?? version);
@@ -171,10 +174,14 @@ export class UserRecords {
     await setCounter(trx, userId, this.counter);
     const relabelled =
       changedFavorites.length > 0 ? await relabelDrives(trx, userId, this.favorites, changedFavorites) : [];
+    const covered = await coverLines(trx, userId, this.favorites, {
+      favorites: changedFavorites,
+      driveIds: this.withEndsHidden,
+    });
     // A drive that became business and private again within one batch was never seen.
     const changed = this.history.flatMap(
       ({ driveId }) => this.driveRows.get(driveId)?.sharedTeamId ?? this.stored.get(driveId) ?? [],
     );
-    return [...new Set([...changed, ...relabelled])];
+    return [...new Set([...changed, ...relabelled, ...covered])];
   }
 }

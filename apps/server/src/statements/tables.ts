@@ -18,7 +18,7 @@ export interface StatementRow extends DateRange {
   figures: string | null;
 }
 
-/** The ledger. A row is written by an approval and never changes. */
+/** The ledger. A row is written by an approval, and changes only to hide a place that was made private. */
 export interface StatementLineRow {
   teamId: string;
   userId: string;

@@ -79,20 +79,28 @@ export function ownLabel(place: Place, favorites: readonly FavoriteFields[]): st
 }
 
 /**
- * All that anyone else sees of a place. Pass deleted favorites too:
+ * The town by which a private place is shown, or null if it is not private. Pass deleted favorites too:
  * deleting a private one does not uncover the drives that began before (`startAt`).
  */
-export function sharedLabel(place: Place, startAt: number, favorites: readonly FavoriteFields[]): string {
+export function privateLabel(
+  place: Place,
+  startAt: number,
+  favorites: readonly FavoriteFields[],
+): string | null {
   const hides = (favorite: FavoriteFields) =>
     favorite.private && (favorite.deletedAt === null || startAt < favorite.deletedAt);
   const hiding = nearestHolding(place, favorites, hides);
   if (hiding) return hiding.town ?? place.town ?? PRIVATE_PLACE;
-  const name = favoriteAt(place, favorites)?.name;
-  if (name === undefined) {
-    const house = favorites.find((favorite) => hides(favorite) && namesHouseOf(place, favorite));
-    if (house || place.private) return place.town ?? house?.town ?? PRIVATE_PLACE;
-  }
-  const label = name ?? place.address;
+  const house = favorites.find((favorite) => hides(favorite) && namesHouseOf(place, favorite));
+  if (!(house || place.private) || favoriteAt(place, favorites)) return null;
+  return place.town ?? house?.town ?? PRIVATE_PLACE;
+}
+
+/** All that anyone else sees of a place. Pass deleted favorites too. */
+export function sharedLabel(place: Place, startAt: number, favorites: readonly FavoriteFields[]): string {
+  const town = privateLabel(place, startAt, favorites);
+  if (town !== null) return town;
+  const label = favoriteAt(place, favorites)?.name ?? place.address;
   return label === "" || COORDINATES.test(label) ? UNNAMED_PLACE : label;
 }
 
