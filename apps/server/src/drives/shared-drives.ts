@@ -66,7 +66,8 @@ export function pageOf(drives: VisibleDrives, { size, cursor, order }: PageReque
     .orderBy("date", order)
     .orderBy("startAt", order)
     .orderBy("drives.id", order)
-    .limit(size + 1);
+    // Written out, since PostgreSQL plans a statement anew each time if it cannot see the limit.
+    .limit(sql.lit(size + 1));
   if (!cursor) return sorted;
   const [date, startAt, id] = readCursor(cursor, /^([\d-]{10}) (\d{1,15}) ([\w-]+)$/);
   const beyond = sql.raw(order === "asc" ? ">" : "<");
