@@ -59,14 +59,14 @@ export function driveRoutes(app: Api, context: Context) {
           ...filter,
           member: member === WHOLE_TEAM ? undefined : member,
         });
-        return listSharedDrives(drives, page, team);
+        return listSharedDrives(db, drives, page, team);
       }
       // One's own business drives are listed whichever team they were claimed from.
       const { status, team: teamId } = filter;
       const own = visibleDrives(db, user, { ...filter, status: "any" })
         .$if(status !== undefined, (query) => query.where("status", "=", status ?? "business"))
         .$if(teamId !== undefined, (query) => query.where("teamId", "=", teamId ?? ""));
-      return toDrivePage(await selectOwn(pageOf(own, page)).execute(), page.size, (row) =>
+      return toDrivePage(await selectOwn(pageOf(db, own, page)).execute(), page.size, (row) =>
         toOwnDrive(row, team),
       );
     },

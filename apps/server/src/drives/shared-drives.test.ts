@@ -11,10 +11,12 @@ test.each(["asc", "desc"] as const)(
     const db = openSqliteFile(":memory:");
     await migrate(db);
     const year = { from: "2026-01-01", to: "2026-12-31" };
-    const drives = visibleDrives(db, { id: null, teamId: "team", role: "admin" }, year).select("notes");
+    const drives = visibleDrives(db, { id: null, teamId: "team", role: "admin" }, year);
     const cursor = Buffer.from("2026-06-01 0 drive").toString("base64url");
-    const plan = await pageOf(drives, { size: 50, cursor, order }).explain(undefined, sql`query plan`);
+    const plan = await pageOf(db, drives, { size: 50, cursor, order })
+      .select("notes")
+      .explain(undefined, sql`query plan`);
     await db.destroy();
-    expect(plan[0]?.detail).toContain("(date,startAt,id)");
+    expect(plan.map(({ detail }) => detail).join()).toContain("(date,startAt,id)");
   },
 );

@@ -8,7 +8,7 @@ import {
   type Team,
 } from "@team-mileage/domain";
 import { ExpressionWrapper, type SqlBool, sql, type WhereNode } from "kysely";
-import type { Tables } from "../database/tables.ts";
+import type { Database, Tables } from "../database/tables.ts";
 import { readCursor, toPage } from "../http/paging.ts";
 import { withNames } from "./names.ts";
 import type { VisibleDrives } from "./visibility.ts";
@@ -60,21 +60,27 @@ export interface PageRequest {
   order: "asc" | "desc";
 }
 
-/** Sorts drives by date and start, from a cursor on, with one row more than the page for `toDrivePage`. */
-export function pageOf(drives: VisibleDrives, { size, cursor, order }: PageRequest): VisibleDrives {
-  const sorted = drives
-    .orderBy("date", order)
-    .orderBy("startAt", order)
-    .orderBy("drives.id", order)
-    // Written out, since PostgreSQL plans a statement anew each time if it cannot see the limit.
-    .limit(sql.lit(size + 1));
-  if (!cursor) return sorted;
+const inOrder = (drives: VisibleDrives, order: PageRequest["order"]) =>
+  drives.orderBy("date", order).orderBy("startAt", order).orderBy("drives.id", order);
+
+/**
+ * Sorts drives by date and start, from a cursor on, with one row more than the page for `toDrivePage`.
+ * The page is cut before anything is joined to it, or PostgreSQL may join and sort all the later drives too.
+ */
+export function pageOf(db: Database, drives: VisibleDrives, page: PageRequest): VisibleDrives {
+  // Written out, since PostgreSQL plans a statement anew each time if it cannot see the limit.
+  const cut = inOrder(pastCursor(drives, page), page.order).limit(sql.lit(page.size + 1));
+  return inOrder(db.selectFrom(cut.selectAll().as("drives")) as unknown as VisibleDrives, page.order);
+}
+
+function pastCursor(drives: VisibleDrives, { cursor, order }: PageRequest): VisibleDrives {
+  if (!cursor) return drives;
   const [date, startAt, id] = readCursor(cursor, /^([\d-]{10}) (\d{1,15}) ([\w-]+)$/);
   const beyond = sql.raw(order === "asc" ? ">" : "<");
   const onward = sql<SqlBool>`(date, "startAt", drives.id) ${beyond} (${date}, ${Number(startAt)}, ${id})`;
   // Of two bounds on the date, SQLite starts at the one that is written first, and reads all up to the other.
-  const { where: filters } = sorted.toOperationNode().where as WhereNode;
-  return sorted.clearWhere().where(onward).where(new ExpressionWrapper<Tables, "drives", SqlBool>(filters));
+  const { where: filters } = drives.toOperationNode().where as WhereNode;
+  return drives.clearWhere().where(onward).where(new ExpressionWrapper<Tables, "drives", SqlBool>(filters));
 }
 
 /** What a page is sorted by. */
@@ -89,10 +95,11 @@ export function toDrivePage<Row extends SortKey, Item>(
 }
 
 export async function listSharedDrives(
+  db: Database,
   drives: VisibleDrives,
   page: PageRequest,
   units: Units,
 ): Promise<Page<SharedDrive>> {
-  const rows = page.size === 0 ? [] : await selectShared(pageOf(drives, page)).execute();
+  const rows = page.size === 0 ? [] : await selectShared(pageOf(db, drives, page)).execute();
   return toDrivePage(rows, page.size, (row) => toSharedDrive(row, units));
 }

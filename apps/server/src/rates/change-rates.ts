@@ -52,7 +52,7 @@ export function changeRates(
     const book = await loadRateBook(trx, actorId);
     await lockMembers(trx, team.id);
     const waiting = teamDrives(trx, team.id, {}).where("valueCents", "is", null);
-    await applyRepricing(change, book, await findRepriced(waiting, book));
+    await applyRepricing(change, book, await findRepriced(change.trx, waiting, book));
     return book;
   });
 }

@@ -19,7 +19,10 @@ export function repricingRoutes(app: Api, context: Context) {
     },
     async ({ actor, query }) => {
       const book = await loadRateBook(context.db, actor.user.id);
-      return previewOf(await findRepriced(teamDrives(context.db, actor.team.id, query), book), book);
+      return previewOf(
+        await findRepriced(context.db, teamDrives(context.db, actor.team.id, query), book),
+        book,
+      );
     },
   );
 
@@ -37,7 +40,7 @@ export function repricingRoutes(app: Api, context: Context) {
         const { trx, team, actorId } = change;
         await lockMembers(trx, team.id);
         const book = await loadRateBook(trx, actorId);
-        const drives = await findRepriced(teamDrives(trx, team.id, filter), book);
+        const drives = await findRepriced(trx, teamDrives(trx, team.id, filter), book);
         const preview = previewOf(drives, book);
         if (preview.version !== version) {
           throw new Problem(

@@ -39,10 +39,10 @@ const selectPriced = (drives: VisibleDrives) =>
     .select(["rateE4", "rateUnit", "provisional", "valueCents"]);
 
 /** The drives whose frozen rate is not the one now in force on their date, with the rate and value they would get. */
-export async function findRepriced(drives: VisibleDrives, book: RateBook) {
+export async function findRepriced(db: Database, drives: VisibleDrives, book: RateBook) {
   const purposes = indexPurposes([book]);
   const repriced = [];
-  for await (const rows of drivePages(drives, selectPriced)) {
+  for await (const rows of drivePages(db, drives, selectPriced)) {
     for (const row of rows) {
       const { id, userId, rateE4: e4, rateUnit: unit } = row;
       const entry = purposes.get(row.purposeId ?? "");

@@ -1,4 +1,5 @@
 import { setImmediate } from "node:timers/promises";
+import type { Database } from "../database/tables.ts";
 import { pageOf, type SortKey, toDrivePage } from "../drives/shared-drives.ts";
 import type { VisibleDrives } from "../drives/visibility.ts";
 
@@ -7,11 +8,12 @@ const ROWS_PER_PAGE = 500;
 
 /** Every drive, oldest first, a page at a time. Nothing is held open in the database between pages. */
 export async function* drivePages<Row extends SortKey>(
+  db: Database,
   drives: VisibleDrives,
   select: (page: VisibleDrives) => { execute(): Promise<Row[]> },
 ): AsyncGenerator<Row[]> {
   for (let cursor: string | undefined; ; ) {
-    const rows = await select(pageOf(drives, { size: ROWS_PER_PAGE, cursor, order: "asc" })).execute();
+    const rows = await select(pageOf(db, drives, { size: ROWS_PER_PAGE, cursor, order: "asc" })).execute();
     const { items, next } = toDrivePage(rows, ROWS_PER_PAGE, (row) => row);
     yield items;
     if (!next) return;

@@ -1,5 +1,6 @@
 import { cents, formatDistance, formatMoney, formatRate, type Unit } from "@team-mileage/domain";
 import { type Cell, csvLines } from "../csv/csv.ts";
+import type { Database } from "../database/tables.ts";
 import type { SharedRow, Units } from "../drives/shared-drives.ts";
 import { selectShared } from "../drives/shared-drives.ts";
 import { drivePages } from "./pages.ts";
@@ -38,9 +39,9 @@ function cellsOf(row: SharedRow, { unit, currency }: Units): Cell[] {
 }
 
 /** The file in pieces. The header comes with the first rows, so a failed query is still an error reply. */
-export async function* reportCsv(scope: Scope): AsyncGenerator<string> {
+export async function* reportCsv(db: Database, scope: Scope): AsyncGenerator<string> {
   let start = HEADER;
-  for await (const rows of drivePages(scope.drives, selectShared)) {
+  for await (const rows of drivePages(db, scope.drives, selectShared)) {
     yield start + csvLines(rows.map((row) => cellsOf(row, scope.team)));
     start = "";
   }

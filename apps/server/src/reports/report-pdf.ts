@@ -36,10 +36,10 @@ async function isTooLong({ drives }: Scope): Promise<boolean> {
   return (await drives.select("drives.id").limit(1).offset(LIMITS.pdfRows).execute()).length > 0;
 }
 
-async function allRows(scope: Scope): Promise<SharedRow[]> {
+async function allRows(db: Database, scope: Scope): Promise<SharedRow[]> {
   // A drive whose date is edited between two pages can be in both.
   const rows = new Map<string, SharedRow>();
-  for await (const page of drivePages(scope.drives, selectShared))
+  for await (const page of drivePages(db, scope.drives, selectShared))
     for (const row of page) rows.set(`${row.userId} ${row.id}`, row);
   return [...rows.values()];
 }
@@ -104,7 +104,7 @@ async function reportDocument(db: Database, scope: Scope, options: PdfOptions, t
   const { team, filter } = scope;
   const { title = PDF_TITLE, group = "none", paper = paperFor(team.currency) } = options;
   const columns = options.columns?.split(",") ?? USUAL_PDF_COLUMNS;
-  const rows = options.detail === "summary" ? null : await allRows(scope);
+  const rows = options.detail === "summary" ? null : await allRows(db, scope);
   // With rows, the totals are theirs: a drive that changes meanwhile can't make the page disagree with itself.
   const summary = rows
     ? toSummary(

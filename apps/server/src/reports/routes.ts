@@ -29,7 +29,7 @@ export function reportRoutes(app: Api, { db, now }: Context) {
         unit: team.unit,
         currency: team.currency,
         ...(await summarize(db, drives, team)),
-        ...(await listSharedDrives(drives, { size: pageSize(limit), cursor, order: "desc" }, team)),
+        ...(await listSharedDrives(db, drives, { size: pageSize(limit), cursor, order: "desc" }, team)),
       };
     },
   );
@@ -56,7 +56,7 @@ export function reportRoutes(app: Api, { db, now }: Context) {
       const name = reportFileName(scope, query.format);
       if (query.format === "csv") {
         return asAttachment(reply, CSV_TYPE, name).send(
-          Readable.from(reportCsv(scope), { objectMode: false }),
+          Readable.from(reportCsv(db, scope), { objectMode: false }),
         );
       }
       const pdf = await reportPdf(db, scope, query, localDate(now(), actor.team.timeZone));
