@@ -1,14 +1,37 @@
 // Phones' Intl gets zone offsets wrong, so the zone data travels with the code, behind this one module.
-import moment from "moment-timezone";
+// The library's own entry reads every zone at import, which would hold up the app's launch.
+import data from "moment-timezone/data/packed/latest.json" with { type: "json" };
+import moment from "moment-timezone/moment-timezone.js";
 import { type LocalDate, MINUTE_MS, utcDate } from "./calendar.ts";
 
-export const isTimeZone = (name: string) => moment.tz.zone(name) !== null;
-export const timeZoneNames = () => moment.tz.names();
+interface Entry {
+  name: string;
+  packed: string;
+  zone?: moment.MomentZone;
+}
+
+/** By name in lower case. A link is "zone|another name for it". */
+const entries = new Map<string, Entry>();
+for (const packed of data.zones) {
+  const name = packed.slice(0, packed.indexOf("|"));
+  entries.set(name.toLowerCase(), { name, packed });
+}
+for (const link of data.links) {
+  const [target, name] = link.split("|") as [string, string];
+  entries.set(name.toLowerCase(), { ...(entries.get(target.toLowerCase()) as Entry), name });
+}
+
+export const isTimeZone = (name: string) => entries.has(name.toLowerCase());
+export const timeZoneNames = () => [...entries.values()].map(({ name }) => name).sort();
+
+// The library's types declare this class as a function.
+const Zone = moment.tz.Zone as unknown as new (packed: string) => moment.MomentZone;
 
 function zoneNamed(name: string) {
-  const zone = moment.tz.zone(name);
-  if (!zone) throw new Error(`Unknown time zone ${name}`);
-  return zone;
+  const entry = entries.get(name.toLowerCase());
+  if (!entry) throw new Error(`Unknown time zone ${name}`);
+  entry.zone ??= new Zone(entry.packed);
+  return entry.zone;
 }
 
 const wallClockMs = (ms: number, timeZone: string) => ms - zoneNamed(timeZone).utcOffset(ms) * MINUTE_MS;
