@@ -1,11 +1,12 @@
 import type { Logbook } from "@team-mileage/client";
 import { Problem } from "@team-mileage/domain";
 import { useEffect, useState, useSyncExternalStore } from "react";
+import { calm } from "./calm";
 import { client } from "./client";
 import { useClientState } from "./hooks";
 import { keepFresh } from "./keep-fresh";
 
-// Not an effect: Android can unmount the screens while the session goes on, and that must not empty the cache.
+// Not undone by an effect: Android can unmount the screens while the session goes on, and that must not empty the cache.
 let followed: { logbook: Logbook; stop(): void } | null = null;
 
 function follow(logbook: Logbook | null) {
@@ -40,12 +41,14 @@ export function useLaunch(): Launch {
     () => logbook?.snapshot().loaded !== "nothing",
   );
 
+  // Sync and the cached reads would only hold up the first screen's own read.
+  useEffect(() => follow(loaded ? logbook : null), [logbook, loaded]);
+
   useEffect(() => {
     if (failure) return;
-    follow(logbook);
     const fail = (error: unknown) => setFailure({ error });
     (logbook ? logbook.loadRecent() : client.open()).catch(fail);
-    const timer = setTimeout(() => logbook?.load().catch(fail), OLDER_AFTER_MS);
+    const timer = setTimeout(() => logbook?.load(calm).catch(fail), OLDER_AFTER_MS);
     return () => clearTimeout(timer);
   }, [logbook, failure]);
 

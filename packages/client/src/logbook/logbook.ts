@@ -37,8 +37,8 @@ export interface Logbook
   user: User;
   /** Resolves once the snapshot has all but the older drives. A background task need load no more. */
   loadRecent(): Promise<void>;
-  /** Publishes the recent part first, and resolves once the snapshot has every drive. */
-  load(): Promise<void>;
+  /** Publishes the recent part first, and resolves once the snapshot has every drive. Each step awaits `turn`. */
+  load(turn?: () => Promise<void>): Promise<void>;
   /** A loaded drive, deleted or not. */
   drive(id: string): Drive | undefined;
   /** Changes that the server lacks: those waiting and those that need attention. */
@@ -84,7 +84,7 @@ export function openLogbook(platform: Platform, serverUrl: string, user: User): 
     snapshot: copy.state.snapshot,
     drive: copy.drive,
     loadRecent: () => copy.loadRecent(),
-    load: () => copy.loadAll(),
+    load: (turn) => copy.loadAll(turn),
     local: localData(store, layout.space),
     ...driveActions(transact),
     ...settingsActions(transact, loadedDrives),

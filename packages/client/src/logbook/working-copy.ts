@@ -32,45 +32,51 @@ export class WorkingCopy {
 
   drive = (id: string) => this.#builder.view(`drive/${id}`) as Drive | undefined;
 
-  async loadRecent(): Promise<void> {
-    await this.#read(async (reader) => {
-      if (this.#seen) return;
-      this.#seen = await readProgress(reader, this.#layout);
-      await this.#readAccount(reader);
-      for (const shelf of SHELVES) {
-        await this.#readPage(reader, shelf, shelf === "settings" || shelf === "refused" ? undefined : PAGE);
-      }
+  loadRecent(): Promise<void> {
+    return this.#publish(async (reader) => {
+      if (this.#seen) return this.#readChanged(reader);
+      const [progress] = await Promise.all([readProgress(reader, this.#layout), this.#readAccount(reader)]);
+      const limitOf = (shelf: Shelf) => (shelf === "settings" || shelf === "refused" ? undefined : PAGE);
+      await Promise.all(SHELVES.map((shelf) => this.#readPage(reader, shelf, limitOf(shelf))));
+      this.#seen = progress;
+      return progress;
     });
-    await this.refresh();
   }
 
-  async loadAll(): Promise<void> {
+  async loadAll(turn?: () => Promise<void>): Promise<void> {
     await this.loadRecent();
     // Screens redo their sums on each snapshot, so those come ever more rarely.
     for (let pages = 1; this.#unread.size > 0 && !this.#closed; pages += 1) {
+      await turn?.();
       await this.#read(async (reader) => {
         const [shelf] = this.#unread.keys();
         if (shelf) await this.#readPage(reader, shelf, PAGE);
       });
-      if (Number.isInteger(Math.log2(pages))) await this.refresh();
+      if (this.#unread.size > 0 && !Number.isInteger(Math.log2(pages))) continue;
+      await turn?.();
+      await this.refresh();
     }
     await this.refresh();
   }
 
   /** Catches up with what has been committed since, by this tab or another, and publishes it as one. */
   refresh(): Promise<void> {
+    return this.#publish((reader) => this.#readChanged(reader));
+  }
+
+  close(): void {
+    this.#closed = true;
+  }
+
+  #publish(read: (reader: Reader) => Promise<Progress>): Promise<void> {
     return this.#turns.runExclusive(async () => {
-      const progress = await this.#store.read((reader) => this.#readChanged(reader));
+      const progress = await this.#store.read(read);
       if (this.#seen) {
         const loaded = this.#unread.size > 0 ? "recent" : "all";
         this.state.update({ ...this.#builder.build(this.state.snapshot()), loaded });
       }
       this.#onProgress(progress);
     });
-  }
-
-  close(): void {
-    this.#closed = true;
   }
 
   #read(work: (reader: Reader) => Promise<void>): Promise<void> {
