@@ -1,3 +1,4 @@
+import "./src/platform/locale";
 import "./src/features/tracking/recorder/start";
 import { registerRootComponent } from "expo";
 import { createElement } from "react";

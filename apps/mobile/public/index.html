@@ -16,6 +16,8 @@
       body :focus-visible { outline: 2px solid var(--focus); outline-offset: -2px; }
       /* A text field draws its own ring, around its suffix too. */
       body input:not([type="date"], [type="time"]):focus-visible, body textarea:focus-visible { outline: none; }
+      /* React Native for Web makes each view a layer, which every frame pays for. These position nothing. */
+      body [data-flat] * { position: static; z-index: auto; }
     </style>
   </head>
   <body>

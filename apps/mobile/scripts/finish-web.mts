@@ -10,7 +10,13 @@ const WORKER = "service-worker.js";
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } };
 
 process.chdir(join(import.meta.dirname, "../dist"));
-const files = globSync(["index.html", "favicon.ico", "_expo/**/*.js", "assets/**/*.ttf"]).sort();
+const files = globSync([
+  "index.html",
+  "favicon.ico",
+  "warm-up.js",
+  "_expo/**/*.js",
+  "assets/**/*.ttf",
+]).sort();
 
 // The app starts just after its script has run. Were the script still on the stack when the browser took
 // a stack trace, all of it would be parsed again to find the line.
@@ -19,7 +25,11 @@ for (const file of globSync("_expo/**/index-*.js")) {
   writeFileSync(file, script.replace(/^(__r\(\d+\));$/gm, "queueMicrotask(() => $1);"));
 }
 
-const id = createHash("sha1").update(files.join()).update(readFileSync("index.html")).digest("hex");
+const id = createHash("sha1")
+  .update(files.join())
+  .update(readFileSync("index.html"))
+  .update(readFileSync("warm-up.js"))
+  .digest("hex");
 const worker = readFileSync(WORKER, "utf8");
 writeFileSync(
   WORKER,

@@ -2,22 +2,33 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
-import { useEffect } from "react";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useEffect, useState } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { WATCH_TOUCHES } from "./data/calm";
 import { client } from "./data/client";
 import { LogbookContext } from "./data/hooks";
 import { type Launch, useLaunch } from "./data/launch";
 import { queryClient } from "./data/query-cache";
+// Most launches end on this screen, so its code comes with the first script.
+import "./features/drives/drives-screen";
+import { loadDrives } from "./features/drives/screens";
+import { preload } from "./navigation/lazy-screen";
 import { Navigator } from "./navigation/navigator";
-import { Button, Failed, Loading, Screen, ToastHost, toastError, useColors, useFontsReady } from "./ui";
+import {
+  Button,
+  Failed,
+  GestureRoot,
+  Loading,
+  Screen,
+  ToastHost,
+  toastError,
+  useColors,
+  useFontsReady,
+} from "./ui";
 
 void SplashScreen.preventAutoHideAsync();
-// The store and the first screen's code are on their way while the rest starts. Whoever needs them reports a failure.
-void Promise.allSettled([
-  client.open().then((logbook) => logbook?.loadRecent()),
-  import("./features/drives/drives-screen"),
-]);
+// The store is read while the rest starts. Whoever needs it reports a failure.
+void Promise.allSettled([client.open().then((logbook) => logbook?.loadRecent()), preload(loadDrives)]);
 
 export function App() {
   const { ground } = useColors();
@@ -31,7 +42,7 @@ export function App() {
   }, [ready]);
 
   return (
-    <GestureHandlerRootView>
+    <GestureRoot style={{ flex: 1 }} {...WATCH_TOUCHES}>
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <StatusBar style="auto" />
@@ -39,12 +50,24 @@ export function App() {
           <ToastHost />
         </QueryClientProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 
+/** Most launches are over sooner, and a spinner would only flash and slow them. */
+const SPINNER_AFTER_MS = 1_000;
+
+function Opening() {
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), SPINNER_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return slow && <Loading label="Opening Team Mileage" />;
+}
+
 function Stage({ launch }: { launch: Launch }) {
-  if (launch.stage === "opening") return <Loading label="Opening Team Mileage" />;
+  if (launch.stage === "opening") return <Opening />;
   if (launch.stage === "failed") {
     return (
       <Screen title="Team Mileage">

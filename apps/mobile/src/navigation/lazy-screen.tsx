@@ -9,7 +9,7 @@ interface RouteProps {
   route: { key: string; params?: object };
   navigation: { goBack(): void };
 }
-type LoadScreen = LazyProps<{ params: object }>["load"];
+type LoadScreen = Load<{ params: object }>;
 
 const NO_PARAMS = {};
 
@@ -47,18 +47,30 @@ function FramedScreen({ entry, route, navigation }: RouteProps & { entry: Screen
   );
 }
 
+type Load<Props> = () => Promise<{ default: ComponentType<Props> }>;
+
+const loaded = new WeakMap<object, unknown>();
+
+/** Fetches a part's code. From then on the part is drawn at once, with no spinner before it. */
+export async function preload<Code>(load: () => Promise<Code>): Promise<Code> {
+  const code = await load();
+  loaded.set(load, code);
+  return code;
+}
+
 interface LazyProps<Props> {
   title: string;
-  load(): Promise<{ default: ComponentType<Props> }>;
+  load: Load<Props>;
   props: Props;
 }
 
 /** Not React.lazy: that remembers a failed download for good, and holds a loaded part back for 300 ms. */
 export function Lazy<Props extends object>({ title, load, props }: LazyProps<Props>) {
-  const [result, setResult] = useState<{ default: ComponentType<Props> } | { error: unknown }>();
+  type Code = Awaited<ReturnType<Load<Props>>>;
+  const [result, setResult] = useState<Code | { error: unknown } | undefined>(loaded.get(load) as Code);
   useEffect(() => {
-    load().then(setResult, (error) => setResult({ error }));
-  }, [load]);
+    if (!result) preload(load).then(setResult, (error) => setResult({ error }));
+  }, [load, result]);
   if (!result) return <Loading label={`Opening ${title}`} />;
   if ("error" in result) throw result.error;
   return <result.default {...props} />;

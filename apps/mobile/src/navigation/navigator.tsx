@@ -8,7 +8,7 @@ import {
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useColors, useWide } from "../ui";
+import { Later, useColors, useWide } from "../ui";
 import { lazyScreen } from "./lazy-screen";
 import { linkingFor } from "./linking";
 import { navigationRef, TABS_ROUTE } from "./navigate";
@@ -28,7 +28,13 @@ function TabScreens() {
     <Tabs.Navigator
       backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
-      tabBar={({ state }) => !wide && <TabBar current={state.routeNames[state.index] as TabName} />}
+      tabBar={({ state }) =>
+        !wide && (
+          <Later>
+            <TabBar current={state.routeNames[state.index] as TabName} />
+          </Later>
+        )
+      }
     >
       {routes
         .filter(({ name }) => isTab(name))

@@ -2,10 +2,9 @@ import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import type { Logbook } from "@team-mileage/client";
 import { render } from "@testing-library/react-native";
 import type { ReactElement } from "react";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { LogbookContext } from "../data";
-import { ToastHost } from "../ui";
+import { GestureRoot, ToastHost } from "../ui";
 
 const PHONE = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -16,13 +15,13 @@ const PHONE = {
 export function renderInApp(element: ReactElement, logbook: Logbook | null = null) {
   const queries = new QueryClient({ defaultOptions: { queries: { retry: false, gcTime: Infinity } } });
   return render(
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider initialMetrics={PHONE}>
         <QueryClientProvider client={queries}>
           <LogbookContext value={logbook}>{element}</LogbookContext>
           <ToastHost />
         </QueryClientProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>,
+    </GestureRoot>,
   );
 }

@@ -2,7 +2,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import { View } from "react-native";
 import { Icon } from "./icon";
 import { Text } from "./text";
-import { space, themedStyles } from "./theme";
+import { FLAT, space, themedStyles } from "./theme";
 import { Touchable } from "./touchable";
 
 interface EndsProps {
@@ -64,7 +64,7 @@ export function Ends(props: EndsProps) {
   }
 
   return (
-    <View>
+    <View {...FLAT}>
       {end(from, fromAside, true)}
       {end(to, toAside, false)}
     </View>

@@ -52,8 +52,12 @@ export {
   timeText,
   today,
 } from "./format";
+export { GestureRoot } from "./gestures/gesture-root";
+export { GLIDE_MS } from "./gestures/swipe";
+export { Follower, Swipeable, useReducedMotion } from "./gestures/swipeable";
 export { type Glyph, Icon } from "./icon";
 export { Key } from "./key";
+export { Later, painted } from "./later";
 export { deviceTimeZone, LOCALE, USES_24_HOURS } from "./locale";
 export { LongList, useLongList } from "./long-list";
 export { OptionSheet } from "./option-sheet";
@@ -71,6 +75,7 @@ export { Text, textStyles } from "./text";
 export {
   type Color,
   type Colors,
+  FLAT,
   radius,
   size,
   space,

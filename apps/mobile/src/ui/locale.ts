@@ -1,11 +1,6 @@
 import { knownZone } from "@team-mileage/domain";
-import { getCalendars, getLocales } from "expo-localization";
+import { zoneName } from "../platform/locale";
 
-export const LOCALE = getLocales()[0].languageTag;
+export { LOCALE, USES_24_HOURS } from "../platform/locale";
 
-/** Read each time, since a phone changes zone as it travels. */
-export const deviceTimeZone = () =>
-  knownZone(getCalendars()[0].timeZone, -new Date().getTimezoneOffset(), Date.now());
-
-/** Phones have a switch for this that the locale does not show. */
-export const USES_24_HOURS = getCalendars()[0].uses24hourClock ?? undefined;
+export const deviceTimeZone = () => knownZone(zoneName(), -new Date().getTimezoneOffset(), Date.now());

@@ -1,12 +1,12 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useState } from "react";
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Banner } from "./banner";
 import { Button, IconButton } from "./button";
 import { errorMessage } from "./error-message";
+import { BottomPanel } from "./gestures/bottom-panel";
+import { GestureRoot } from "./gestures/gesture-root";
 import { Stack } from "./stack";
 import { Text } from "./text";
 import { radius, space, themedStyles, useWide } from "./theme";
@@ -29,16 +29,16 @@ export function Sheet({ title, onClose, dirty, children }: SheetProps) {
   const wide = useWide();
   const [asking, setAsking] = useState(false);
   const close = dirty ? () => setAsking(true) : onClose;
+  const head = (
+    <Stack row gap="sm" style={styles.head}>
+      <Text variant="title" level={2} style={styles.fill}>
+        {title}
+      </Text>
+      <IconButton label="Close" icon={X} onPress={close} style={styles.close} />
+    </Stack>
+  );
   const content = (
-    <View style={[styles.content, { paddingBottom: space.xl + (wide ? 0 : insets.bottom) }]}>
-      <Stack row gap="sm">
-        <Text variant="title" level={2} style={styles.fill}>
-          {title}
-        </Text>
-        <IconButton label="Close" icon={X} onPress={close} style={styles.close} />
-      </Stack>
-      {children}
-    </View>
+    <View style={[styles.content, { paddingBottom: space.xl + (wide ? 0 : insets.bottom) }]}>{children}</View>
   );
   return (
     <Modal
@@ -48,7 +48,7 @@ export function Sheet({ title, onClose, dirty, children }: SheetProps) {
       aria-label={title}
       onRequestClose={close}
     >
-      <GestureHandlerRootView style={styles.scrim}>
+      <GestureRoot style={styles.scrim}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <View style={[styles.fill, wide && styles.centred]}>
             <View
@@ -58,29 +58,23 @@ export function Sheet({ title, onClose, dirty, children }: SheetProps) {
             />
             {wide ? (
               <ScrollView keyboardShouldPersistTaps="handled" style={styles.dialog}>
+                {head}
                 {content}
               </ScrollView>
             ) : (
-              <BottomSheet
-                // By default the sheet presents itself as one slider, which hides its content from screen readers.
-                accessible={false}
-                accessibilityRole="none"
-                accessibilityLabel={null}
-                backgroundComponent={null}
-                handleComponent={Handle}
-                style={styles.sheet}
+              <BottomPanel
+                handle={Handle}
+                head={head}
                 topInset={insets.top + space.xl}
-                animationConfigs={{ duration: 180 }}
-                overDragResistanceFactor={0}
-                enablePanDownToClose={!dirty}
-                onClose={onClose}
+                onSwipeDown={dirty ? undefined : onClose}
+                style={styles.sheet}
               >
-                <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
-              </BottomSheet>
+                {content}
+              </BottomPanel>
             )}
           </View>
         </KeyboardAvoidingView>
-      </GestureHandlerRootView>
+      </GestureRoot>
       {asking && <ConfirmDiscard onConfirm={onClose} onClose={() => setAsking(false)} />}
     </Modal>
   );
@@ -172,6 +166,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: 2,
     backgroundColor: colors.outline,
   },
-  content: { gap: space.lg, paddingHorizontal: space.lg },
+  head: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+  content: { gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.md },
   close: { marginRight: -space.md },
 }));

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { useSnapshot, useSyncStatus } from "../../data";
 import { navigate, setParams } from "../../navigation/navigate";
 import type { ScreenProps } from "../../navigation/screen-entry";
-import { Button, EmptyState, IconButton, Loading, Screen, Stack, space, Text, today } from "../../ui";
+import { Button, EmptyState, IconButton, Later, Loading, Screen, Stack, space, Text, today } from "../../ui";
 import { RecordButton } from "../tracking/record-button";
 import { TrackingNotices } from "../tracking/tracking-notices";
 import { DetailPane } from "./detail-pane";
@@ -68,11 +68,13 @@ export default function DrivesScreen({ params }: ScreenProps<"Drives">) {
     </>
   );
   const actions = (
-    <Stack row gap="xs">
-      <RecordButton />
-      <DrivesMenu />
-      <IconButton kind="primary" label="Add a drive" icon={Plus} onPress={() => navigate("AddDrive")} />
-    </Stack>
+    <Later>
+      <Stack row gap="xs">
+        <RecordButton />
+        <DrivesMenu />
+        <IconButton kind="primary" label="Add a drive" icon={Plus} onPress={() => navigate("AddDrive")} />
+      </Stack>
+    </Later>
   );
 
   if (empty) {
@@ -105,13 +107,15 @@ export default function DrivesScreen({ params }: ScreenProps<"Drives">) {
       )}
       {!folded && !twoPanes && toClassify}
 
-      <LogControls
-        filter={filter}
-        onChange={change}
-        searching={searching}
-        onSearching={setSearching}
-        onSelect={selection ? undefined : () => setSelection(new Set())}
-      />
+      <Later>
+        <LogControls
+          filter={filter}
+          onChange={change}
+          searching={searching}
+          onSearching={setSearching}
+          onSelect={selection ? undefined : () => setSelection(new Set())}
+        />
+      </Later>
     </Stack>
   );
   const filtered = filter.view || filter.vehicleId || filter.month || filter.search;

@@ -6,6 +6,7 @@ import { useAccount } from "../../data";
 import {
   Checkbox,
   distanceText,
+  FLAT,
   Mark,
   moneyText,
   SectionHeading,
@@ -34,7 +35,7 @@ export function DayHeading({ day, selected, onSelect }: Selectable & { day: Day 
   const { unit } = useAccount().team;
   const name = dayName(day.date);
   return (
-    <View style={styles.day}>
+    <View {...FLAT} style={styles.day}>
       <SectionHeading
         title={name}
         aside={
@@ -72,6 +73,7 @@ export const DriveRow = memo(function DriveRow(props: DriveRowProps) {
   const toggle = () => onSelect([drive], !selected);
   return (
     <Touchable
+      {...FLAT}
       role={selecting ? "checkbox" : "button"}
       aria-checked={selected}
       aria-current={current}

@@ -10,6 +10,9 @@ import type { Suggestions } from "./use-suggestions";
 /** The list lays out every line that it is given on each change, so it is given them as they are reached. */
 const PAGE = 100;
 
+/** What a phone draws beyond its edge. A browser would draw twice as much, and every frame of a swipe pays for it. */
+const DRAW_AHEAD = 250;
+
 /** An empty list that is covered and shown again asks about a line that is not there. */
 const isDrive = (line?: Day | Drive): line is Drive => !!line && "id" in line;
 
@@ -76,6 +79,7 @@ export function Log(props: LogProps) {
         ListFooterComponent={footer}
         onEndReached={() => setCount(Math.max(PAGE, lines.length * 2))}
         onEndReachedThreshold={2}
+        drawDistance={DRAW_AHEAD}
         // Otherwise a drive that joins the log would push the pile out of view.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

@@ -2,8 +2,6 @@ import type { Drive } from "@team-mileage/client";
 import { type LocalDate, monthOf, type Team } from "@team-mileage/domain";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { View } from "react-native";
-import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import { useAccount, useDrives, useSnapshot, useSyncStatus } from "../../data";
 import {
   countText,
@@ -14,6 +12,7 @@ import {
   moneyText,
   numberText,
   Stack,
+  Swipeable,
   Text,
   today,
 } from "../../ui";
@@ -53,50 +52,43 @@ export function MonthSummary({ month, onMonth }: MonthSummaryProps) {
   const after = () => drives.findLast(({ date }) => date > to)?.date ?? today();
   const earlier = before && (() => onMonth(before.date));
   const later = to < today() ? () => onMonth(after()) : undefined;
-  const pan = usePanGesture({
-    runOnJS: true,
-    activeOffsetX: [-12, 12],
-    failOffsetY: [-16, 16],
-    // @ts-expect-error Lets a browser scroll. Set on the detector, it is forgotten at the next render.
-    touchAction: "pan-y",
-    onDeactivate({ translationX, canceled }) {
-      if (!canceled && Math.abs(translationX) > SWIPE) (translationX > 0 ? earlier : later)?.();
-    },
-  });
 
   return (
-    <GestureDetector gesture={pan}>
-      <View role="group" aria-label="Monthly summary" collapsable={false}>
-        <Stack row gap="none">
-          <Stack fill gap="none">
-            <Text color="textMuted">{dateText(month, "month")}</Text>
-            <Stack row wrap gap="sm">
-              <Text variant="figure" color="business">
-                {moneyText(totalCents(business), team.currency)}
-              </Text>
-              {business.some(({ rate }) => rate?.provisional) && <Key tone="warning" label="Provisional" />}
-              {unrated > 0 && <Key tone="warning" label={`${numberText(unrated)} with no rate`} />}
-              {(reading || pulling) && !before && <Key label="Still counting" />}
-            </Stack>
+    <Swipeable
+      role="group"
+      aria-label="Monthly summary"
+      threshold={SWIPE}
+      onSwipe={(direction) => (direction === "right" ? earlier : later)?.()}
+    >
+      <Stack row gap="none">
+        <Stack fill gap="none">
+          <Text color="textMuted">{dateText(month, "month")}</Text>
+          <Stack row wrap gap="sm">
+            <Text variant="figure" color="business">
+              {moneyText(totalCents(business), team.currency)}
+            </Text>
+            {business.some(({ rate }) => rate?.provisional) && <Key tone="warning" label="Provisional" />}
+            {unrated > 0 && <Key tone="warning" label={`${numberText(unrated)} with no rate`} />}
+            {(reading || pulling) && !before && <Key label="Still counting" />}
           </Stack>
-          <IconButton
-            label="Earlier month"
-            icon={ChevronLeft}
-            disabled={!earlier}
-            onPress={() => earlier?.()}
-          />
-          <IconButton label="Later month" icon={ChevronRight} disabled={!later} onPress={() => later?.()} />
         </Stack>
-        <Text color="textMuted">
-          {business.length > 0 && (
-            <Text strong>{distanceText(totalMetres(business, team.unit), team.unit)}</Text>
-          )}
-          {business.length > 0 ? ` in ${countText(business.length, "business drive")}` : "No business drives"}
-          {/* Where it is the whole pile, the pile's own heading says so. */}
-          {left > 0 && left < pile.length && ` · ${numberText(left)} unclassified`}
-          {waiting > 0 && ` · ${numberText(waiting)} waiting`}
-        </Text>
-      </View>
-    </GestureDetector>
+        <IconButton
+          label="Earlier month"
+          icon={ChevronLeft}
+          disabled={!earlier}
+          onPress={() => earlier?.()}
+        />
+        <IconButton label="Later month" icon={ChevronRight} disabled={!later} onPress={() => later?.()} />
+      </Stack>
+      <Text color="textMuted">
+        {business.length > 0 && (
+          <Text strong>{distanceText(totalMetres(business, team.unit), team.unit)}</Text>
+        )}
+        {business.length > 0 ? ` in ${countText(business.length, "business drive")}` : "No business drives"}
+        {/* Where it is the whole pile, the pile's own heading says so. */}
+        {left > 0 && left < pile.length && ` · ${numberText(left)} unclassified`}
+        {waiting > 0 && ` · ${numberText(waiting)} waiting`}
+      </Text>
+    </Swipeable>
   );
 }

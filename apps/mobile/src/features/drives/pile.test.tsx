@@ -6,6 +6,7 @@ import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { tick } from "../../platform/haptics";
 import { renderInApp } from "../../testing/render";
+import { painted } from "../../ui";
 import { Pile } from "./pile";
 
 jest.mock("../../platform/haptics");
@@ -42,6 +43,7 @@ async function showPile() {
   const logbook = await client.adoptSession({ user, accessToken: "access", refreshToken: "refresh" });
   await logbook.load();
   await renderInApp(<Pile suggestions={new Map()} mapHeight={160} keys onOpen={() => {}} />, logbook);
+  await act(painted);
   return { logbook, newest: () => logbook.drive("march-11") };
 }
 

@@ -2,14 +2,26 @@ import type { Drive } from "@team-mileage/client";
 import type { Classification, Place } from "@team-mileage/domain";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
-import { useDeferredValue, useEffect, useState } from "react";
+import { memo, useEffect, useState } from "react";
 import { View } from "react-native";
+import useLatestCallback from "use-latest-callback";
 import { useAccount, useSnapshot } from "../../data";
-import { Button, moneyText, radius, Stack, size, space, themedStyles } from "../../ui";
+import {
+  Button,
+  GLIDE_MS,
+  Later,
+  moneyText,
+  painted,
+  radius,
+  Stack,
+  size,
+  space,
+  themedStyles,
+} from "../../ui";
 import { DriveCard } from "./drive-card";
 import { NamePlaceSheet } from "./name-place-sheet";
 import { PurposeSheet, useOfferedPurposes } from "./purpose-sheet";
-import { type Side, SwipeCard, THROW_MS } from "./swipe-card";
+import { type Side, SwipeCard } from "./swipe-card";
 import { worthWith } from "./totals";
 import { useClassify } from "./use-classify";
 import { useKeys } from "./use-keys";
@@ -41,19 +53,21 @@ export function Pile({ suggestions, mapHeight, keys, onOpen }: PileProps) {
     .filter(({ id }) => id !== asking?.id && !saving.includes(id));
 
   // The card beneath is drawn a moment after the one that has come to the top.
-  const settledId = useDeferredValue(next?.id, "");
-  const under = next?.id === settledId && next;
+  const nextId = next?.id;
+  const [settledId, setSettledId] = useState<string>();
+  useEffect(() => void painted().then(() => setSettledId(nextId)), [nextId]);
+  const under = nextId === settledId && next;
 
   useEffect(() => {
     if (!thrown) return;
-    const timer = setTimeout(() => setThrown(null), THROW_MS);
+    const timer = setTimeout(() => setThrown(null), GLIDE_MS);
     return () => clearTimeout(timer);
   }, [thrown]);
 
   async function save(drive: Drive, choice: Classification) {
     setSaving((ids) => [...ids, drive.id]);
     // Saving redraws the summary and the log, so the next card is painted first.
-    await new Promise((painted) => requestAnimationFrame(() => setTimeout(painted)));
+    await painted();
     await classify([drive], choice);
     setSaving((ids) => ids.filter((id) => id !== drive.id));
   }
@@ -65,7 +79,7 @@ export function Pile({ suggestions, mapHeight, keys, onOpen }: PileProps) {
     else void save(drive, { status: "personal" });
   }
 
-  useKeys(keys ? { ArrowLeft: () => swipe(top, "personal"), ArrowRight: () => swipe(top, "business") } : {});
+  const swipeTop = useLatestCallback((side: Side) => swipe(top, side));
 
   function card(drive: Drive, place: "top" | "under" | Side) {
     const worth = usual ? worthWith([drive], usual.id, purposes) : null;
@@ -93,41 +107,48 @@ export function Pile({ suggestions, mapHeight, keys, onOpen }: PileProps) {
       <View>
         <View role="group" aria-label="Next drive to classify" style={!top && { height: mapHeight * 2 }}>
           {[
-            leaving && card(leaving.drive, leaving.side),
-            top && card(top, "top"),
             under && card(under, "under"),
+            top && card(top, "top"),
+            leaving && card(leaving.drive, leaving.side),
           ]}
         </View>
         <View style={[styles.edge, !next && styles.none]} />
         <View style={[styles.edge, styles.lower, !third && styles.none]} />
       </View>
-      <Stack row wrap gap="md">
-        <Button
-          kind="personal"
-          label="Personal"
-          icon={ArrowLeft}
-          onPress={() => swipe(top, "personal")}
-          style={styles.choice}
-        />
-        <Button
-          kind="business"
-          label="Business"
-          icon={ArrowRight}
-          onPress={() => swipe(top, "business")}
-          style={[styles.choice, styles.mirrored]}
-        />
-      </Stack>
+      <Choices keys={keys} onChoose={swipeTop} />
       {asking && (
-        <PurposeSheet
-          drives={[asking]}
-          onPick={(purposeId) => save(asking, { status: "business", purposeId })}
-          onClose={() => setAsking(null)}
-        />
+        <Later>
+          <PurposeSheet
+            drives={[asking]}
+            onPick={(purposeId) => save(asking, { status: "business", purposeId })}
+            onClose={() => setAsking(null)}
+          />
+        </Later>
       )}
       {naming && <NamePlaceSheet place={naming} onClose={() => setNaming(null)} />}
     </Stack>
   );
 }
+
+/** The buttons and keys that do what a swipe does. */
+const Choices = memo(function Choices({ keys, onChoose }: { keys: boolean; onChoose(side: Side): void }) {
+  const styles = useStyles();
+  const personal = () => onChoose("personal");
+  const business = () => onChoose("business");
+  useKeys(keys ? { ArrowLeft: personal, ArrowRight: business } : {});
+  return (
+    <Stack row wrap gap="md">
+      <Button kind="personal" label="Personal" icon={ArrowLeft} onPress={personal} style={styles.choice} />
+      <Button
+        kind="business"
+        label="Business"
+        icon={ArrowRight}
+        onPress={business}
+        style={[styles.choice, styles.mirrored]}
+      />
+    </Stack>
+  );
+});
 
 const useStyles = themedStyles((colors) => ({
   // The edges of the cards further down.

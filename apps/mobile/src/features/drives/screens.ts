@@ -14,6 +14,8 @@ declare module "../../navigation/screen-entry" {
   }
 }
 
+export const loadDrives = () => import("./drives-screen");
+
 export const screens: ScreenEntry[] = [
-  { name: "Drives", path: "drives", title: "Drives", tab: "Drives", load: () => import("./drives-screen") },
+  { name: "Drives", path: "drives", title: "Drives", tab: "Drives", load: loadDrives },
 ];
