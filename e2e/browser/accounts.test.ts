@@ -1,6 +1,6 @@
 import { startMailCatcher, TestUser } from "@team-mileage/server/testing";
 import { afterAll, expect, test } from "vitest";
-import { press } from "../support/controls.ts";
+import { download, press } from "../support/controls.ts";
 import { expectAccessible, screenshot, signIn, useApp } from "../support/index.ts";
 
 const relay = await startMailCatcher();
@@ -71,9 +71,7 @@ test("deleting an account says what the employer keeps, offers the export and as
   await driver.addDrive({ purposeId: await admin.purposeId() });
   const page = await open("delete-account", { as: driver });
   await page.getByRole("heading", { name: "What Test team keeps" }).waitFor();
-  const download = page.waitForEvent("download");
-  await press(page, "Export my data");
-  expect((await download).suggestedFilename()).toMatch(/\.json$/);
+  expect((await download(page, "Export my data")).name).toMatch(/\.json$/);
   await expectAccessible(page);
   await screenshot(page, "delete-account");
 

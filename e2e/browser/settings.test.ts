@@ -1,8 +1,17 @@
-import { readFileSync } from "node:fs";
 import { addDays, DAY_MS, localDate } from "@team-mileage/domain";
 import type { Page } from "playwright-core";
 import { expect, test } from "vitest";
-import { button, eventually, field, pickPlace, press, see, sheet, toggle } from "../support/controls.ts";
+import {
+  button,
+  download,
+  eventually,
+  field,
+  pickPlace,
+  press,
+  see,
+  sheet,
+  toggle,
+} from "../support/controls.ts";
 import { expectAccessible, screenshot, signIn, useApp } from "../support/index.ts";
 
 const { server, open } = await useApp();
@@ -165,10 +174,8 @@ test("settings rename, export, and say what is unsent before signing out", async
   await press(page, "Save");
   await button(page, /^Office lead/).waitFor();
 
-  const [download] = await Promise.all([page.waitForEvent("download"), press(page, /^Export my data/)]);
-  expect(JSON.parse(readFileSync(await download.path(), "utf8")).drives).toMatchObject([
-    { notes: "A private errand" },
-  ]);
+  const { bytes } = await download(page, /^Export my data/);
+  expect(JSON.parse(bytes.toString()).drives).toMatchObject([{ notes: "A private errand" }]);
 
   await press(page, /^Sync/);
   await see(page, "Nothing needs attention");

@@ -1,10 +1,10 @@
-import { readFileSync } from "node:fs";
+import { writeFileSync } from "node:fs";
 import { cents, type DriveFields, placeAt } from "@team-mileage/domain";
 import { aDrive, miles, timesAt } from "@team-mileage/domain/testing";
 import { NO_PDF_TOOLS, pdfText, seedDrives, type TestUser } from "@team-mileage/server/testing";
 import type { Locator, Page } from "playwright-core";
 import { expect, test } from "vitest";
-import { choose, field, press } from "../support/controls.ts";
+import { choose, download, field, press } from "../support/controls.ts";
 import { expectAccessible, screenshot, useApp } from "../support/index.ts";
 
 const { server, open } = await useApp();
@@ -98,11 +98,11 @@ test("a solo driver completes the year offline, and the PDF then agrees with the
   await press(page, "Close");
 
   await page.context().setOffline(false);
-  const [file] = await Promise.all([page.waitForEvent("download"), press(page, "Export PDF")]);
-  expect(file.suggestedFilename()).toBe("tax-year-2026.pdf");
-  if (process.env.SCREENSHOTS) await file.saveAs("screenshots/tax-year.pdf");
+  const { name, bytes } = await download(page, "Export PDF");
+  expect(name).toBe("tax-year-2026.pdf");
+  if (process.env.SCREENSHOTS) writeFileSync("screenshots/tax-year.pdf", bytes);
   if (NO_PDF_TOOLS) return;
-  const text = pdfText(readFileSync(await file.path()));
+  const text = pdfText(bytes);
   expect(text).toMatch(/May 6, 2024 +Odometer +9,000\.00 +2,000\.00 +4,000\.00 +15,000\.00 +60\.0%/);
   expect(text).toMatch(/6,720\.00 +11\.20/);
   expect(text.match(/Survey of a roof/g)).toHaveLength(2);

@@ -2,7 +2,7 @@ import { offset } from "@team-mileage/detection/testing";
 import { DAY_MS, utcDate } from "@team-mileage/domain";
 import { seedDrives } from "@team-mileage/server/testing";
 import { expect, test } from "vitest";
-import { eventually, field, pickPlace, press } from "../support/controls.ts";
+import { download, eventually, field, pickPlace, press } from "../support/controls.ts";
 import { expectAccessible, screenshot, useApp } from "../support/index.ts";
 import { aRound } from "../support/rounds.ts";
 
@@ -63,8 +63,7 @@ test("a browser says once that it cannot record by itself, and records between S
   await page.getByText("Stop pressed").waitFor();
   await expectAccessible(page);
   await screenshot(page, "tracking-health");
-  const [download] = await Promise.all([page.waitForEvent("download"), press(page, "Export the event log")]);
-  const log = Buffer.concat(await (await download.createReadStream()).toArray()).toString();
+  const log = (await download(page, "Export the event log")).bytes.toString();
   expect(log).toMatch(/Start pressed.*Stop pressed/s);
   expect(log).not.toMatch(/39\.7|104\.9|Denver/);
 });
