@@ -1,3 +1,4 @@
+import { isPostgres } from "../database/insert-rows.ts";
 import type { Database } from "../database/tables.ts";
 
 /**
@@ -12,11 +13,18 @@ export async function lockTeam(trx: Database, teamId: string): Promise<void> {
     .execute();
 }
 
-/** Holds off drives being priced by anyone who is or was in the team, until the transaction ends. */
+/**
+ * Holds off drives being priced by anyone who is or was in the team, until the transaction ends.
+ * Teams share former members, so whatever locks several users must do so in the order of their ids.
+ */
 export async function lockMembers(trx: Database, teamId: string): Promise<void> {
+  // SQLite has one writer at a time.
+  if (!isPostgres(trx)) return;
   await trx
-    .updateTable("users")
-    .set((eb) => ({ syncCounter: eb.ref("syncCounter") }))
+    .selectFrom("users")
+    .select("id")
     .where("id", "in", trx.selectFrom("memberships").select("userId").where("teamId", "=", teamId))
+    .orderBy("id")
+    .forNoKeyUpdate()
     .execute();
 }
