@@ -11,8 +11,9 @@ import type { Context } from "../context.ts";
 import { idParams } from "../http/api.ts";
 import { changeTeam, type TeamChange } from "../teams/change-team.ts";
 import { lockMembers } from "../teams/lock-team.ts";
+import { applyRepricing } from "./apply-repricing.ts";
 import { loadRateBook } from "./rate-books.ts";
-import { applyRepricing, findRepriced, teamDrives } from "./repricing.ts";
+import { findRepriced, teamDrives } from "./repricing.ts";
 
 const MOST_PERIODS = 200;
 
@@ -41,18 +42,19 @@ export function storedPeriods(periods: PurposePeriod[]): string {
  * Runs an admin's change to programs or purposes, and gives the rate book after it.
  * Valued drives keep their value. Business drives that were waiting for a rate get one if there now is one.
  */
-export function changeRates(
+export async function changeRates(
   context: Pick<Context, "db" | "now" | "events">,
   actor: Actor,
   edit: (change: TeamChange, book: RateBook) => Promise<void>,
 ): Promise<RateBook> {
-  return changeTeam(context, actor, async (change) => {
+  const book = await changeTeam(context, actor, async (change) => {
     const { trx, team, actorId } = change;
     await edit(change, await loadRateBook(trx, actorId));
-    const book = await loadRateBook(trx, actorId);
+    // A drive that is being priced by the old rates is then stored before those that wait are looked for.
     await lockMembers(trx, team.id);
-    const waiting = teamDrives(trx, team.id, {}).where("valueCents", "is", null);
-    await applyRepricing(change, book, await findRepriced(change.trx, waiting, book));
-    return book;
+    return loadRateBook(trx, actorId);
   });
+  const waiting = teamDrives(context.db, book.teamId, {}).where("valueCents", "is", null);
+  await applyRepricing(context, actor, await findRepriced(context.db, waiting, book));
+  return book;
 }

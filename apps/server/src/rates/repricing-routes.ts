@@ -1,13 +1,18 @@
-import { Problem, repricingFilterSchema } from "@team-mileage/domain";
+import { Problem, type RepricingFilter, repricingFilterSchema } from "@team-mileage/domain";
 import { string } from "yup";
+import type { Actor } from "../accounts/actor.ts";
 import type { Context } from "../context.ts";
 import { ADMIN, type Api } from "../http/api.ts";
-import { changeTeam } from "../teams/change-team.ts";
-import { lockMembers } from "../teams/lock-team.ts";
+import { applyRepricing } from "./apply-repricing.ts";
 import { loadRateBook } from "./rate-books.ts";
-import { applyRepricing, findRepriced, previewOf, teamDrives } from "./repricing.ts";
+import { findRepriced, previewOf, teamDrives } from "./repricing.ts";
 
 export function repricingRoutes(app: Api, context: Context) {
+  async function plan({ user, team }: Actor, filter: RepricingFilter) {
+    const book = await loadRateBook(context.db, user.id);
+    return { book, drives: await findRepriced(context.db, teamDrives(context.db, team.id, filter), book) };
+  }
+
   app.get(
     "/repricing",
     {
@@ -18,11 +23,8 @@ export function repricingRoutes(app: Api, context: Context) {
       },
     },
     async ({ actor, query }) => {
-      const book = await loadRateBook(context.db, actor.user.id);
-      return previewOf(
-        await findRepriced(context.db, teamDrives(context.db, actor.team.id, query), book),
-        book,
-      );
+      const { book, drives } = await plan(actor, query);
+      return previewOf(drives, book);
     },
   );
 
@@ -35,22 +37,16 @@ export function repricingRoutes(app: Api, context: Context) {
         body: repricingFilterSchema.shape({ version: string().max(100).required() }),
       },
     },
-    ({ actor, body: { version, ...filter } }) =>
-      changeTeam(context, actor, async (change) => {
-        const { trx, team, actorId } = change;
-        await lockMembers(trx, team.id);
-        const book = await loadRateBook(trx, actorId);
-        const drives = await findRepriced(trx, teamDrives(trx, team.id, filter), book);
-        const preview = previewOf(drives, book);
-        if (preview.version !== version) {
-          throw new Problem(
-            "conflict",
-            "Drives or rates changed since this preview. Check the new one.",
-            "version",
-          );
-        }
-        await applyRepricing(change, book, drives);
-        return preview;
-      }),
+    async ({ actor, body: { version, ...filter } }) => {
+      const { book, drives } = await plan(actor, filter);
+      if (previewOf(drives, book).version !== version) {
+        throw new Problem(
+          "conflict",
+          "Drives or rates changed since this preview. Check the new one.",
+          "version",
+        );
+      }
+      return previewOf(await applyRepricing(context, actor, drives), book);
+    },
   );
 }

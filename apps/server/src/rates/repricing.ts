@@ -1,5 +1,4 @@
 import { createHash } from "node:crypto";
-import { setImmediate } from "node:timers/promises";
 import {
   cents,
   describeRate,
@@ -14,12 +13,9 @@ import {
   type RepricingTotals,
   sumCents,
 } from "@team-mileage/domain";
-import { inBatches } from "../database/batches.ts";
 import type { Database } from "../database/tables.ts";
 import { type VisibleDrives, visibleDrives } from "../drives/visibility.ts";
-import { UserRecords } from "../records/user-records.ts";
 import { drivePages } from "../reports/pages.ts";
-import type { TeamChange } from "../teams/change-team.ts";
 
 /** The drives that repricing may touch are those that an admin may see. */
 export function teamDrives(
@@ -31,7 +27,7 @@ export function teamDrives(
   return only === "provisional" ? drives.where("provisional", "=", 1) : drives;
 }
 
-type Repriced = Awaited<ReturnType<typeof findRepriced>>;
+export type Repriced = Awaited<ReturnType<typeof findRepriced>>;
 
 const selectPriced = (drives: VisibleDrives) =>
   drives
@@ -93,32 +89,4 @@ export function previewOf(drives: Repriced, { currency }: RateBook): RepricingPr
       return { purpose, fromRate, toRate: describeRate(rate), ...totalsOf(group, currency) };
     }),
   };
-}
-
-/** Call with the team's members locked since before the drives were found. */
-export async function applyRepricing(
-  { trx, at, actorId, record }: TeamChange,
-  book: RateBook,
-  drives: Repriced,
-) {
-  if (drives.length === 0) return;
-  for (const [userId, own] of groupBy(drives, (drive) => drive.userId)) {
-    // A batch at a time, so that only one batch's routes are in memory.
-    for (const batch of inBatches(own)) {
-      const records = await UserRecords.lock(trx, userId);
-      await records.loadDrives(batch.map(({ id }) => id));
-      for (const { id, rate } of batch) {
-        const drive = records.get("drive", id);
-        if (!drive) throw new Error(`Drive ${id} went missing while it was locked`);
-        // With no previous rate, a later undo cannot bring back the one replaced here.
-        const valuation = { ...drive.valuation, rate, previousRate: null };
-        records.put({ ...drive, valuation }, { at, actorId, action: "repriced" });
-      }
-      await records.save();
-      await setImmediate();
-    }
-  }
-  const { before, after } = totalsOf(drives, book.currency);
-  const count = drives.length === 1 ? "1 drive" : `${drives.length.toLocaleString("en-US")} drives`;
-  await record("drives", "repriced", `${count} repriced from ${before} to ${after} ${book.currency}.`);
 }

@@ -13,7 +13,7 @@ export interface TeamChange {
   actorId: string;
   /** As it was when the lock was taken. */
   team: Actor["team"];
-  record(subject: TeamHistoryRow["subject"], action: string, details: string): Promise<void>;
+  record(subject: TeamHistoryRow["subject"], action: string, details: string): Promise<number>;
 }
 
 /** Runs an admin's change with the team locked, and tells open reports once it is committed. */

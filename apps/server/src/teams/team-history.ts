@@ -20,7 +20,7 @@ declare module "../database/tables.ts" {
   }
 }
 
-/** Call inside the transaction that makes the change. Entries are never edited. */
+/** Call inside the transaction that makes the change. Gives the entry's position. */
 export async function recordTeamHistory(trx: Database, entry: Omit<TeamHistoryRow, "position">) {
   await lockTeam(trx, entry.teamId);
   const { last } = await trx
@@ -28,8 +28,23 @@ export async function recordTeamHistory(trx: Database, entry: Omit<TeamHistoryRo
     .select((eb) => eb.fn.max<number | null>("position").as("last"))
     .where("teamId", "=", entry.teamId)
     .executeTakeFirstOrThrow();
+  const position = (last ?? 0) + 1;
   await trx
     .insertInto("teamHistory")
-    .values({ ...entry, position: (last ?? 0) + 1 })
+    .values({ ...entry, position })
+    .execute();
+  return position;
+}
+
+/** For the entry of an action that takes several transactions, while it is under way. No other is ever edited. */
+export async function amendTeamHistory(
+  trx: Database,
+  entry: Pick<TeamHistoryRow, "teamId" | "position">,
+  details: string,
+) {
+  await trx
+    .updateTable("teamHistory")
+    .set({ details })
+    .where((eb) => eb.and(entry))
     .execute();
 }
