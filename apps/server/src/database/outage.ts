@@ -1,5 +1,6 @@
 // SQLite's full disk, I/O and lock errors; PostgreSQL's classes 08, 53, 57 and 58 and its deadlocks; a dead socket.
-const CODES = /^(SQLITE_(FULL|IOERR|BUSY|CANTOPEN|READONLY)|(08|53|57|58|40)\w{3}$|ECONN|EPIPE|ETIMEDOUT)/;
+const CODES =
+  /^(SQLITE_(FULL|IOERR|BUSY|CANTOPEN|READONLY)|(08|53|57|58|40)\w{3}$|ENOSPC|ECONN|EPIPE|ETIMEDOUT)/;
 // pg gives these no code.
 const MESSAGES =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;

@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { LIMITS } from "@team-mileage/domain";
 import { describe, expect, test } from "vitest";
 import { NO_PDF_TOOLS, pdfText } from "../pdf/testing.ts";
@@ -81,6 +82,28 @@ describe("CSV", () => {
     await driver.addDrive({ purposeId, startAt: "2026-04-01T16:00:00Z" });
     const ids = (await exportedRows(admin, "from=2026-03-01&to=2026-03-31")).map(({ id }) => id);
     expect([ids.length, new Set(ids).size]).toEqual([5_000, 5_000]);
+  });
+
+  test("drives whose dates are edited during a long export are each written once", async () => {
+    const { admin, driver, purposeId } = await teamAt("0.70");
+    const { db } = server.context;
+    const { id } = await driver.addDrive({ purposeId, notes: "A long note. ".repeat(38) });
+    await copyDrive(db, id, 2_999);
+    let exporting = true;
+    // From the end of the file to its start, as often as the export lets a write in.
+    const moving = (async () => {
+      for (let copy = 999; exporting; copy -= 1) {
+        await db
+          .updateTable("drives")
+          .set({ date: "2026-01-01" })
+          .where("id", "=", `${id}-${copy}`)
+          .execute();
+        await setImmediate();
+      }
+    })();
+    const ids = (await exportedRows(admin).finally(() => (exporting = false))).map((row) => row.id);
+    await moving;
+    expect([ids.length, new Set(ids).size]).toEqual([3_000, 3_000]);
   });
 });
 

@@ -38,11 +38,9 @@ function cellsOf(row: SharedRow, { unit, currency }: Units): Cell[] {
   ];
 }
 
-/** The file in pieces. The header comes with the first rows, so a failed query is still an error reply. */
 export async function* reportCsv(db: Database, scope: Scope): AsyncGenerator<string> {
-  let start = HEADER;
+  yield HEADER;
   for await (const rows of drivePages(db, scope.drives, selectShared)) {
-    yield start + csvLines(rows.map((row) => cellsOf(row, scope.team)));
-    start = "";
+    yield csvLines(rows.map((row) => cellsOf(row, scope.team)));
   }
 }

@@ -10,6 +10,7 @@ import {
   USUAL_PDF_COLUMNS,
 } from "@team-mileage/domain";
 import type { Context } from "../context.ts";
+import { inSnapshot } from "../database/snapshot.ts";
 import type { Database } from "../database/tables.ts";
 import { type SharedRow, selectShared } from "../drives/shared-drives.ts";
 import type { PdfDocument, PdfTable } from "../pdf/document.ts";
@@ -37,11 +38,9 @@ async function isTooLong({ drives }: Scope): Promise<boolean> {
 }
 
 async function allRows(db: Database, scope: Scope): Promise<SharedRow[]> {
-  // A drive whose date is edited between two pages can be in both.
-  const rows = new Map<string, SharedRow>();
-  for await (const page of drivePages(db, scope.drives, selectShared))
-    for (const row of page) rows.set(`${row.userId} ${row.id}`, row);
-  return [...rows.values()];
+  const rows: SharedRow[] = [];
+  for await (const page of drivePages(db, scope.drives, selectShared)) rows.push(...page);
+  return rows;
 }
 
 /** Filters are named from a drive that they let through, so an id alone never reveals a name. */
@@ -104,7 +103,8 @@ async function reportDocument(db: Database, scope: Scope, options: PdfOptions, t
   const { team, filter } = scope;
   const { title = PDF_TITLE, group = "none", paper = paperFor(team.currency) } = options;
   const columns = options.columns?.split(",") ?? USUAL_PDF_COLUMNS;
-  const rows = options.detail === "summary" ? null : await allRows(db, scope);
+  const rows =
+    options.detail === "summary" ? null : await inSnapshot(db, (snapshot) => allRows(snapshot, scope));
   // With rows, the totals are theirs: a drive that changes meanwhile can't make the page disagree with itself.
   const summary = rows
     ? toSummary(

@@ -1,7 +1,7 @@
-import { Readable } from "node:stream";
 import { localDate, type Report, reportExportSchema, reportFilterSchema } from "@team-mileage/domain";
 import type { Context } from "../context.ts";
 import { CSV_TYPE } from "../csv/csv.ts";
+import { inSnapshot } from "../database/snapshot.ts";
 import { listSharedDrives } from "../drives/shared-drives.ts";
 import type { Api } from "../http/api.ts";
 import { pageSize, pagingQuery } from "../http/paging.ts";
@@ -12,6 +12,7 @@ import { reportCsv } from "./report-csv.ts";
 import { reportFileName, reportPdf } from "./report-pdf.ts";
 import { scopeOf } from "./scope.ts";
 import { reportSeries } from "./series.ts";
+import { spool } from "./spool.ts";
 import { summarize } from "./totals.ts";
 
 export function reportRoutes(app: Api, { db, now }: Context) {
@@ -55,9 +56,8 @@ export function reportRoutes(app: Api, { db, now }: Context) {
       const scope = await scopeOf(db, actor, query);
       const name = reportFileName(scope, query.format);
       if (query.format === "csv") {
-        return asAttachment(reply, CSV_TYPE, name).send(
-          Readable.from(reportCsv(db, scope), { objectMode: false }),
-        );
+        const csv = await inSnapshot(db, (snapshot) => spool(reportCsv(snapshot, scope)));
+        return asAttachment(reply, CSV_TYPE, name).send(csv);
       }
       const pdf = await reportPdf(db, scope, query, localDate(now(), actor.team.timeZone));
       return asAttachment(reply, PDF_TYPE, name).send(pdf);

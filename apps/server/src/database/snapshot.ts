@@ -1,0 +1,32 @@
+import { sql } from "kysely";
+import pLimit from "p-limit";
+import { isPostgres } from "./insert-rows.ts";
+import { openSqliteFile } from "./sqlite.ts";
+import type { Database } from "./tables.ts";
+
+/** Each takes a connection, and most of PostgreSQL's must stay free for sync. */
+const inTurn = pLimit(4);
+
+/**
+ * Runs reads that all see the data as the first of them did, and hold up no write.
+ * They must not wait for a client: meanwhile neither database can tidy away what has been overwritten.
+ */
+export function inSnapshot<Result>(
+  db: Database,
+  read: (snapshot: Database) => Promise<Result>,
+): Promise<Result> {
+  return inTurn(async () => {
+    if (isPostgres(db)) return db.transaction().setIsolationLevel("repeatable read").execute(read);
+    // The server's one connection would answer nobody else until the end.
+    const { rows } = await sql<{
+      file: string;
+    }>`select file from pragma_database_list where name = 'main'`.execute(db);
+    const reader = openSqliteFile(rows[0]?.file ?? "");
+    try {
+      await sql`begin deferred`.execute(reader);
+      return await read(reader);
+    } finally {
+      await reader.destroy();
+    }
+  });
+}
