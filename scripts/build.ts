@@ -37,6 +37,15 @@ const STEPS: Step[] = [
     ],
     cwd: "apps/mobile",
   },
+  {
+    // A server that has to strip its own types keeps the 30 MB that this takes.
+    name: "server",
+    title: "the server's compile cache",
+    inputs: ["package-lock.json", "{packages/*,apps/server}/src/**/*.ts"],
+    output: "node_modules/.cache/node",
+    commands: [["node", "--import", "./src/server.ts", "src/main.ts", "--help"]],
+    cwd: "apps/server",
+  },
 ];
 
 function fingerprint(patterns: string[]): string {

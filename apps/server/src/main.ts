@@ -1,6 +1,8 @@
 import { Problem } from "@team-mileage/domain";
 import { type Config, readConfig, SetupError } from "./config.ts";
 
+const USAGE = "Usage: team-mileage start | admin. Settings are environment variables.";
+
 async function start(config: Config) {
   const { startServer } = await import("./server.ts");
   const server = await startServer(config);
@@ -13,8 +15,8 @@ async function run([command, ...args]: string[]) {
   if (!("argon2" in (await import("node:crypto"))))
     throw new SetupError("Team Mileage needs Node.js 24.7 or later.");
   if (command === "start" && args.length === 0) return start(readConfig(process.env));
-  if (command !== "admin")
-    throw new SetupError("Usage: team-mileage start | admin. Settings are environment variables.");
+  if (command === "--help") return console.log(USAGE);
+  if (command !== "admin") throw new SetupError(USAGE);
   const { runAdminCommand } = await import("./admin/commands.ts");
   console.log(await runAdminCommand(readConfig(process.env), args));
 }
