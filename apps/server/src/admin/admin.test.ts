@@ -50,6 +50,11 @@ test("a backup taken during writes restores to one moment, and phones are told",
   expect(readdirSync(backupFolder(config)).filter((name) => name.startsWith("replaced-"))).toHaveLength(1);
 });
 
+test("an option is never taken for the name of a backup", async () => {
+  expect(await admin("backup", "--help")).toMatch(/^Usage/);
+  await expect(admin("backup", "--out=copy.sqlite")).rejects.toThrow(/^Usage/);
+});
+
 test("a file that is no whole backup is refused, and changes nothing", async () => {
   const driver = await server.signUp();
   const [whole, cut, text] = ["whole", "cut", "text"].map((name) => join(folder, name));

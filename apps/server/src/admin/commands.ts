@@ -34,7 +34,9 @@ export async function runAdminCommand(
   [command, argument, ...extra]: string[],
 ): Promise<string> {
   const now = Date.now();
-  if (extra.length > 0) throw new SetupError(USAGE);
+  if ([command, argument].includes("--help")) return USAGE;
+  // An option would be taken for a file's name, and a backup holds everyone's private drives.
+  if (extra.length > 0 || argument?.startsWith("-")) throw new SetupError(USAGE);
 
   if (command === "backup") {
     const file = argument ? fromCaller(argument) : backupFile(config, "manual", now);
