@@ -17,10 +17,7 @@ import { driveEditSchema, newDriveSchema, toDriveEdit, toNewDrive } from "./driv
 import { driveHistory } from "./history.ts";
 import { selectOwn, toOwnDrive } from "./own-drives.ts";
 import { listSharedDrives, pageOf, selectShared, toDrivePage, toSharedDrive } from "./shared-drives.ts";
-import { visibleDrives } from "./visibility.ts";
-
-/** As `member`, it asks for every member's business drives. */
-const WHOLE_TEAM = "all";
+import { visibleDrives, WHOLE_TEAM } from "./visibility.ts";
 
 export function driveRoutes(app: Api, context: Context) {
   const { db } = context;

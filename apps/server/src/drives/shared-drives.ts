@@ -61,7 +61,11 @@ export interface PageRequest {
 }
 
 const inOrder = (drives: VisibleDrives, order: PageRequest["order"]) =>
-  drives.orderBy("date", order).orderBy("startAt", order).orderBy("drives.id", order);
+  drives
+    .orderBy("date", order)
+    .orderBy("startAt", order)
+    .orderBy("drives.id", order)
+    .orderBy("drives.userId", order);
 
 /**
  * Sorts drives by date and start, from a cursor on, with one row more than the page for `toDrivePage`.
@@ -75,23 +79,24 @@ export function pageOf(db: Database, drives: VisibleDrives, page: PageRequest): 
 
 function pastCursor(drives: VisibleDrives, { cursor, order }: PageRequest): VisibleDrives {
   if (!cursor) return drives;
-  const [date, startAt, id] = readCursor(cursor, /^([\d-]{10}) (\d{1,15}) ([\w-]+)$/);
+  const [date, startAt, id, userId] = readCursor(cursor, /^([\d-]{10}) (\d{1,15}) ([\w-]+) ([\w-]+)$/);
   const beyond = sql.raw(order === "asc" ? ">" : "<");
-  const onward = sql<SqlBool>`(date, "startAt", drives.id) ${beyond} (${date}, ${Number(startAt)}, ${id})`;
+  const last = sql.join([date, Number(startAt), id, userId]);
+  const onward = sql<SqlBool>`(date, "startAt", drives.id, drives."userId") ${beyond} (${last})`;
   // Of two bounds on the date, SQLite starts at the one that is written first, and reads all up to the other.
   const { where: filters } = drives.toOperationNode().where as WhereNode;
   return drives.clearWhere().where(onward).where(new ExpressionWrapper<Tables, "drives", SqlBool>(filters));
 }
 
-/** What a page is sorted by. */
-export type SortKey = Pick<SharedRow, "date" | "startAt" | "id">;
+/** What a page is sorted by. Clients make ids, so two members can have the same one. */
+export type SortKey = Pick<SharedRow, "date" | "startAt" | "id" | "userId">;
 
 export function toDrivePage<Row extends SortKey, Item>(
   rows: Row[],
   size: number,
   toItem: (row: Row) => Item,
 ) {
-  return toPage(rows, size, ({ date, startAt, id }) => [date, startAt, id], toItem);
+  return toPage(rows, size, ({ date, startAt, id, userId }) => [date, startAt, id, userId], toItem);
 }
 
 export async function listSharedDrives(

@@ -9,6 +9,9 @@ export interface Viewer {
   role: Role;
 }
 
+/** As `member`, it asks for no one member. */
+export const WHOLE_TEAM = "all";
+
 export type VisibleDrives = ReturnType<typeof visibleDrives>;
 
 /**

@@ -27,6 +27,23 @@ test("the filters offer an admin the team's names, and a driver only their own",
   ]);
 });
 
+test("member=all is everyone whom the viewer may see, as in the list of drives", async () => {
+  const { admin, north } = await teamWithDrives();
+  expect((await admin.get("/reports?member=all")).totals.drives).toBe(2);
+  expect((await north.get("/reports?member=all")).totals.drives).toBe(1);
+});
+
+test("pages hold the drives of two members who gave theirs the same id and start", async () => {
+  const admin = await server.signUp();
+  const drive = { id: "2026-03-10-first", purposeId: await admin.purposeId() };
+  await admin.addDrive(drive);
+  await (await admin.invite()).addDrive(drive);
+  const first = await admin.get("/reports?limit=1");
+  const second = await admin.get(`/reports?limit=1&cursor=${first.next}`);
+  expect(second).toMatchObject({ items: [{ id: drive.id }], next: null });
+  expect(second.items[0].userId).not.toBe(first.items[0].userId);
+});
+
 test("private drives and their vehicles change no byte of an admin's or a colleague's reports", async () => {
   const { admin, north, south } = await teamWithDrives();
   const fetchAll = () => Promise.all([admin, south].flatMap((user) => PATHS.map((path) => user.get(path))));
