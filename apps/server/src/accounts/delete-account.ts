@@ -1,6 +1,6 @@
 import type { User } from "@team-mileage/domain";
-import { sql } from "kysely";
 import type { Context } from "../context.ts";
+import { truncateLog } from "../database/snapshot.ts";
 import type { Database } from "../database/tables.ts";
 import { UserRecords } from "../records/user-records.ts";
 import { eraseTeamMail } from "../report-jobs/tables.ts";
@@ -34,7 +34,7 @@ export async function deleteAccount({ db, now, events, config }: Context, user: 
     return employers;
   });
   // SQLite's log would hold the erased rows until it happened to be overwritten.
-  if (!config.databaseUrl) await sql`pragma wal_checkpoint(truncate)`.execute(db);
+  if (!config.databaseUrl) await truncateLog(db);
   for (const teamId of employers) events.emit("reportChanged", { teamId, userId: user.id });
 }
 

@@ -5,7 +5,8 @@ import { openSqliteFile } from "./sqlite.ts";
 import type { Database } from "./tables.ts";
 
 /** Each takes a connection, and most of PostgreSQL's must stay free for sync. */
-const inTurn = pLimit(4);
+const AT_ONCE = 4;
+const inTurn = pLimit(AT_ONCE);
 
 /**
  * Runs reads that all see the data as the first of them did, and hold up no write.
@@ -29,4 +30,18 @@ export function inSnapshot<Result>(
       await reader.destroy();
     }
   });
+}
+
+/** Empties SQLite's log. It takes every snapshot's turn first, or the whole process would stand waiting for one. */
+export async function truncateLog(db: Database): Promise<void> {
+  const done = Promise.withResolvers<void>();
+  const takeTurn = () =>
+    new Promise<void>((taken) =>
+      inTurn(() => {
+        taken();
+        return done.promise;
+      }),
+    );
+  await Promise.all(Array.from({ length: AT_ONCE }, takeTurn));
+  await sql`pragma wal_checkpoint(truncate)`.execute(db).finally(done.resolve);
 }
