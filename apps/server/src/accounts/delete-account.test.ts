@@ -64,9 +64,7 @@ test("an employer keeps what it was shown, and nothing else is left", async () =
 
   await admin.put(`/purposes/${purposeId}/rates/2026-01-01`, { ratePerUnit: "1" });
   await admin.post("/repricing", { version: (await admin.get("/repricing")).version });
-  expect((await admin.get("/reports")).items).toMatchObject([
-    { startAddress: "Private place", value: "10.00" },
-  ]);
+  expect((await admin.get("/reports")).items).toMatchObject([{ startAddress: "Denver, CO", value: "10.00" }]);
   await TestUser.signUp(server.url, {
     email: driver.email,
     displayName: "Again",

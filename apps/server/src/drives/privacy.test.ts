@@ -127,3 +127,21 @@ test("a new private favorite also hides the past drives that wrote its address a
   });
   expect((await admin.get(`/drives/${id}`)).startAddress).toBe("Erie, CO");
 });
+
+test("a place made private with no town given shows as the town that it is in now", async () => {
+  const { admin, driver, purposeId } = await aTeam();
+  const { id } = await driver.addDrive({ purposeId, ...HOME, endLat: 40.015, endLng: -105.27 });
+  await driver.post("/favorites", { name: "Home", lat: HOME.startLat, lng: HOME.startLng, private: true });
+  const moved = await driver.post("/favorites", {
+    name: "Clinic",
+    lat: 45.78,
+    lng: -108.5,
+    town: "Billings, MT",
+  });
+  await driver.patch(`/favorites/${moved.id}`, { lat: 40.015, lng: -105.27 });
+  await driver.patch(`/favorites/${moved.id}`, { private: true });
+  expect(await admin.get(`/drives/${id}`)).toMatchObject({
+    startAddress: "Denver, CO",
+    endAddress: "Boulder, CO",
+  });
+});

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util";
 import {
   addressInput,
   exactObject,
@@ -17,7 +18,7 @@ import type { Context } from "../context.ts";
 import { type Api, idParams } from "../http/api.ts";
 import { pointFrom } from "../records/point-input.ts";
 import { createRecord, editRecord, findRecord, listRecords, withoutUndefined } from "../records/rest.ts";
-import { write } from "../records/write.ts";
+import { type Writer, write } from "../records/write.ts";
 
 const favoriteSchema = exactObject({
   name: nameInput(),
@@ -35,6 +36,16 @@ const toFields = ({ lat, lng, ...fields }: InferType<typeof favoriteSchema>) =>
 
 function toJson(actor: Actor, { id, fields: { point, deletedAt: _, ...fields } }: RecordOf<"favorite">) {
   return { id, userId: actor.user.id, ...fields, lat: point?.lat ?? null, lng: point?.lng ?? null };
+}
+
+/** The app gives a favorite its town. Without one, the team would see a private place only as "Private place". */
+async function nameTown(writer: Writer, id: string): Promise<void> {
+  const favorite = writer.records.get("favorite", id)?.fields;
+  if (!favorite?.private || !favorite.point || favorite.town) return;
+  // Loaded only now, and then only the towns of that latitude.
+  const { townAround } = await import("@team-mileage/places");
+  const town = (await townAround(favorite.point))?.label;
+  await editRecord(writer, "favorite", id, () => ({ town }));
 }
 
 export function favoriteRoutes(app: Api, context: Context) {
@@ -57,7 +68,11 @@ export function favoriteRoutes(app: Api, context: Context) {
     { schema: { summary: "Add a favorite location", body: newFavoriteSchema } },
     async ({ actor, body: { id: givenId, ...body } }, reply) => {
       const fields = favoriteFields({ ...toFields(body), name: body.name });
-      const id = await write(context, actor, (writer) => createRecord(writer, "favorite", givenId, fields));
+      const id = await write(context, actor, async (writer) => {
+        const id = await createRecord(writer, "favorite", givenId, fields);
+        await nameTown(writer, id);
+        return id;
+      });
       return reply.code(201).send(await findFavorite(actor, id));
     },
   );
@@ -66,9 +81,14 @@ export function favoriteRoutes(app: Api, context: Context) {
     "/favorites/:id",
     { schema: { summary: "Edit a favorite", params: idParams, body: favoriteSchema } },
     async ({ actor, params, body }) => {
-      await write(context, actor, (writer) =>
-        editRecord(writer, "favorite", params.id, () => toFields(body)),
-      );
+      await write(context, actor, async (writer) => {
+        await editRecord(writer, "favorite", params.id, ({ point }) => {
+          const edit = toFields(body);
+          const moved = edit.point !== undefined && !isDeepStrictEqual(edit.point, point);
+          return moved ? { town: null, ...edit } : edit;
+        });
+        await nameTown(writer, params.id);
+      });
       return findFavorite(actor, params.id);
     },
   );
