@@ -20,6 +20,7 @@ import { repricingRoutes } from "./rates/repricing-routes.ts";
 import { reportJobRoutes } from "./report-jobs/routes.ts";
 import { reportRoutes } from "./reports/routes.ts";
 import { routingRoutes } from "./routing/routes.ts";
+import { statementMailing } from "./statements/mailer.ts";
 import { statementReminders } from "./statements/reminders.ts";
 import { statementRoutes } from "./statements/routes.ts";
 import { syncRoutes } from "./sync/routes.ts";
@@ -42,6 +43,7 @@ export const FEATURES: ((app: Api, context: Context) => void | Promise<void>)[] 
   driveRoutes,
   binSchedule,
   nightlyBackups,
+  statementMailing,
   statementRoutes,
   statementReminders,
   payrollRoutes,

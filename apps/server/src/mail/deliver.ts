@@ -1,11 +1,23 @@
+import { MINUTE_MS } from "@team-mileage/domain";
 import type { NodemailerError, SendMailOptions } from "nodemailer";
 import type { Relay } from "./relay.ts";
 
-/** `deferred` and `unreachable` are worth another try. `unknown` is not: the relay may have the message. */
 export interface Outcome {
   result: "accepted" | "rejected" | "deferred" | "unreachable" | "unknown";
   detail: string | null;
   responseCode?: number;
+}
+
+/** `unknown` is not: the relay may have the message. */
+export const isWorthRetrying = (result: string) => result === "deferred" || result === "unreachable";
+
+/** One try and three retries. The last outlasts greylisting and a relay's restart. */
+const RETRY_WAITS_MS = [MINUTE_MS, 10 * MINUTE_MS, 60 * MINUTE_MS];
+
+/** Null once the retries are used up. */
+export function nextTryAt(retries: number, now: number): number | null {
+  const waitMs = RETRY_WAITS_MS[retries];
+  return waitMs === undefined ? null : now + waitMs;
 }
 
 const LONGEST_ANSWER = 300;

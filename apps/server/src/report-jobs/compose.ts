@@ -1,10 +1,11 @@
 import { REPORT_NAMES } from "@team-mileage/domain";
 import type { Context } from "../context.ts";
+import { appLink } from "../mail/app-link.ts";
+import { abridged, writeLetter } from "../mail/letter.ts";
 import { PDF_TYPE } from "../pdf/render.ts";
 import { driveCount, grouped, periodName } from "../pdf/wording.ts";
 import { teamReportPdf } from "../reports/report-pdf.ts";
 import { changeTables } from "./change-tables.ts";
-import { abridged, writeLetter } from "./letter.ts";
 import { type Change, figuresOf, findChanges, mailedPeriods, teamDrives } from "./mailed-drives.ts";
 import { FIGURES, type ReportJobRow } from "./tables.ts";
 
@@ -58,10 +59,14 @@ export async function composeReport(context: Context, job: ReportJobRow) {
       ...(members.length > 0 ? [{ heading: "By member", ...abridged(members, "in the PDF") }] : []),
       ...(await changeTables(db, team, changes)),
     ],
-    attached: rows
-      ? "The full report is attached as a PDF."
-      : "There are too many drives to list in a PDF, so the one attached is a summary. The app exports them all as CSV.",
-    link: config.publicUrl && `${config.publicUrl}/app/reports?from=${from}&to=${to}`,
+    paragraphs: [
+      rows
+        ? "The full report is attached as a PDF."
+        : "There are too many drives to list in a PDF, so the one attached is a summary. The app exports them all as CSV.",
+    ],
+    link: appLink(config, "Open the live report", `reports?from=${from}&to=${to}`),
+    footer:
+      "Team Mileage sent this because an admin of the team put your address on its list. It holds business drives only.",
   });
 
   return {

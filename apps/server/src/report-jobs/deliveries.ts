@@ -1,8 +1,5 @@
-import { type Delivery, MINUTE_MS } from "@team-mileage/domain";
-import type { Outcome } from "../mail/deliver.ts";
-
-/** One try and three retries. The last outlasts greylisting and a relay's restart. */
-const RETRY_WAITS_MS = [MINUTE_MS, 10 * MINUTE_MS, 60 * MINUTE_MS];
+import type { Delivery } from "@team-mileage/domain";
+import { isWorthRetrying, nextTryAt, type Outcome } from "../mail/deliver.ts";
 
 export interface StoredDelivery extends Omit<Delivery, "retryAt"> {
   retryAt: number | null;
@@ -29,10 +26,11 @@ export function afterAttempt(
 ): StoredDelivery {
   const attempts = delivery.attempts + (result === "dropped" ? 0 : 1);
   const tried = { ...delivery, attempts, detail, retryAt: null, inFlight: false };
-  if (result !== "deferred" && result !== "unreachable") return { ...tried, state: result };
-  const waitMs = RETRY_WAITS_MS[delivery.retries];
-  if (waitMs === undefined) return { ...tried, state: "failed" };
-  return { ...tried, retries: delivery.retries + 1, retryAt: now + waitMs };
+  if (!isWorthRetrying(result)) return { ...tried, state: result };
+  const retryAt = nextTryAt(delivery.retries, now);
+  return retryAt === null
+    ? { ...tried, state: "failed" }
+    : { ...tried, retries: delivery.retries + 1, retryAt };
 }
 
 /** The columns of a job that no process has. */

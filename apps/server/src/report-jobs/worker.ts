@@ -1,11 +1,12 @@
 import type { FastifyBaseLogger } from "fastify";
 import pLimit from "p-limit";
 import type { Context } from "../context.ts";
+import { openLanes } from "../mail/lanes.ts";
 import { claimJob } from "./claims.ts";
 import { planJobs } from "./plan.ts";
 import { runJob, type Shift } from "./run-job.ts";
 
-/** Jobs under way at once in a process, so that one team's slow relay does not hold up the others. */
+/** Jobs under way at once in a process. */
 const LANES = 8;
 /** How long a shutdown waits for a message that is under way. Docker allows ten seconds in all. */
 const GRACE_MS = 5_000;
@@ -15,7 +16,6 @@ export type ReportWorker = ReturnType<typeof reportWorker>;
 /** This process's share of the report mail. All that it knows of a job is in the database. */
 export function reportWorker(context: Context, log: FastifyBaseLogger) {
   const [stopping, cutOff] = [new AbortController(), new AbortController()];
-  const lanes = new Set<Promise<void>>();
   // One PDF at a time, which leaves room for the exports that people are waiting for.
   const inTurn = pLimit(1);
   const shift: Shift = {
@@ -29,27 +29,12 @@ export function reportWorker(context: Context, log: FastifyBaseLogger) {
       }),
   };
 
-  async function work(): Promise<void> {
-    while (!stopping.signal.aborted) {
-      const job = await claimJob(context);
-      if (!job) return;
-      wake();
-      await runJob(context, job, shift);
-    }
-  }
-
-  /** Starts on the jobs that are ready, without waiting for them. */
-  function wake(): void {
-    if (lanes.size >= LANES) return;
-    const lane: Promise<void> = work()
-      .catch(({ code, stack }) => log.error({ code, stack }, "a report job failed"))
-      .finally(() => lanes.delete(lane));
-    lanes.add(lane);
-  }
-
-  async function idle(): Promise<void> {
-    while (lanes.size > 0) await Promise.all(lanes);
-  }
+  const { wake, idle } = openLanes(LANES, {
+    claim: () => claimJob(context),
+    run: (job) => runJob(context, job, shift),
+    failed: ({ code, stack }) => log.error({ code, stack }, "a report job failed"),
+    stopping: stopping.signal,
+  });
 
   return {
     wake,

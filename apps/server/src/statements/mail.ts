@@ -1,15 +1,16 @@
+import { randomUUID } from "node:crypto";
 import { Problem, type StatementStatus, type User } from "@team-mileage/domain";
 import type { FastifyBaseLogger } from "fastify";
-import pLimit from "p-limit";
-import type { Config } from "../config.ts";
 import type { Context } from "../context.ts";
+import { insertRows } from "../database/insert-rows.ts";
+import { type Database, flag } from "../database/tables.ts";
+import { appLink } from "../mail/app-link.ts";
+import type { Letter } from "../mail/letter.ts";
 import type { Relay } from "../mail/relay.ts";
 import { reportRelay } from "../mail/team-relay.ts";
 import { periodName } from "../pdf/wording.ts";
 import { describeStep } from "./actions.ts";
 import type { StatementRow } from "./tables.ts";
-
-const CONNECTIONS = 4;
 
 const NEXT_FOR_DRIVER: Record<StatementStatus, string> = {
   submitted: "Until it is approved, it follows any changes that you make to its drives.",
@@ -17,11 +18,6 @@ const NEXT_FOR_DRIVER: Record<StatementStatus, string> = {
   approved: "Its lines are now fixed. Later changes go on your next statement.",
   paid: "It has been marked as paid.",
 };
-
-/** Paragraphs as a plain-text mail, with a link into the app where the server knows its own address. */
-export function mailText({ publicUrl }: Config, path: string, ...paragraphs: string[]): string {
-  return `${[...paragraphs, ...(publicUrl ? [`${publicUrl}/app/${path}`] : [])].join("\n\n")}\n`;
-}
 
 /** The class of failure only: the relay's own words may quote the message. */
 export function logFailure(log: FastifyBaseLogger, error: unknown): void {
@@ -36,55 +32,67 @@ export function relayOf(context: Context, teamId: string): Promise<Relay | null>
   );
 }
 
-/** Mail about statements is a courtesy. It goes out after the reply, and no failure reaches the action. */
-export function statementMail(context: Context, log: FastifyBaseLogger) {
-  const { db, config } = context;
-  const inTurn = pLimit(CONNECTIONS);
+interface Mail extends Pick<Letter, "subject" | "title" | "period" | "paragraphs" | "link"> {
+  userId: string;
+  asAdmin?: boolean;
+}
 
-  async function announce(actor: User, rows: StatementRow[], { teamId, status }: StatementRow) {
-    const relay = await relayOf(context, teamId);
-    if (!relay) return;
-    const send = (to: string, subject: string, text: string) =>
-      void inTurn(() => relay.sendMail({ to, subject, text })).catch((error) => logFailure(log, error));
-    const people = await db
-      .selectFrom("memberships")
-      .innerJoin("users", "users.id", "memberships.userId")
-      .select(["id", "email", "role", "leftAt"])
-      .where("teamId", "=", teamId)
-      .where((eb) =>
-        eb("role", "=", "admin").or(
-          "id",
-          "in",
-          rows.map(({ userId }) => userId),
-        ),
-      )
-      .execute();
-    const statementsOf = Map.groupBy(rows, ({ userId }) => userId);
-    const done = `${status} by ${actor.displayName}`;
+/** The mailer sends them, at once if it is woken. */
+export function queueMails(db: Database, team: { id: string; name: string }, mails: Mail[], runAt: number) {
+  const rows = mails.map(({ userId, asAdmin = false, ...words }) => {
+    const footer = `Team Mileage sent this to you as ${asAdmin ? "an admin" : "a driver"} of ${team.name}.`;
+    const letter: Letter = { ...words, team: team.name, figures: [], notices: [], tables: [], footer };
+    const reader = { teamId: team.id, userId, asAdmin: flag(asAdmin) };
+    return { id: randomUUID(), ...reader, letter: JSON.stringify(letter), retries: 0, runAt };
+  });
+  return insertRows(db, "statementMails", rows);
+}
 
-    for (const { id, email, role, leftAt } of people) {
-      if (!email) continue;
-      for (const row of statementsOf.get(id) ?? []) {
-        const paragraphs = [`Your statement was ${done}.`, describeStep(row), NEXT_FOR_DRIVER[status]];
-        const subject = `Your mileage statement for ${periodName(row)} was ${status}`;
-        send(email, subject, mailText(config, `statements/${row.id}`, ...paragraphs));
-      }
-      // However many statements an action took, each other admin gets one mail.
-      const others = rows.filter(({ userId }) => userId !== id);
-      if (role !== "admin" || leftAt !== null || id === actor.id || others.length === 0) continue;
-      const count =
-        others.length === 1 ? "A mileage statement was" : `${others.length} mileage statements were`;
-      const list = others.map(describeStep).join("\n");
-      const path = others.length === 1 ? `statements/${others[0]?.id}` : "statements";
-      send(email, `${count} ${done}`, mailText(config, path, `${count} ${done}.`, list));
-    }
-  }
+/** Queues the mail to drivers and admins about one action on statements of one team. */
+export async function tellOfStep(context: Context, actor: User, rows: StatementRow[]): Promise<void> {
+  const { db, config, now } = context;
+  if (!rows[0] || !(await relayOf(context, rows[0].teamId))) return;
+  const { teamId, status } = rows[0];
+  const team = await db
+    .selectFrom("teams")
+    .select(["id", "name"])
+    .where("id", "=", teamId)
+    .executeTakeFirstOrThrow();
+  const admins = await db
+    .selectFrom("memberships")
+    .select("userId")
+    .where((eb) => eb.and({ teamId, role: "admin" }))
+    .where("leftAt", "is", null)
+    .where("userId", "!=", actor.id)
+    .execute();
+  const done = `${status} by ${actor.displayName}`;
+  const linkTo = ({ id }: StatementRow) => appLink(config, "Open the statement", `statements/${id}`);
 
-  return {
-    /** Tells drivers and admins of one action on statements of one team. */
-    async tell(actor: User, rows: StatementRow[]): Promise<void> {
-      if (rows[0]) await announce(actor, rows, rows[0]).catch((error) => logFailure(log, error));
-    },
-    stop: () => inTurn.clearQueue(),
-  };
+  const toDrivers = rows.map(
+    (row): Mail => ({
+      userId: row.userId,
+      subject: `Your mileage statement for ${periodName(row)} was ${status}`,
+      title: `Mileage statement ${status}`,
+      period: periodName(row),
+      paragraphs: [`Your statement was ${done}.`, describeStep(row), NEXT_FOR_DRIVER[status]],
+      link: linkTo(row),
+    }),
+  );
+  // However many statements an action took, each other admin gets one mail.
+  const toAdmins = admins.flatMap(({ userId }): Mail | [] => {
+    const others = rows.filter((row) => row.userId !== userId);
+    const [first, second] = others;
+    if (!first) return [];
+    const subject = `${second ? `${others.length} mileage statements were` : "A mileage statement was"} ${done}`;
+    return {
+      userId,
+      asAdmin: true,
+      subject,
+      title: `Mileage ${second ? "statements" : "statement"} ${status}`,
+      period: [...new Set(others.map((row) => periodName(row)))].join(", "),
+      paragraphs: [`${subject}.`, ...others.map(describeStep)],
+      link: second ? appLink(config, "Open the statements", "statements") : linkTo(first),
+    };
+  });
+  await queueMails(db, team, [...toDrivers, ...toAdmins], now());
 }

@@ -1,11 +1,13 @@
 import { addDays, DAY_MS, instantAt, localDate, monthOf, type Team } from "@team-mileage/domain";
 import type { FastifyBaseLogger } from "fastify";
 import type { Context } from "../context.ts";
+import { inBatches } from "../database/batches.ts";
 import type { Database } from "../database/tables.ts";
 import type { Api } from "../http/api.ts";
+import { appLink } from "../mail/app-link.ts";
 import { monthName } from "../pdf/wording.ts";
 import { schedule } from "../schedule.ts";
-import { logFailure, mailText, relayOf } from "./mail.ts";
+import { logFailure, queueMails, relayOf } from "./mail.ts";
 
 /** A team that has had no statement for this long is taken to want reports only. */
 const IN_USE_MS = 100 * DAY_MS;
@@ -20,7 +22,8 @@ function findUnreminded(db: Database, teamId: string, lastDay: string, dueAt: nu
   return db
     .selectFrom("memberships")
     .innerJoin("users", "users.id", "memberships.userId")
-    .select(["users.id", "email"])
+    .select("users.id")
+    .orderBy("users.id")
     .where("teamId", "=", teamId)
     .where("leftAt", "is", null)
     .where("joinedAt", "<", dueAt)
@@ -43,11 +46,7 @@ function findUnreminded(db: Database, teamId: string, lastDay: string, dueAt: nu
     .execute();
 }
 
-async function remindTeam(
-  context: Context,
-  team: Pick<Team, "id" | "name" | "timeZone">,
-  log: FastifyBaseLogger,
-) {
+async function remindTeam(context: Context, team: Pick<Team, "id" | "name" | "timeZone">) {
   const { db, config, now } = context;
   const today = localDate(now(), team.timeZone);
   const { to } = monthOf(today, -1);
@@ -61,19 +60,28 @@ async function remindTeam(
 
   const month = monthName(to);
   const words = `${month} is over. Classify what is left of its drives, then submit your statement to ${team.name}.`;
-  const message = {
+  const mail = {
     subject: `Submit your mileage for ${month}`,
-    text: mailText(config, "statements", words),
+    title: "Submit your mileage",
+    period: month,
+    paragraphs: [words],
+    link: appLink(config, "Open your statements", "statements"),
   };
-  for (const { id: userId, email } of drivers) {
-    const claimed = await db
-      .insertInto("statementReminders")
-      .values({ teamId: team.id, month: to, userId })
-      .onConflict((conflict) => conflict.doNothing())
-      .returning("userId")
-      .executeTakeFirst();
-    if (claimed && email)
-      await relay.sendMail({ ...message, to: email }).catch((error) => logFailure(log, error));
+  for (const batch of inBatches(drivers)) {
+    await db.transaction().execute(async (trx) => {
+      const claimed = await trx
+        .insertInto("statementReminders")
+        .values(batch.map(({ id }) => ({ teamId: team.id, month: to, userId: id })))
+        .onConflict((conflict) => conflict.doNothing())
+        .returning("userId")
+        .execute();
+      await queueMails(
+        trx,
+        team,
+        claimed.map(({ userId }) => ({ ...mail, userId })),
+        now(),
+      );
+    });
   }
 }
 
@@ -89,7 +97,7 @@ export async function remindDrivers(context: Context, log: FastifyBaseLogger): P
     .select(["id", "name", "timeZone"])
     .where("id", "in", inUse)
     .execute();
-  for (const team of teams) await remindTeam(context, team, log).catch((error) => logFailure(log, error));
+  for (const team of teams) await remindTeam(context, team).catch((error) => logFailure(log, error));
 }
 
 export function statementReminders(app: Api, context: Context) {

@@ -21,7 +21,7 @@ import { grouped } from "../pdf/wording.ts";
 import { asAttachment, fileName } from "../reports/attachment.ts";
 import { approveStatement, payStatement, returnStatement, submitStatement, type Target } from "./actions.ts";
 import { previewStatement } from "./drafts.ts";
-import { statementMail } from "./mail.ts";
+import { logFailure, tellOfStep } from "./mail.ts";
 import { listOpenPeriods } from "./open-periods.ts";
 import { findStatement, listStatements } from "./read.ts";
 import { statementDocument } from "./statement-pdf.ts";
@@ -40,13 +40,13 @@ const withReason = { reason: reasonInput() };
 
 export function statementRoutes(app: Api, context: Context) {
   const { db, now, events } = context;
-  const mail = statementMail(context, app.log);
-  app.addHook("onClose", () => mail.stop());
 
   /** Tells open screens, and the people concerned. */
   async function announce(user: User, rows: StatementRow[]) {
     for (const { teamId, userId } of rows) events.emit("reportChanged", { teamId, userId });
-    await mail.tell(user, rows);
+    // Mail is a courtesy: no failure of it reaches the action.
+    await tellOfStep(context, user, rows).catch((error) => logFailure(app.log, error));
+    app.statementMailer.wake();
   }
 
   async function afterOne(user: User, row: StatementRow) {

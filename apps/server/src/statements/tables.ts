@@ -33,10 +33,24 @@ export interface StatementLineRow {
   shown: string;
 }
 
+/** A mail that waits for its first try or a retry. */
+export interface StatementMailRow {
+  id: string;
+  teamId: string;
+  userId: string;
+  /** It tells of others' statements, so it goes only to someone who is still an admin. */
+  asAdmin: Flag;
+  /** A JSON `Letter`. */
+  letter: string;
+  retries: number;
+  runAt: number;
+}
+
 declare module "../database/tables.ts" {
   interface Tables {
     statements: StatementRow;
     statementLines: StatementLineRow;
+    statementMails: StatementMailRow;
     settledDrives: { teamId: string; userId: string; throughVersion: number };
     statementReminders: { teamId: string; month: string; userId: string };
   }

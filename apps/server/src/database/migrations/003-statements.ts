@@ -51,6 +51,18 @@ create table "statementReminders" (
   foreign key ("userId", "teamId") references memberships on delete cascade
 );
 
+create table "statementMails" (
+  id text primary key,
+  "teamId" text not null,
+  "userId" text not null,
+  "asAdmin" integer not null,
+  letter text not null,
+  retries integer not null,
+  "runAt" bigint not null,
+  foreign key ("userId", "teamId") references memberships on delete cascade
+);
+create index "statementMailsToRun" on "statementMails" ("runAt");
+
 create table "payrollPeople" (
   "teamId" text not null,
   "userId" text not null,

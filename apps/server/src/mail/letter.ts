@@ -1,4 +1,4 @@
-// The report mail as text and as HTML, from one description. Handlebars escapes whatever goes into the HTML.
+// A mail as text and as HTML, from one description. Handlebars escapes whatever goes into the HTML.
 import Handlebars from "handlebars";
 import { INK, printable } from "../pdf/pen.ts";
 import { grouped } from "../pdf/wording.ts";
@@ -27,8 +27,10 @@ export interface Letter {
   figures: { label: string; value: string }[];
   notices: string[];
   tables: LetterTable[];
-  attached: string;
-  link: string | null;
+  paragraphs: string[];
+  link: { label: string; url: string } | null;
+  /** Why its reader got it. */
+  footer: string;
 }
 
 /** Gmail cuts a message off at about 100 kB of HTML. */
@@ -40,15 +42,14 @@ export function abridged(rows: LetterRow[], where: string): Pick<LetterTable, "r
   return { rows: rows.slice(0, MOST_ROWS), more: `And ${grouped(rows.length - MOST_ROWS)} more, ${where}.` };
 }
 
-const WHY =
-  "Team Mileage sent this because an admin of the team put your address on its list. It holds business drives only.";
-
 const text = Handlebars.compile<Letter>(
   `{{title}}
 {{team}}
 {{period}}
-
 {{#each figures}}
+{{#if @first}}
+
+{{/if}}
 {{label}}: {{value}}
 {{/each}}
 {{#each notices}}
@@ -71,13 +72,16 @@ const text = Handlebars.compile<Letter>(
 {{label}}: {{distance}}, {{value}}
 {{/with}}
 {{/each}}
+{{#each paragraphs}}
 
-{{attached}}
-{{#if link}}
-The live report: {{link}}
-{{/if}}
+{{this}}
+{{/each}}
+{{#with link}}
 
-${WHY}
+{{label}}: {{url}}
+{{/with}}
+
+{{footer}}
 `,
   { noEscape: true },
 );
@@ -123,8 +127,9 @@ const html = Handlebars.compile<Letter>(`<!doctype html>
 {{/with}}
 </table>
 {{/each}}
-<p style="margin:24px 0">{{attached}}{{#if link}} <a href="{{link}}" style="color:${INK.route}">Open the live report</a>{{/if}}</p>
-<p style="margin:0;padding-top:12px;border-top:1px solid ${INK.rule};${SMALL}">${WHY}</p>
+{{#each paragraphs}}<p style="margin:{{#if @first}}24{{else}}12{{/if}}px 0 0">{{this}}</p>{{/each}}
+{{#with link}}<p style="margin:12px 0 0"><a href="{{url}}" style="color:${INK.route}">{{label}}</a></p>{{/with}}
+<p style="margin:24px 0 0;padding-top:12px;border-top:1px solid ${INK.rule};${SMALL}">{{footer}}</p>
 </div>
 </body>
 </html>
