@@ -14,10 +14,10 @@ export function findPostgres(): string | undefined {
 }
 
 /** A new cluster on loopback, in a temporary folder that `stop` removes. */
-export async function startPostgres({ durable }: { durable: boolean }) {
+export async function startPostgres({ durable, parent = tmpdir() }: { durable: boolean; parent?: string }) {
   const programs = findPostgres();
   if (!programs) throw new Error("PostgreSQL is not installed.");
-  const folder = mkdtempSync(join(tmpdir(), "team-mileage-postgres-"));
+  const folder = mkdtempSync(join(parent, "team-mileage-postgres-"));
   // PostgreSQL refuses to run as root.
   const nobody = process.getuid?.() === 0 ? { uid: 65534, gid: 65534 } : undefined;
   if (nobody) chownSync(folder, nobody.uid, nobody.gid);
