@@ -4,8 +4,8 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import type { Readable } from "node:stream";
 
-/** In characters. Most exports are smaller, and so work on a full disk too. */
-const MOST_HELD = 1_000_000;
+/** Most exports are smaller, and so work on a full disk too. */
+const MOST_HELD_BYTES = 1_000_000;
 
 /** It has no name, so nothing is left of it once it is closed, even by a crash. */
 async function openScratchFile(): Promise<FileHandle> {
@@ -16,20 +16,20 @@ async function openScratchFile(): Promise<FileHandle> {
 }
 
 /** Takes a text as fast as it comes, for a client to read at its own pace. A long one waits on disk. */
-export async function spool(pieces: AsyncIterable<string>): Promise<string | Readable> {
-  let held = "";
+export async function spool(pieces: AsyncIterable<string>): Promise<Buffer | Readable> {
+  const held: Buffer[] = [];
   let file: FileHandle | undefined;
   try {
     for await (const piece of pieces) {
-      held += piece;
-      if (!file && held.length <= MOST_HELD) continue;
+      held.push(Buffer.from(piece));
+      if (held.reduce((bytes, { length }) => bytes + length, 0) <= MOST_HELD_BYTES) continue;
       file ??= await openScratchFile();
-      await file.appendFile(held);
-      held = "";
+      await file.appendFile(Buffer.concat(held.splice(0)));
     }
+    await file?.appendFile(Buffer.concat(held));
   } catch (error) {
     await file?.close();
     throw error;
   }
-  return file?.createReadStream({ start: 0 }) ?? held;
+  return file?.createReadStream({ start: 0 }) ?? Buffer.concat(held);
 }
