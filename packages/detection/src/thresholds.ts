@@ -1,32 +1,32 @@
-const MINUTE = 60_000;
+import { HOUR_MS, MINUTE_MS } from "@team-mileage/domain";
 
-/** The numbers by which the detector decides. docs/detection.md gives the reasoning. Speeds are in m/s. */
+/** The numbers by which the detector decides. Speeds are in m/s. */
 export const THRESHOLDS = {
   /** A drive starts after a minute above 15 km/h, and ends after five minutes at rest. */
   drivingSpeed: 15 / 3.6,
-  startAfterMs: MINUTE,
-  stopAfterMs: 5 * MINUTE,
+  startAfterMs: MINUTE_MS,
+  stopAfterMs: 5 * MINUTE_MS,
   /** A detected drive under 0.3 mi or one minute is dropped. */
   shortestM: 482.8,
-  shortestMs: MINUTE,
+  shortestMs: MINUTE_MS,
   /** A pause that outlasts most red lights is remembered as a place to split the drive. */
   shortStopMs: 100_000,
   /** Brisk walking. Anything slower at either end of a drive is not part of it. */
   walkingSpeed: 2.2,
   /** The longest that leaving or finding a parking space is followed at less than 15 km/h. */
-  manoeuvreMs: 2 * MINUTE,
+  manoeuvreMs: 2 * MINUTE_MS,
   /** How long movement at a walker's pace may still turn out to be a traffic jam. */
-  crawlMs: 15 * MINUTE,
+  crawlMs: 15 * MINUTE_MS,
 
   fenceM: 150,
   /** How long GPS looks for a drive after a wake. */
-  checkMs: 3 * MINUTE,
+  checkMs: 3 * MINUTE_MS,
   /** How long a tower that led to a false wake is disregarded. */
-  sameTowerMs: 60 * MINUTE,
+  sameTowerMs: HOUR_MS,
   /** How long a motion reading describes the fixes that follow it. */
-  motionMs: 2 * MINUTE,
+  motionMs: 2 * MINUTE_MS,
   /** A recording that was started by hand and never stopped ends after this long at rest. */
-  forgottenMs: 60 * MINUTE,
+  forgottenMs: HOUR_MS,
 
   /** A vaguer fix comes from cell towers: it can wake the detector, but measures nothing. */
   coarseM: 250,
@@ -42,11 +42,11 @@ export const THRESHOLDS = {
   /** After silence, a fix this far from the one before is believed only when the next one agrees. */
   leapM: 500,
   /** Timestamps may disagree with the clock by this much before either is called wrong. */
-  clockSlackMs: 2 * MINUTE,
+  clockSlackMs: 2 * MINUTE_MS,
 
   /** Silence longer than this is a hole, whose distance is an estimate. */
-  holeMs: MINUTE,
-  longestHoleMs: 30 * MINUTE,
+  holeMs: MINUTE_MS,
+  longestHoleMs: 30 * MINUTE_MS,
   /** Nobody parks at 30 km/h: silence that begins above it is a tunnel or a dead battery. */
   cruisingSpeed: 30 / 3.6,
   /** 40 km/h, to date a departure that no fix saw. */
@@ -67,8 +67,8 @@ export const THRESHOLDS = {
   stations: 3,
   /** A vehicle boarded this far from the parked car, within this time, is probably not that car. */
   awayFromCarM: 1_000,
-  awayFromCarMs: 12 * 60 * MINUTE,
+  awayFromCarMs: 12 * HOUR_MS,
 
   /** A stay this long that includes 03:00 is overnight. */
-  nightMs: 5 * 60 * MINUTE,
+  nightMs: 5 * HOUR_MS,
 } as const;

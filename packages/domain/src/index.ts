@@ -13,19 +13,22 @@ export {
   driveDate,
   driveFields,
   editDistance,
+  isNotDriving,
   isShared,
+  measuredMetres,
   type Origin,
   PERSONAL_KINDS,
   type PersonalKind,
   type Route,
   SOURCES,
+  STATUS_NAMES,
   STATUSES,
   type Status,
   type Stop,
   type Times,
 } from "./drives/drive.ts";
 export type { HistoryAction, HistoryEntry, HistoryField } from "./drives/history.ts";
-export { measuredMetres, mergeDrives, SHARED_OUT } from "./drives/merge-drives.ts";
+export { mergeDrives, SHARED_OUT } from "./drives/merge-drives.ts";
 export { findOverlaps } from "./drives/overlaps.ts";
 export { splitDrive } from "./drives/split-drive.ts";
 export { habitsOf } from "./drives/suggestions.ts";
@@ -61,6 +64,7 @@ export {
   timeZoneInput,
 } from "./inputs.ts";
 export { LIMITS } from "./limits.ts";
+export { countBefore, groupBy, inBatches } from "./lists.ts";
 export {
   MAIL_NOT_SET_UP,
   RELAY_SECURITIES,
@@ -88,7 +92,15 @@ export {
   type UpcomingReport,
 } from "./mail/schedule.ts";
 export { divideRounding, formatDecimal, parseDecimal } from "./money/decimal.ts";
-export { formatDistance, parseDistance, toHundredths, toMetres, UNITS, type Unit } from "./money/distance.ts";
+export {
+  formatDistance,
+  parseDistance,
+  readTheSame,
+  toHundredths,
+  toMetres,
+  UNITS,
+  type Unit,
+} from "./money/distance.ts";
 export { IRS_RATES, IRS_TABLE_SOURCE } from "./money/irs-rates.ts";
 export {
   type Cents,
@@ -127,6 +139,7 @@ export {
   metresBetween,
   type Point,
   ROAD_FACTOR,
+  thinToLimit,
 } from "./places/geometry.ts";
 export {
   bearsOnLabel,
@@ -151,6 +164,7 @@ export {
   type RecordOf,
   type Stamp,
   type Stamps,
+  withoutUndefined,
 } from "./records/record.ts";
 export {
   defaultVehicle,
@@ -266,6 +280,7 @@ export {
   SYNC_PROTOCOL,
   type SyncReply,
   type SyncRequest,
+  targetOf,
   type WriteOp,
   wholeRecords,
 } from "./sync/protocol.ts";
@@ -278,7 +293,6 @@ export {
   taxYearSpan,
   unloggedDistance,
   withReading,
-  yearRange,
 } from "./tax-year/odometer.ts";
 export {
   businessTable,
@@ -349,7 +363,7 @@ export {
   teamDefaults,
   type User,
 } from "./teams/team.ts";
-export { fitsLength, foldText } from "./text.ts";
+export { capitalized, fitsLength, foldText, withCommas } from "./text.ts";
 export {
   addDays,
   DAY_MS,
@@ -367,7 +381,14 @@ export {
   weekdayOf,
   weekOf,
   yearOf,
+  yearRange,
 } from "./time/calendar.ts";
 export { knownZone } from "./time/known-zone.ts";
-export { isOutsideWorkHours, NO_WORK_HOURS, type WorkDay } from "./time/work-hours.ts";
+export {
+  isOutsideWorkHours,
+  isOvernight,
+  NO_WORK_HOURS,
+  type WorkDay,
+  wholeWeek,
+} from "./time/work-hours.ts";
 export { instantAt, isTimeZone, localDate, localTime, timeZoneNames } from "./time/zones.ts";

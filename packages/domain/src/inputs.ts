@@ -5,11 +5,9 @@ import { parseDecimal } from "./money/decimal.ts";
 import { isSupportedCurrency, parseMoney, parseRate } from "./money/money.ts";
 import { Problem } from "./problem.ts";
 import { quickCheck } from "./quick-check.ts";
-import { fitsLength } from "./text.ts";
+import { fitsLength, withCommas } from "./text.ts";
 import { isLocalDate, parseInstant } from "./time/calendar.ts";
 import { timeZoneNames } from "./time/zones.ts";
-
-const count = (amount: number) => amount.toLocaleString("en-US");
 
 /** A string that must pass `check` whenever it is given. */
 function checkedString(label: string, rule: string, check: (value: string) => boolean) {
@@ -92,7 +90,7 @@ export const polylineInput = () =>
 
 export const radiusInput = () => {
   const { min, max } = LIMITS.radiusM;
-  const message = `Radius must be ${min} to ${count(max)} whole metres.`;
+  const message = `Radius must be ${min} to ${withCommas(max)} whole metres.`;
   return number().typeError(message).integer(message).min(min, message).max(max, message);
 };
 
@@ -115,14 +113,14 @@ function decimalInput(
 
 export const distanceInput = () =>
   decimalInput(
-    `Distance must be a number above 0 and at most ${count(LIMITS.typedDistance)}.`,
+    `Distance must be a number above 0 and at most ${withCommas(LIMITS.typedDistance)}.`,
     (input) => parseDecimal(input, 2, true),
     1,
     LIMITS.typedDistance * 100,
   ).label("Distance");
 export const feeInput = (label: string) =>
   decimalInput(
-    `${label} must be 0 to ${count(LIMITS.fee)}, with at most 2 decimals.`,
+    `${label} must be 0 to ${withCommas(LIMITS.fee)}, with at most 2 decimals.`,
     parseMoney,
     0,
     LIMITS.fee * 100,

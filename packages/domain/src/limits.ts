@@ -1,3 +1,5 @@
+import { DAY_MS, MINUTE_MS } from "./time/calendar.ts";
+
 /** Every size the product refuses to go past. Errors and docs quote these. */
 export const LIMITS = {
   syncChanges: 500,
@@ -6,8 +8,8 @@ export const LIMITS = {
   /** How many moves of its miles, by merges and splits, a drive remembers. */
   moves: 100,
   routePoints: 10_000,
-  recordingMs: 24 * 3_600_000,
-  driveMs: 31 * 24 * 3_600_000,
+  recordingMs: DAY_MS,
+  driveMs: 31 * DAY_MS,
   importDrives: 100_000,
   importTableBytes: 25_000_000,
   importHistoryBytes: 200_000_000,
@@ -27,5 +29,5 @@ export const LIMITS = {
   fee: 10_000,
   rate: 10,
   /** How far ahead of the clock a drive may start. */
-  futureMs: 5 * 60_000,
+  futureMs: 5 * MINUTE_MS,
 } as const;

@@ -16,3 +16,8 @@ export function foldText(text: string): string {
 export function fitsLength(text: string, max: number): boolean {
   return text.length <= max || (text.length <= max * 2 && [...text].length <= max);
 }
+
+/** A limit or a count as messages write it, the same on every device: "10,000". */
+export const withCommas = (amount: number) => amount.toLocaleString("en-US");
+
+export const capitalized = (words: string) => words.charAt(0).toUpperCase() + words.slice(1);

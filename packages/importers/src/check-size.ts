@@ -1,5 +1,4 @@
-import { LIMITS, Problem } from "@team-mileage/domain";
-import { count } from "./line-note.ts";
+import { LIMITS, Problem, withCommas } from "@team-mileage/domain";
 
 export function checkSize(size: number, what: "table" | "location history"): void {
   const limit = what === "table" ? LIMITS.importTableBytes : LIMITS.importHistoryBytes;
@@ -13,7 +12,7 @@ export function checkSize(size: number, what: "table" | "location history"): voi
 
 export function checkDriveCount(drives: number): void {
   if (drives > LIMITS.importDrives) {
-    const message = `An import can hold at most ${count(LIMITS.importDrives)} drives. Split the file, by year for example.`;
+    const message = `An import can hold at most ${withCommas(LIMITS.importDrives)} drives. Split the file, by year for example.`;
     throw new Problem("too-large", message);
   }
 }

@@ -24,8 +24,6 @@ export const refusal = (note: LineNote) =>
 /** A value from the file, as a message shows it. */
 export const quoted = (value: string) => `"${value.length > 40 ? `${value.slice(0, 40)}…` : value}"`;
 
-export const count = (amount: number) => amount.toLocaleString("en-US");
-
 /** Runs a reader for one line, and gives the reason if it refuses. */
 export function refusalOf(read: () => void): string | null {
   try {

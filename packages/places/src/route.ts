@@ -6,6 +6,7 @@ import {
   type FavoriteFields,
   favoriteAt,
   foldText,
+  isNotDriving,
   metresBetween,
   type Place,
   type Route,
@@ -37,7 +38,7 @@ function isSoundRecording({ distance, origin, classification }: DriveFields): bo
     distance.basis === "recorded" &&
     (distance.bridgedM ?? 0) <= distance.metres * MOST_BRIDGED &&
     !(origin.doubt || origin.mocked || origin.interrupted) &&
-    !(classification.status === "personal" && classification.kind === "notDriving")
+    !isNotDriving(classification)
   );
 }
 

@@ -1,4 +1,4 @@
-import { LINK_MINUTES, Problem } from "@team-mileage/domain";
+import { LINK_MINUTES, MAIL_NOT_SET_UP, Problem } from "@team-mileage/domain";
 import type { Context } from "../context.ts";
 import type { Api } from "../http/api.ts";
 import { operatorRelay } from "../mail/relay.ts";
@@ -40,7 +40,7 @@ export function accountMail(app: Api, { config }: Context) {
       if (relay) return;
       throw new Problem(
         "conflict",
-        "Mail is not set up on this server. Sign in with a password, or ask its operator to reset yours.",
+        `${MAIL_NOT_SET_UP} Sign in with a password, or ask its operator to reset yours.`,
       );
     },
 

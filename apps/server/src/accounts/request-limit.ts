@@ -1,5 +1,5 @@
 import rateLimit from "@fastify/rate-limit";
-import { MINUTE_MS } from "@team-mileage/domain";
+import { MINUTE_MS, withCommas } from "@team-mileage/domain";
 import { sql } from "kysely";
 import { LruMap } from "toad-cache";
 import type { Context } from "../context.ts";
@@ -32,7 +32,7 @@ export async function limitRequests(app: Api, context: Context) {
   const part = Math.ceil(max / REPORTS);
   const waitsUntil = new LruMap<number>(10_000);
   const refusal = (waitMs: number) =>
-    new Throttled(`You can make at most ${max.toLocaleString("en-US")} requests a minute.`, waitMs);
+    new Throttled(`You can make at most ${withCommas(max)} requests a minute.`, waitMs);
   await app.register(rateLimit, { global: false });
   const count = app.createRateLimit({
     max,

@@ -2,7 +2,7 @@ import { once } from "node:events";
 import { existsSync, globSync, rmSync, statSync } from "node:fs";
 import { join } from "node:path";
 import { Worker } from "node:worker_threads";
-import { DAY_MS, HOUR_MS, utcDate } from "@team-mileage/domain";
+import { DAY_MS, HOUR_MS, MINUTE_MS, utcDate } from "@team-mileage/domain";
 import type { Context } from "../context.ts";
 import { sqliteFile } from "../database/sqlite.ts";
 import type { Api } from "../http/api.ts";
@@ -10,7 +10,7 @@ import { schedule } from "../schedule.ts";
 import { backupFolder } from "./backup.ts";
 
 /** The backup's day turns at 03:00 on the server's own clock. */
-const nightOf = (at: number) => utcDate(at - new Date(at).getTimezoneOffset() * 60_000 - 3 * HOUR_MS);
+const nightOf = (at: number) => utcDate(at - new Date(at).getTimezoneOffset() * MINUTE_MS - 3 * HOUR_MS);
 
 /** Takes tonight's backup unless it exists, so a server that was down at three takes it when it is back. */
 export async function takeNightlyBackup({ config, now }: Pick<Context, "config" | "now">): Promise<void> {

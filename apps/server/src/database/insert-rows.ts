@@ -1,9 +1,12 @@
 import { randomUUID } from "node:crypto";
+import { inBatches } from "@team-mileage/domain";
 import { CompiledQuery, PostgresAdapter, sql } from "kysely";
-import { inBatches } from "./batches.ts";
 import type { Database, Tables } from "./tables.ts";
 
 export const isPostgres = (db: Database) => db.getExecutor().adapter instanceof PostgresAdapter;
+
+/** SQLite binds at most 32,766 values in a statement; the widest table has about 35 columns. */
+export const ROWS_PER_STATEMENT = 500;
 
 const quoted = (columns: readonly string[]) => columns.map((column) => `"${column}"`).join(", ");
 
@@ -32,7 +35,7 @@ export async function insertRows<Table extends keyof Tables>(
     const lines =
       "select string_to_array(line, $3, $4) as cells from string_to_table($1, $2) as line offset 0";
     const statement = `${into} select ${values} from (${lines}) as lines ${orReplace}`;
-    for (const batch of inBatches(rows))
+    for (const batch of inBatches(rows, ROWS_PER_STATEMENT))
       await trx.executeQuery(CompiledQuery.raw(statement, delimited(batch.map(valuesOf))));
     return;
   }

@@ -20,16 +20,16 @@ import {
   parseMoney,
   placeAt,
   polylineInput,
+  readTheSame,
   SOURCES,
   STATUSES,
   type Times,
   timeZoneInput,
-  toHundredths,
   type Unit,
+  withoutUndefined,
 } from "@team-mileage/domain";
 import { boolean, type InferType, mixed, string } from "yup";
 import { pointFrom } from "../records/point-input.ts";
-import { withoutUndefined } from "../records/rest.ts";
 
 export const driveEditSchema = exactObject({
   startAt: instantInput("Start"),
@@ -106,8 +106,7 @@ const feeOf = (fee: string | number | undefined) =>
 /** The fields that a checked request changes. The rest are left undefined. */
 export function toDriveEdit(edit: DriveEdit, current: DriveFields, unit: Unit): Partial<DriveFields> {
   const metres = parseDistance(edit.distance ?? "", unit);
-  const retyped =
-    metres !== null && toHundredths(metres, unit) !== toHundredths(current.distance.metres, unit);
+  const retyped = metres !== null && !readTheSame(metres, current.distance.metres, unit);
   return {
     classification: classificationOf(edit, current.classification),
     distance: retyped ? editDistance(current.distance, metres) : undefined,

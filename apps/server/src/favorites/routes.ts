@@ -11,13 +11,14 @@ import {
   type RecordOf,
   radiusInput,
   textInput,
+  withoutUndefined,
 } from "@team-mileage/domain";
 import { boolean, type InferType } from "yup";
 import type { Actor } from "../accounts/actor.ts";
 import type { Context } from "../context.ts";
 import { type Api, idParams } from "../http/api.ts";
 import { pointFrom } from "../records/point-input.ts";
-import { createRecord, editRecord, findRecord, listRecords, withoutUndefined } from "../records/rest.ts";
+import { createRecord, editRecord, findRecord, listRecords } from "../records/rest.ts";
 import { type Writer, write } from "../records/write.ts";
 
 const favoriteSchema = exactObject({

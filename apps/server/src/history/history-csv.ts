@@ -1,10 +1,10 @@
 import { setImmediate } from "node:timers/promises";
-import { changeText } from "@team-mileage/domain";
+import { changeText, inBatches } from "@team-mileage/domain";
 import { csvLines } from "../csv/csv.ts";
-import { inBatches } from "../database/batches.ts";
 import { type HistoryScope, readEntries, selectPlaces } from "./entries.ts";
 
 const HEADER = ["time", "by", "topic", "action", "details", "changes", "drive_id"];
+const ENTRIES_PER_PIECE = 500;
 
 /** Oldest first, in pieces. Only the entries' places are held all at once, so they are sorted just once. */
 export async function* historyCsv(scope: HistoryScope): AsyncGenerator<string> {
@@ -16,7 +16,7 @@ export async function* historyCsv(scope: HistoryScope): AsyncGenerator<string> {
     .orderBy("sequence")
     .execute();
   yield csvLines([HEADER]);
-  for (const batch of inBatches(places)) {
+  for (const batch of inBatches(places, ENTRIES_PER_PIECE)) {
     const entries = await readEntries(scope, batch);
     yield csvLines(
       entries.map(({ at, by, topic, action, details, changes, driveId }) => {

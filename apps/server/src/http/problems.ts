@@ -1,5 +1,5 @@
 import { STATUS_CODES } from "node:http";
-import { Problem, type ProblemCode } from "@team-mileage/domain";
+import { Problem, type ProblemCode, withCommas } from "@team-mileage/domain";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { isOutage } from "../database/outage.ts";
 
@@ -27,7 +27,7 @@ export function replyWithProblem(
 ) {
   if (error instanceof Problem) return sendProblem(reply, error);
   if (error.code === "FST_ERR_CTP_BODY_TOO_LARGE") {
-    const limit = request.routeOptions.bodyLimit.toLocaleString("en-US");
+    const limit = withCommas(request.routeOptions.bodyLimit);
     return sendProblem(reply, new Problem("too-large", `This request can be at most ${limit} bytes.`));
   }
   if (error.statusCode && error.statusCode < 500) {

@@ -1,4 +1,4 @@
-import { exactObject, NO_WORK_HOURS, PREFERENCES_ID, workHoursSchema } from "@team-mileage/domain";
+import { exactObject, PREFERENCES_ID, wholeWeek, workHoursSchema } from "@team-mileage/domain";
 import type { Context } from "../context.ts";
 import type { Api } from "../http/api.ts";
 import { editRecord, findRecord } from "../records/rest.ts";
@@ -18,9 +18,7 @@ export function preferenceRoutes(app: Api, context: Context) {
       },
     },
     async ({ actor, body }) => {
-      const days = NO_WORK_HOURS.map(
-        (off) => body.days.find(({ weekday }) => weekday === off.weekday) ?? off,
-      );
+      const days = wholeWeek(body.days);
       await write(context, actor, (writer) =>
         editRecord(writer, "preferences", PREFERENCES_ID, () => ({ workHours: days })),
       );

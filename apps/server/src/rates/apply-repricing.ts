@@ -6,12 +6,12 @@ import {
   driveValue,
   formatMoney,
   freezeRate,
+  inBatches,
   indexPurposes,
   isShared,
 } from "@team-mileage/domain";
 import type { Actor } from "../accounts/actor.ts";
 import type { Context } from "../context.ts";
-import { inBatches } from "../database/batches.ts";
 import { driveCount } from "../pdf/wording.ts";
 import { UserRecords } from "../records/user-records.ts";
 import { changeTeam, type TeamChange } from "../teams/change-team.ts";

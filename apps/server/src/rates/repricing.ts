@@ -5,6 +5,7 @@ import {
   type FrozenRate,
   formatMoney,
   freezeRate,
+  groupBy,
   indexPurposes,
   mileageCents,
   type RateBook,
@@ -68,10 +69,6 @@ function totalsOf(drives: Repriced, currency: string): RepricingTotals {
     after: formatMoney(after, currency),
     difference: formatMoney(cents(after - before), currency),
   };
-}
-
-function groupBy(drives: Repriced, keyOf: (drive: Repriced[number]) => string) {
-  return Map.groupBy(drives, keyOf) as Map<string, [Repriced[number], ...Repriced]>;
 }
 
 export function previewOf(drives: Repriced, { currency }: RateBook): RepricingPreview {

@@ -8,6 +8,7 @@ import {
   PREFERENCES_ID,
   Problem,
   type RecordOf,
+  withCommas,
 } from "@team-mileage/domain";
 import type { Writer } from "./write.ts";
 
@@ -34,7 +35,7 @@ export function checkRecord(writer: Writer, record: OwnedRecord, changed: object
   if (!wasLive && record.fields.deletedAt === null) {
     const live = records.all(record.kind).filter(({ fields }) => fields.deletedAt === null);
     if (live.length >= MOST[record.kind]) {
-      const limit = MOST[record.kind].toLocaleString("en-US");
+      const limit = withCommas(MOST[record.kind]);
       throw new Problem("conflict", `You can have at most ${limit} ${record.kind}s.`);
     }
   }

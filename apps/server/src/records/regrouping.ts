@@ -14,6 +14,7 @@ import {
   type Stamp,
   seenOf,
   shows,
+  targetOf,
 } from "@team-mileage/domain";
 import { priceDrive } from "./price-drive.ts";
 import type { UserRecords } from "./user-records.ts";
@@ -29,7 +30,7 @@ export function checkRegrouping(
   { intent, ops }: Pick<Change, "intent" | "ops">,
   deviceId: string,
 ): void {
-  const targets = ops.map((op) => (op.type === "resend" ? op.record : op));
+  const targets = ops.map(targetOf);
   if (
     targets.some(({ kind }) => kind !== "drive") ||
     new Set(targets.map(({ id }) => id)).size < ops.length

@@ -7,6 +7,7 @@ import {
   type RecordOf,
   seenOf,
   type WriteOp,
+  withoutUndefined,
 } from "@team-mileage/domain";
 import type { Actor } from "../accounts/actor.ts";
 import type { Database } from "../database/tables.ts";
@@ -48,10 +49,6 @@ export async function editRecord<K extends Kind>(
   if (!record || isDeleted(record)) throw notFound(kind);
   const fields = withoutUndefined(edit(record.fields as FieldsByKind[K]));
   apply(writer, { type: "edit", kind, id, fields, seen: seenOf(record.stamps) });
-}
-
-export function withoutUndefined<Fields extends object>(fields: Fields): Fields {
-  return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) as Fields;
 }
 
 /** A user's records of a kind that are not deleted, by name. */

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import {
   type DateRange,
+  inBatches,
   MAIL_PERIODS,
   type MailPeriod,
   nextToMail,
@@ -8,7 +9,7 @@ import {
   reportDueAt,
 } from "@team-mileage/domain";
 import { sql } from "kysely";
-import { inBatches } from "../database/batches.ts";
+import { ROWS_PER_STATEMENT } from "../database/insert-rows.ts";
 import type { Database } from "../database/tables.ts";
 import { atRest, newDelivery } from "./deliveries.ts";
 import type { ReportJobRow } from "./tables.ts";
@@ -84,7 +85,7 @@ export async function planJobs(db: Database, now: number): Promise<void> {
     }
     // Oldest first, so that stopping halfway leaves no gap. One order also keeps two processes from deadlocking.
     jobs.sort((a, b) => a.dueAt - b.dueAt || (a.teamId < b.teamId ? -1 : 1));
-    for (const batch of inBatches(jobs)) {
+    for (const batch of inBatches(jobs, ROWS_PER_STATEMENT)) {
       await db
         .insertInto("reportJobs")
         .values(batch)

@@ -7,6 +7,7 @@ import {
   Problem,
   paperFor,
   type ReportTotals,
+  STATUS_NAMES,
   USUAL_PDF_COLUMNS,
 } from "@team-mileage/domain";
 import type { Context } from "../context.ts";
@@ -49,12 +50,7 @@ async function filterFacts({ drives, filter }: Scope): Promise<PdfDocument["fact
   const named = (label: string, name: "member" | "vehicle" | "purpose"): PdfDocument["facts"] =>
     filter[name] ? [[label, drive?.[name] ?? "One, with no drives here"]] : [];
   return [
-    [
-      "Classification",
-      { business: "Business", personal: "Personal", unclassified: "Unclassified" }[
-        filter.status ?? "business"
-      ],
-    ],
+    ["Classification", STATUS_NAMES[filter.status ?? "business"]],
     ...named("Member", "member"),
     ...named("Vehicle", "vehicle"),
     ...named("Purpose", "purpose"),

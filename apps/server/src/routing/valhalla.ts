@@ -1,4 +1,4 @@
-import { decodePolyline, encodePolyline, LIMITS, type Point, Problem } from "@team-mileage/domain";
+import { decodePolyline, encodePolyline, type Point, Problem, thinToLimit } from "@team-mileage/domain";
 import { array, number, object, string } from "yup";
 
 /** Under the app's own limit, so that it hears why. */
@@ -44,12 +44,6 @@ async function ask(routerUrl: string, query: object, timeLimitMs: number): Promi
   }
 }
 
-/** Evenly fewer points, with both ends, where a drive could not store them all. */
-function withinLimit(points: Point[]): Point[] {
-  const step = Math.ceil(points.length / (LIMITS.routePoints - 1));
-  return points.filter((_, index) => index % step === 0 || index === points.length - 1);
-}
-
 /** The way that a car would take, from the Valhalla service at `routerUrl`. */
 export async function findRoad(routerUrl: string, from: Point, to: Point, timeLimitMs = TIME_LIMIT_MS) {
   const locations = [from, to].map(({ lat, lng }) => ({
@@ -63,7 +57,7 @@ export async function findRoad(routerUrl: string, from: Point, to: Point, timeLi
   if (routeReply.isValidSync(reply, { strict: true })) {
     const { summary, legs } = reply.trip;
     const points = legs.flatMap((leg) => decodePolyline(leg.shape, SHAPE_DECIMALS));
-    return { metres: Math.round(summary.length * 1000), polyline: encodePolyline(withinLimit(points)) };
+    return { metres: Math.round(summary.length * 1000), polyline: encodePolyline(thinToLimit(points)) };
   }
   if (!errorReply.isValidSync(reply, { strict: true })) throw unavailable("did not answer as Valhalla does");
   if (!NO_ROAD.has(reply.error_code)) throw unavailable(`refused with its error ${reply.error_code}`);

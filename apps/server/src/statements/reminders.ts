@@ -1,7 +1,7 @@
-import { addDays, DAY_MS, instantAt, localDate, monthOf, type Team } from "@team-mileage/domain";
+import { addDays, DAY_MS, inBatches, instantAt, localDate, monthOf, type Team } from "@team-mileage/domain";
 import type { FastifyBaseLogger } from "fastify";
 import type { Context } from "../context.ts";
-import { inBatches } from "../database/batches.ts";
+import { ROWS_PER_STATEMENT } from "../database/insert-rows.ts";
 import type { Database } from "../database/tables.ts";
 import type { Api } from "../http/api.ts";
 import { appLink } from "../mail/app-link.ts";
@@ -67,7 +67,7 @@ async function remindTeam(context: Context, team: Pick<Team, "id" | "name" | "ti
     paragraphs: [words],
     link: appLink(config, "Open your statements", "statements"),
   };
-  for (const batch of inBatches(drivers)) {
+  for (const batch of inBatches(drivers, ROWS_PER_STATEMENT)) {
     await db.transaction().execute(async (trx) => {
       const claimed = await trx
         .insertInto("statementReminders")

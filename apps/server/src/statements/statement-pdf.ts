@@ -1,4 +1,5 @@
 import {
+  capitalized,
   FLAG_LABELS,
   LINE_LABELS,
   localDate,
@@ -15,8 +16,6 @@ const AMOUNT_LABELS = {
   approved: "Due",
   paid: "Paid",
 };
-
-const capitalized = (word: string) => word.charAt(0).toUpperCase() + word.slice(1);
 
 function noteOn({ kind, drive, approvedBefore, flags }: StatementLine): string {
   const correction = {

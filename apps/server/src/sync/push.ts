@@ -6,6 +6,7 @@ import {
   type OwnedRecord,
   Problem,
   parseChange,
+  targetOf,
   withRecordingsInThePast,
 } from "@team-mileage/domain";
 import type { Actor } from "../accounts/actor.ts";
@@ -63,7 +64,7 @@ export async function push(
   const parsed = inputs.map((input) => attempt(() => parseChange(input)));
   const changes = parsed.filter((change): change is Change => !(change instanceof Problem));
   const ops = changes.flatMap((change) => change.ops);
-  const targets = ops.map((op) => (op.type === "resend" ? op.record : op));
+  const targets = ops.map(targetOf);
 
   const { writer, ...outcome } = await write(context, actor, async (writer) => {
     const { trx, records, installation } = writer;

@@ -1,4 +1,4 @@
-import { LIMITS, Problem, type Role, type User } from "@team-mileage/domain";
+import { LIMITS, Problem, type Role, type User, withCommas } from "@team-mileage/domain";
 import type { Database } from "../database/tables.ts";
 import { notFound } from "../http/problems.ts";
 import { type InvitingTeam, newInviteCode, wrongInviteCode } from "./invites.ts";
@@ -64,7 +64,7 @@ export async function addInvitedDriver(trx: Database, userId: string, team: Invi
     .executeTakeFirst();
   if (current?.inviteCode !== team.inviteCode) throw wrongInviteCode();
   if ((await countMembers(trx, team.id)) >= LIMITS.members) {
-    const limit = LIMITS.members.toLocaleString("en-US");
+    const limit = withCommas(LIMITS.members);
     throw new Problem("conflict", `A team can have at most ${limit} members.`, "inviteCode");
   }
   await addMember(trx, userId, team.id, "driver", at);

@@ -1,6 +1,5 @@
-import { LIMITS } from "@team-mileage/domain";
+import { inBatches, LIMITS } from "@team-mileage/domain";
 import { expect, test } from "vitest";
-import { inBatches } from "../database/batches.ts";
 import type { TestUser } from "../testing/test-user.ts";
 import { useServer } from "../testing/use-server.ts";
 import { loadReportSettings } from "./report-settings.ts";
@@ -103,7 +102,10 @@ test("a full team is paged and searched by folded name, and refuses one more", a
   const admin = await server.signUp("Zoë Łukasik admin");
   const { db } = server.context;
   const { teamId } = admin.session.user;
-  for (const ids of inBatches(Array.from({ length: LIMITS.members - 1 }, (_, index) => `m${index}`))) {
+  for (const ids of inBatches(
+    Array.from({ length: LIMITS.members - 1 }, (_, index) => `m${index}`),
+    500,
+  )) {
     const users = ids.map((id) => ({
       id,
       email: `${id}@example.com`,

@@ -9,21 +9,13 @@ import {
   PREFERENCES_ID,
   Problem,
   splitDrive,
+  withoutUndefined,
 } from "@team-mileage/domain";
 import { dequal } from "dequal";
 import type { Ledger } from "../logbook/ledger.ts";
 import { byName } from "../logbook/snapshot.ts";
 import { type Drive, viewOf } from "../logbook/views.ts";
-import {
-  existing,
-  given,
-  type Transact,
-  type Undoable,
-  undoable,
-  undoing,
-  type Write,
-  writeEach,
-} from "./write.ts";
+import { existing, type Transact, type Undoable, undoable, undoing, type Write, writeEach } from "./write.ts";
 
 /** Manual, unclassified and in the default vehicle unless it says otherwise. Adding an id twice adds one drive. */
 export type NewDrive = Pick<DriveFields, "distance" | "times" | "start" | "end"> &
@@ -59,7 +51,10 @@ export async function driveCompleter(ledger: Ledger): Promise<(drive: NewDrive) 
       throw new Problem("unavailable", "Your vehicles have not arrived yet. Connect once, then try again.");
     }
     if (!vehicles.some((vehicle) => vehicle.id === vehicleId)) throw unknownVehicle();
-    const fields = applyWorkHours(driveFields({ ...given(rest), vehicleId }), preferences?.workHours ?? []);
+    const fields = applyWorkHours(
+      driveFields({ ...withoutUndefined(rest), vehicleId }),
+      preferences?.workHours ?? [],
+    );
     return { type: "create", kind: "drive", id, fields };
   };
 }

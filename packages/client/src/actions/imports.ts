@@ -1,10 +1,12 @@
 import {
   type FavoriteFields,
+  inBatches,
   LIMITS,
   PREFERENCES_ID,
   Problem,
   type VehicleFields,
   type WorkDay,
+  withCommas,
 } from "@team-mileage/domain";
 import type { Ledger } from "../logbook/ledger.ts";
 import { LANES } from "../logbook/row.ts";
@@ -60,10 +62,8 @@ export function importActions(transact: Transact, loaded: () => Promise<Snapshot
     const drives = (await loaded()).drives.filter(({ origin }) => origin.importId === importId);
     await transact(async (ledger) => {
       const deletedAt = ledger.platform.now();
-      for (let done = 0; done < drives.length; done += DRIVES_PER_STEP) {
-        const changes = drives
-          .slice(done, done + DRIVES_PER_STEP)
-          .map(({ id }) => [driveEdit(id, { deletedAt })]);
+      for (const batch of inBatches(drives, DRIVES_PER_STEP)) {
+        const changes = batch.map(({ id }) => [driveEdit(id, { deletedAt })]);
         await writeEach(ledger, changes, { lane: LANES.bulk });
         await ledger.flush();
       }
@@ -74,7 +74,7 @@ export function importActions(transact: Transact, loaded: () => Promise<Snapshot
   async function importDrives(batch: ImportBatch, onProgress?: (drivesDone: number) => void) {
     const { drives } = batch;
     if (drives.length > LIMITS.importDrives) {
-      const limit = LIMITS.importDrives.toLocaleString("en-US");
+      const limit = withCommas(LIMITS.importDrives);
       throw new Problem("too-large", `An import can hold at most ${limit} drives.`);
     }
     const importId = await transact(async (ledger) => {

@@ -7,19 +7,12 @@ import {
   Problem,
   type VehicleFields,
   vehicleFields,
+  withCommas,
+  withoutUndefined,
 } from "@team-mileage/domain";
 import type { Ledger } from "../logbook/ledger.ts";
 import type { Snapshot } from "../logbook/snapshot.ts";
-import {
-  existing,
-  given,
-  type Transact,
-  type Undoable,
-  undoable,
-  undoing,
-  type Write,
-  writeEach,
-} from "./write.ts";
+import { existing, type Transact, type Undoable, undoable, undoing, type Write, writeEach } from "./write.ts";
 
 type Edit<Fields> = Partial<Omit<Fields, "deletedAt">>;
 type New<Fields> = Edit<Fields> & { name: string };
@@ -40,7 +33,7 @@ const MOST = { vehicle: LIMITS.vehicles, favorite: LIMITS.favorites };
 export async function checkRoom(ledger: Ledger, kind: keyof typeof MOST, adding: number): Promise<void> {
   const kept = (await ledger.loadKind(kind)).filter((record) => record.fields.deletedAt === null);
   if (kept.length + adding <= MOST[kind]) return;
-  throw new Problem("too-large", `You can have at most ${MOST[kind].toLocaleString("en-US")} ${kind}s.`);
+  throw new Problem("too-large", `You can have at most ${withCommas(MOST[kind])} ${kind}s.`);
 }
 
 async function keepOneVehicle(ledger: Ledger, leavingId: string): Promise<void> {
@@ -67,7 +60,7 @@ export function settingsActions(transact: Transact, loaded: () => Promise<Snapsh
     });
 
   return {
-    addVehicle: (vehicle) => add("vehicle", vehicleFields(given(vehicle))),
+    addVehicle: (vehicle) => add("vehicle", vehicleFields(withoutUndefined(vehicle))),
     editVehicle: (id, edit) => editVehicle(id, () => edit),
     async deleteVehicle(id) {
       const { drives, deleted } = await loaded();
@@ -77,7 +70,7 @@ export function settingsActions(transact: Transact, loaded: () => Promise<Snapsh
         ...(await editVehicle(id, (now) => (archived ? { archived } : { deletedAt: now }))),
       };
     },
-    addFavorite: (favorite) => add("favorite", favoriteFields(given(favorite))),
+    addFavorite: (favorite) => add("favorite", favoriteFields(withoutUndefined(favorite))),
     editFavorite: (id, fields) =>
       undoable(transact, () => [[{ type: "edit", kind: "favorite", id, fields }]]),
     deleteFavorite: (id) =>

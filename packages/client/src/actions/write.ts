@@ -13,6 +13,7 @@ import {
   seenOf,
   valueDrive,
   type WriteOp,
+  withoutUndefined,
 } from "@team-mileage/domain";
 import { dequal } from "dequal";
 import type { Ledger } from "../logbook/ledger.ts";
@@ -46,16 +47,14 @@ export async function existing<K extends Kind>(ledger: Ledger, kind: K, id: stri
   return record;
 }
 
-/** Fields without those left undefined. */
-export const given = <Fields extends object>(fields: Fields) =>
-  Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) as Fields;
-
 /** Only what differs is sent, so that saving a whole form overrides no other device's edit. */
 function opFor(write: Write, before: OwnedRecord | null): WriteOp | null {
   if (write.type === "create") return before ? null : write;
   if (!before) throw missing(write.kind);
   const held: Record<string, unknown> = { ...before.fields };
-  const changed = Object.entries(given(write.fields)).filter(([field, value]) => !dequal(value, held[field]));
+  const changed = Object.entries(withoutUndefined(write.fields)).filter(
+    ([field, value]) => !dequal(value, held[field]),
+  );
   if (changed.length === 0) return null;
   return { ...write, fields: Object.fromEntries(changed), seen: seenOf(before.stamps) } as WriteOp;
 }

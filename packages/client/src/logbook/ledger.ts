@@ -18,7 +18,7 @@ import {
   type Queued,
   type RecordKey,
   type Row,
-  targetOf,
+  targetKey,
 } from "./row.ts";
 
 /** One transaction on an account's records and outbox. */
@@ -106,10 +106,10 @@ export class Ledger {
       id: this.platform.newId(),
       number: ++this.progress.changes,
       lane,
-      records: parts.map(({ op }) => targetOf(op)),
+      records: parts.map(({ op }) => targetKey(op)),
     };
     for (const part of parts) {
-      const row = this.row(targetOf(part.op));
+      const row = this.row(targetKey(part.op));
       if (part.op.type === "resend") row.pending.unshift({ ...part, change });
       else row.pending.push({ ...part, change });
       if (lane === LANES.ordinary) this.#bringForward(row);

@@ -11,12 +11,13 @@ import {
   type OwnedRecord,
   type ProblemDetail,
   type PurposeEntry,
+  targetOf,
   valueDrive,
 } from "@team-mileage/domain";
 
 export type RecordKey = `${Kind}/${string}`;
 export const keyOf = ({ kind, id }: { kind: Kind; id: string }): RecordKey => `${kind}/${id}`;
-export const targetOf = (op: Op) => keyOf(op.type === "resend" ? op.record : op);
+export const targetKey = (op: Op) => keyOf(targetOf(op));
 
 /** The outbox is sent lane by lane. What a restored server lacks goes first, and drives after their vehicles. */
 export const LANES = { resentFirst: 0, resentDrives: 1, ordinary: 2, bulk: 3 } as const;

@@ -1,19 +1,11 @@
+import { countBefore } from "@team-mileage/domain";
+
 /** Past this many changes, one sort is cheaper than a search and a splice for each. */
 const FEW = 32;
 
 export interface Replacement<Item> {
   before: Item | undefined;
   after: Item | undefined;
-}
-
-function positionOf<Item>(list: readonly Item[], item: Item, order: (a: Item, b: Item) => number): number {
-  let [low, high] = [0, list.length];
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (order(list[middle] as Item, item) < 0) low = middle + 1;
-    else high = middle;
-  }
-  return low;
 }
 
 /** A sorted list of the items that `belongs` accepts, after some were replaced. The same list if none concern it. */
@@ -31,7 +23,8 @@ export function withReplacements<Item>(
     return [...list.filter((item) => !dropped.has(item)), ...come].sort(order);
   }
   const next = list.slice();
-  for (const item of gone) next.splice(positionOf(next, item, order), 1);
-  for (const item of come) next.splice(positionOf(next, item, order), 0, item);
+  const positionOf = (item: Item) => countBefore(next, (other) => order(other, item) < 0);
+  for (const item of gone) next.splice(positionOf(item), 1);
+  for (const item of come) next.splice(positionOf(item), 0, item);
   return next;
 }

@@ -1,3 +1,4 @@
+import { inBatches } from "@team-mileage/domain";
 import { Mutex } from "async-mutex";
 import { type Entry, endOf, newerStore, STORE_VERSION, type Store, saving, type Writer } from "./store.ts";
 
@@ -29,8 +30,7 @@ const ROWS_PER_STATEMENT = 200;
 const marks = (count: number, mark = "?") => Array(count).fill(mark).join();
 
 async function inChunks<Item>(items: readonly Item[], run: (chunk: Item[]) => Promise<unknown>) {
-  for (let i = 0; i < items.length; i += ROWS_PER_STATEMENT)
-    await run(items.slice(i, i + ROWS_PER_STATEMENT));
+  for (const chunk of inBatches(items, ROWS_PER_STATEMENT)) await run(chunk);
 }
 
 function writerOn(db: SqliteDatabase): Writer {

@@ -10,9 +10,17 @@ import {
   shows,
 } from "@team-mileage/domain";
 import type { Ledger } from "../logbook/ledger.ts";
-import { keyOf, LANES, type Pending, type Queued, type Row, spansRecords, targetOf } from "../logbook/row.ts";
+import {
+  keyOf,
+  LANES,
+  type Pending,
+  type Queued,
+  type Row,
+  spansRecords,
+  targetKey,
+} from "../logbook/row.ts";
 
-export const recordsOf = (changes: Change[]) => changes.flatMap(({ ops }) => ops.map(targetOf));
+export const recordsOf = (changes: Change[]) => changes.flatMap(({ ops }) => ops.map(targetKey));
 const partIn = (row: Row, changeId: string) => row.pending.find(({ change }) => change.id === changeId);
 const sets = ({ op }: Pending, field: string) => op.type !== "resend" && field in op.fields;
 
@@ -102,7 +110,7 @@ export async function saveAnswers(ledger: Ledger, sent: Change[], answers: Chang
   const byId = new Map(answers.map((answer) => [answer.id, answer]));
   for (const { id, ops } of sent) {
     const answer = byId.get(id);
-    const change = ops[0] && partIn(ledger.row(targetOf(ops[0])), id)?.change;
+    const change = ops[0] && partIn(ledger.row(targetKey(ops[0])), id)?.change;
     if (!answer || !change) continue;
     if (answer.refused) await refuse(ledger, change, answer.refused, exposed);
     else accept(ledger, change);

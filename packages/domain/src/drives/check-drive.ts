@@ -2,11 +2,12 @@ import { LIMITS } from "../limits.ts";
 import { toHundredths, type Unit } from "../money/distance.ts";
 import { countPolylinePoints } from "../places/geometry.ts";
 import { Problem } from "../problem.ts";
+import { withCommas } from "../text.ts";
 import { isTimeZone } from "../time/zones.ts";
 import type { DriveFields } from "./drive.ts";
 
 export const DISTANCE_RULE = (unit: Unit) =>
-  `Distance must be more than 0 and at most ${LIMITS.typedDistance.toLocaleString("en-US")} ${unit}.`;
+  `Distance must be more than 0 and at most ${withCommas(LIMITS.typedDistance)} ${unit}.`;
 
 /**
  * The rules on a drive that its schema cannot state, for the fields given.
@@ -34,7 +35,7 @@ export function checkDrive(changed: Partial<DriveFields>, drive: DriveFields, un
     }
   }
   if (route && countPolylinePoints(route.polyline) > LIMITS.routePoints) {
-    const limit = LIMITS.routePoints.toLocaleString("en-US");
+    const limit = withCommas(LIMITS.routePoints);
     throw new Problem("too-large", `A route can have at most ${limit} points.`, "route");
   }
 }

@@ -6,6 +6,11 @@ import { localDate } from "../time/zones.ts";
 
 export const STATUSES = ["unclassified", "business", "personal"] as const;
 export type Status = (typeof STATUSES)[number];
+export const STATUS_NAMES: Record<Status, string> = {
+  unclassified: "Unclassified",
+  business: "Business",
+  personal: "Personal",
+};
 
 /** Private, like all of a personal drive. "notDriving" does not count towards the vehicle's miles. */
 export const PERSONAL_KINDS = ["commute", "medical", "charity", "notDriving"] as const;
@@ -103,6 +108,10 @@ export function driveFields(given: Pick<DriveFields, Essentials> & Partial<Drive
 /** The local date on which a drive began. It decides period and rate; midnight never splits a drive. */
 export const driveDate = ({ times }: Pick<DriveFields, "times">) => localDate(times.startAt, times.timeZone);
 
+/** Whether the driver said that they only rode along. */
+export const isNotDriving = (choice: Classification) =>
+  choice.status === "personal" && choice.kind === "notDriving";
+
 /** Whether the drive's team may see it. */
 export const isShared = (drive: DriveFields) =>
   drive.classification.status === "business" && drive.deletedAt === null;
@@ -116,8 +125,11 @@ export function applyWorkHours(drive: DriveFields, workHours: WorkDay[]): DriveF
     : drive;
 }
 
+/** The distance before any edit. A route's stops were measured along it. */
+export const measuredMetres = (distance: Distance) => distance.firstM ?? distance.metres;
+
 /** A distance that the driver typed over, with the first one kept beside it. */
 export function editDistance(distance: Distance, metres: number): Distance {
   if (metres === distance.metres) return distance;
-  return { ...distance, metres, basis: "edited", firstM: distance.firstM ?? distance.metres };
+  return { ...distance, metres, basis: "edited", firstM: measuredMetres(distance) };
 }

@@ -1,9 +1,15 @@
-import { LIMITS } from "../limits.ts";
 import { sumCents } from "../money/money.ts";
-import { decodePolyline, encodePolyline } from "../places/geometry.ts";
+import { decodePolyline, encodePolyline, thinToLimit } from "../places/geometry.ts";
 import { Problem } from "../problem.ts";
 import type { DriveRecord } from "../records/record.ts";
-import type { Basis, Distance, DriveFields, Route, Stop } from "./drive.ts";
+import {
+  type Basis,
+  type Distance,
+  type DriveFields,
+  measuredMetres,
+  type Route,
+  type Stop,
+} from "./drive.ts";
 
 type Mergeable = Pick<DriveRecord, "id" | "fields" | "valuation">;
 
@@ -12,9 +18,6 @@ export const SHARED_OUT = ["distance", "parkingCents", "tollCents"] as const sat
 
 /** A sum is only as well founded as its weakest part. */
 const WEAKEST_FIRST: Basis[] = ["edited", "typed", "estimated", "imported", "routed", "recorded"];
-
-/** The metres along which a route's stops were measured. */
-export const measuredMetres = (distance: Distance) => distance.firstM ?? distance.metres;
 
 const MUST_AGREE: [what: string, of: (drive: Mergeable) => unknown][] = [
   ["classification", ({ fields }) => fields.classification.status],
@@ -53,11 +56,7 @@ function joinRoutes(drives: DriveFields[]): Route | null {
   const points = drives.flatMap(({ route, start, end }) =>
     route ? decodePolyline(route.polyline) : [start.point, end.point].filter((point) => point !== null),
   );
-  const step = points.length > LIMITS.routePoints ? Math.ceil(points.length / (LIMITS.routePoints - 1)) : 1;
-  return {
-    polyline: encodePolyline(points.filter((_, i) => i % step === 0 || i === points.length - 1)),
-    stops,
-  };
+  return { polyline: encodePolyline(thinToLimit(points)), stops };
 }
 
 /** The earliest drive's id, and its fields once it has taken in the others. Metres and fees are added up. */

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from "../time/calendar.ts";
-import type { DriveFields } from "./drive.ts";
+import { type DriveFields, isNotDriving } from "./drive.ts";
 
 /** Typed times are rough, so drives that follow one another may touch by this much. */
 const SLACK_MS = 2 * MINUTE_MS;
@@ -14,7 +14,7 @@ export function findOverlaps<Drive extends DriveFields>(drives: readonly Drive[]
   for (let i = drives.length - 1; i >= 0; i -= 1) {
     const drive = drives[i] as Drive;
     const { classification, times } = drive;
-    if (classification.status === "personal" && classification.kind === "notDriving") continue;
+    if (isNotDriving(classification)) continue;
     if (lastToEnd && Math.min(times.endAt, lastToEnd.times.endAt) - times.startAt > SLACK_MS) {
       overlaps.set(drive, lastToEnd).set(lastToEnd, drive);
     }

@@ -2,8 +2,7 @@ import { cents } from "../money/money.ts";
 import { decodePolyline, encodePolyline, metresBetween, type Point } from "../places/geometry.ts";
 import { type Place, placeAt } from "../places/place.ts";
 import { Problem } from "../problem.ts";
-import type { Distance, DriveFields } from "./drive.ts";
-import { measuredMetres } from "./merge-drives.ts";
+import { type Distance, type DriveFields, measuredMetres } from "./drive.ts";
 
 /** Where a route passes a stop. How far along it lies decides between two passes of the same place. */
 function indexAt(points: Point[], stop: Point, share: number): number {

@@ -1,3 +1,4 @@
+import { groupBy } from "../lists.ts";
 import { METRES_PER_DEGREE, metresBetween } from "../places/geometry.ts";
 import type { Place } from "../places/place.ts";
 import { foldText } from "../text.ts";
@@ -47,14 +48,8 @@ const meaningOf = (choice: Classification) =>
  * A recording that is itself in doubt gets no suggestion.
  */
 export function habitsOf(history: readonly DriveFields[]): (drive: DriveFields) => Classification | null {
-  const byBands = new Map<string, DriveFields[]>();
-  for (const drive of history) {
-    if (!isDriversChoice(drive.classification)) continue;
-    const key = `${bandOf(drive.start)}\n${bandOf(drive.end)}`;
-    const drives = byBands.get(key) ?? [];
-    byBands.set(key, drives);
-    drives.push(drive);
-  }
+  const chosen = history.filter(({ classification }) => isDriversChoice(classification));
+  const byBands = groupBy(chosen, ({ start, end }) => `${bandOf(start)}\n${bandOf(end)}`);
 
   function latestOn(leg: Leg): Classification[] {
     const found: DriveFields[] = [];

@@ -24,3 +24,7 @@ export function parseDistance(input: string | number, unit: Unit): number | null
 export function formatDistance(metres: number, unit: Unit): string {
   return formatDecimal(toHundredths(metres, unit), 2);
 }
+
+/** Whether two distances show as the same figure, so that saving a field untouched is no edit. */
+export const readTheSame = (aM: number, bM: number, unit: Unit) =>
+  toHundredths(aM, unit) === toHundredths(bM, unit);

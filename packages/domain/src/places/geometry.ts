@@ -1,4 +1,5 @@
 import polyline from "@mapbox/polyline";
+import { LIMITS } from "../limits.ts";
 
 export interface Point {
   lat: number;
@@ -28,6 +29,13 @@ export function estimateRoadMetres(a: Point, b: Point): number {
 /** Google's polyline format, to five decimals. */
 export function encodePolyline(points: Point[]): string {
   return polyline.encode(points.map(({ lat, lng }) => [lat, lng]));
+}
+
+/** Evenly fewer points, with both ends, where a drive could not store them all. */
+export function thinToLimit(points: Point[]): Point[] {
+  if (points.length <= LIMITS.routePoints) return points;
+  const step = Math.ceil(points.length / (LIMITS.routePoints - 1));
+  return points.filter((_, index) => index % step === 0 || index === points.length - 1);
 }
 
 export function decodePolyline(encoded: string, precision = 5): Point[] {

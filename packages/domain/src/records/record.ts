@@ -52,3 +52,7 @@ export interface DriveRecord extends RecordBase<"drive"> {
 
 export type RecordOf<K extends Kind> = K extends "drive" ? DriveRecord : RecordBase<K>;
 export type OwnedRecord = RecordOf<Kind>;
+
+/** Fields without those left undefined. */
+export const withoutUndefined = <Fields extends object>(fields: Fields) =>
+  Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) as Fields;

@@ -1,4 +1,13 @@
-import { addDays, type DateRange, daysBetween, type LocalDate, monthOf, weekOf } from "../time/calendar.ts";
+import {
+  addDays,
+  type DateRange,
+  daysBetween,
+  type LocalDate,
+  monthOf,
+  weekOf,
+  yearOf,
+  yearRange,
+} from "../time/calendar.ts";
 import type { ReportTotals } from "./report.ts";
 
 /** From the finest: the longest range, in days, that each step is used for, and the period that holds a date. */
@@ -7,10 +16,7 @@ const STEPS = [
   { step: "week", longest: 125, around: weekOf },
   { step: "month", longest: 3 * 366, around: (date: LocalDate) => monthOf(date) },
 ] as const;
-const YEARS = {
-  step: "year",
-  around: (date: LocalDate) => ({ from: `${date.slice(0, 4)}-01-01`, to: `${date.slice(0, 4)}-12-31` }),
-} as const;
+const YEARS = { step: "year", around: (date: LocalDate) => yearRange(yearOf(date)) } as const;
 
 export interface ReportSeries {
   step: "day" | "week" | "month" | "year";

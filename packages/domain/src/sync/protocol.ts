@@ -33,6 +33,9 @@ export interface ResendOp {
 export type WriteOp = { [K in Kind]: CreateOp<K> | EditOp<K> }[Kind];
 export type Op = WriteOp | ResendOp;
 
+/** The record that an op is about. */
+export const targetOf = (op: Op): { kind: Kind; id: string } => (op.type === "resend" ? op.record : op);
+
 export const INTENTS = ["undo", "merge", "split"] as const;
 export type Intent = (typeof INTENTS)[number];
 

@@ -1,5 +1,5 @@
 import { array, boolean, lazy, mixed, number, type ObjectShape, type Schema, string } from "yup";
-import { BASES, DOUBTS, PERSONAL_KINDS, SOURCES } from "../drives/drive.ts";
+import { BASES, DOUBTS, PERSONAL_KINDS, SOURCES, STATUSES } from "../drives/drive.ts";
 import {
   addressInput,
   clockTimeInput,
@@ -38,7 +38,7 @@ const place = exactObject({
 });
 
 const classification = exactObject({
-  status: string().oneOf(["unclassified", "business", "personal"]).required(),
+  status: string().oneOf(STATUSES).required(),
   purposeId: idInput("Purpose"),
   kind: string().oneOf(PERSONAL_KINDS),
   auto: boolean(),

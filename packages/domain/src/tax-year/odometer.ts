@@ -3,11 +3,10 @@ import { divideRounding, parseDecimal } from "../money/decimal.ts";
 import { toHundredths, type Unit } from "../money/distance.ts";
 import { Problem } from "../problem.ts";
 import type { OdometerReading, VehicleFields } from "../records/vehicle.ts";
-import { addDays, type DateRange, daysBetween, type LocalDate } from "../time/calendar.ts";
+import { withCommas } from "../text.ts";
+import { addDays, type DateRange, daysBetween, type LocalDate, yearRange } from "../time/calendar.ts";
 
 type Odometer = Pick<VehicleFields, "odometer" | "inServiceOn">;
-
-export const yearRange = (year: number): DateRange => ({ from: `${year}-01-01`, to: `${year}-12-31` });
 
 const earlier = (a: LocalDate, b: LocalDate) => (daysBetween(a, b) > 0 ? a : b);
 const later = (a: LocalDate, b: LocalDate) => (daysBetween(a, b) > 0 ? b : a);
@@ -84,7 +83,7 @@ const MOST_READING = 2_000_000;
 export const readingInput = () =>
   string()
     .required("Enter the reading.")
-    .test("range", `The reading must be 0 to ${MOST_READING.toLocaleString("en-US")}.`, (typed) => {
+    .test("range", `The reading must be 0 to ${withCommas(MOST_READING)}.`, (typed) => {
       const hundredths = parseDecimal(typed ?? "0", 2, true) ?? -1;
       return hundredths >= 0 && hundredths <= MOST_READING * 100;
     });

@@ -1,5 +1,5 @@
 // What one drive is for tax: its use, what it deducts, and what its record lacks.
-import type { DriveFields } from "../drives/drive.ts";
+import { type DriveFields, isNotDriving } from "../drives/drive.ts";
 import type { Valuation } from "../drives/valuation.ts";
 import { toHundredths } from "../money/distance.ts";
 import { IRS_RATES } from "../money/irs-rates.ts";
@@ -41,7 +41,7 @@ export const isItemised = (use: TaxUse) => use === "claimed" || isDeductible(use
 
 /** Whether a drive moved its vehicle's odometer. */
 export const wasDriven = ({ classification, deletedAt }: DriveFields) =>
-  deletedAt === null && !(classification.status === "personal" && classification.kind === "notDriving");
+  deletedAt === null && !isNotDriving(classification);
 
 /** `book` is that of the drive's team. A business drive whose team is unknown is never taken for deductible. */
 export function taxUse({ classification, reimbursed, date }: TaxDrive, book: RateBook | undefined): TaxUse {

@@ -1,5 +1,7 @@
 // A driver's tax year, for the page and the PDF alike. Every total is the sum of its drives, each rounded first.
+
 import { driveValue } from "../drives/valuation.ts";
+import { groupBy } from "../lists.ts";
 import { divideRounding, formatDecimal } from "../money/decimal.ts";
 import { toHundredths, type Unit } from "../money/distance.ts";
 import { IRS_RATES } from "../money/irs-rates.ts";
@@ -9,9 +11,9 @@ import type { FavoriteFields } from "../records/favorite.ts";
 import type { VehicleFields } from "../records/vehicle.ts";
 import { indexPurposes, type RateBook } from "../teams/rate-book.ts";
 import { type Team, teamDefaults, type User } from "../teams/team.ts";
-import { addDays, yearOf } from "../time/calendar.ts";
+import { addDays, yearOf, yearRange } from "../time/calendar.ts";
 import type { Claim, DeductionSums, TaxYear, UseDeduction, VehicleYear } from "./figures.ts";
-import { unloggedDistance, yearRange } from "./odometer.ts";
+import { unloggedDistance } from "./odometer.ts";
 import {
   businessTable,
   DEDUCTIBLE_USES,
@@ -59,18 +61,6 @@ const decimal = (hundredths: number) => formatDecimal(hundredths, 2);
 const share = (part: number, whole: number) =>
   whole === 0 ? null : formatDecimal(divideRounding(part * 1_000, whole), 1);
 
-// Phones lack Map.groupBy.
-function grouped<Item>(items: readonly Item[], keyOf: (item: Item) => string) {
-  const groups = new Map<string, [Item, ...Item[]]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
-
 function deductionSums(lines: readonly TaxLine[]): DeductionSums {
   const mileage = sum(lines, ({ deduction }) => deduction?.mileageCents ?? 0);
   const fees = sum(lines, ({ deduction }) => deduction?.feeCents ?? 0);
@@ -107,7 +97,7 @@ export const employerOf = ({ reimbursed, teamId }: TaxDrive, books: readonly Rat
 
 function claimsOf(lines: readonly TaxLine[], { rateBooks, team }: TaxYearInput<TaxDrive>): Claim[] {
   const claimed = lines.filter(({ use }) => use === "claimed");
-  const groups = grouped(claimed, ({ drive }) => `${drive.teamId} ${drive.reimbursed}`);
+  const groups = groupBy(claimed, ({ drive }) => `${drive.teamId} ${drive.reimbursed}`);
   return [...groups.values()].map((group) => {
     const [{ drive: first }] = group;
     const { currency } = rateBooks.find(({ teamId }) => teamId === first.teamId) ?? team;
@@ -132,8 +122,8 @@ function vehicleYears(
   const { year } = input;
   const { from, to } = yearRange(year);
   const [before, after] = [addDays(from, -1), addDays(to, 1)];
-  const linesOf = grouped(lines, ({ drive }) => drive.vehicleId);
-  const drivenIn = grouped(driven, ({ vehicleId }) => vehicleId);
+  const linesOf = groupBy(lines, ({ drive }) => drive.vehicleId);
+  const drivenIn = groupBy(driven, ({ vehicleId }) => vehicleId);
   const all = { business: 0, total: 0 };
 
   const vehicles = input.vehicles.flatMap((vehicle): VehicleYear[] => {

@@ -52,6 +52,8 @@ export function parseInstant(text: string): number | null {
   return Number.isNaN(ms) ? null : ms;
 }
 
+export const yearRange = (year: number): DateRange => ({ from: `${year}-01-01`, to: `${year}-12-31` });
+
 /** The Monday to Sunday that holds a date. */
 export function weekOf(date: LocalDate): DateRange {
   const from = addDays(date, -((weekdayOf(date) + 6) % 7));

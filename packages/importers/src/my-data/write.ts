@@ -1,13 +1,13 @@
 import {
   type Account,
   type DriveFields,
+  describeRate,
   driveFields,
   driveValue,
   type FavoriteFields,
   type FrozenRate,
   favoriteFields,
   formatMoney,
-  formatRate,
   indexPurposes,
   type VehicleFields,
   vehicleFields,
@@ -55,7 +55,7 @@ export function exportMyData(
       return {
         ...stored(driveFields({ times, distance, start, end, vehicleId }))(drive),
         purpose: purpose?.purpose.name,
-        rate: rate ? `${formatRate(rate.e4)}/${rate.unit}` : undefined,
+        rate: rate ? describeRate(rate) : undefined,
         value: rate && value !== null ? formatMoney(value, rate.currency) : undefined,
       };
     }),

@@ -1,8 +1,15 @@
 // Which of a file's drives are in the log already. Files round times to the minute and distances to a tenth,
 // and name places as they like, so a drive is known by when it began and how far it went.
-import { type DriveFields, driveDate, localTime, MINUTE_MS, type Times } from "@team-mileage/domain";
+import {
+  countBefore,
+  type DriveFields,
+  driveDate,
+  localTime,
+  MINUTE_MS,
+  measuredMetres,
+  type Times,
+} from "@team-mileage/domain";
 import { type Draft, NOON } from "../draft.ts";
-import { countBefore } from "../sorted.ts";
 import { each, stretch, type Work } from "../work.ts";
 
 export type LoggedDrive = Pick<DriveFields, "times" | "distance" | "origin"> & { id: string };
@@ -117,13 +124,13 @@ export function* compare(
     if (!exportedIds.has(id)) {
       logged[onlyDate ? "dated" : "timed"].push({
         date: driveDate(drive),
-        metres: distance.firstM ?? distance.metres,
+        metres: measuredMetres(distance),
       });
     }
     if (onlyDate) return;
     timed.push(drive);
     const wall = wallClock(times);
-    for (const metres of [distance.metres, distance.firstM ?? distance.metres]) {
+    for (const metres of [distance.metres, measuredMetres(distance)]) {
       byInstant.add(times.startAt, metres);
       byWallClock.add(wall, metres);
     }

@@ -11,10 +11,11 @@ import {
   UNNAMED_PLACE,
   type VehicleFields,
   vehicleFields,
+  withCommas,
 } from "@team-mileage/domain";
 import { cleanText } from "../clean-text.ts";
 import type { Answers, Draft } from "../draft.ts";
-import { count, invalid, quoted } from "../line-note.ts";
+import { invalid, quoted } from "../line-note.ts";
 import { parseAmount, plainDecimal, unitNamedIn } from "./amounts.ts";
 import type { Columns, Field } from "./layouts.ts";
 import { keyword, type Row } from "./row.ts";
@@ -97,7 +98,7 @@ export function rowReader(table: Table, columns: Columns, spelling: Spelling, an
     const value = cell === "" ? 0 : hundredths(name, cell).value;
     return value <= LIMITS.fee * 100
       ? cents(value)
-      : invalid(`The ${name} can be at most ${count(LIMITS.fee)}.`);
+      : invalid(`The ${name} can be at most ${withCommas(LIMITS.fee)}.`);
   }
 
   return (row: Row, remark: (message: string) => void): Draft => {

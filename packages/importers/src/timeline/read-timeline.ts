@@ -1,4 +1,5 @@
 import {
+  countBefore,
   type Distance,
   encodePolyline,
   estimateRoadMetres,
@@ -13,7 +14,6 @@ import { type Draft, emptyReading, type ImportFile, PLAIN_DRAFT, type Reading } 
 import type { JsonEntry } from "../files/json.ts";
 import { invalid, noteAt, quoted, refusalOf } from "../line-note.ts";
 import { zoneWithOffset } from "../offsets.ts";
-import { countBefore } from "../sorted.ts";
 import { each, type Work } from "../work.ts";
 import { type Segment, segmentOf, type TimedPoint } from "./segments.ts";
 

@@ -1,7 +1,8 @@
 import type { Fix } from "@team-mileage/detection";
+import { withCommas } from "@team-mileage/domain";
 import { SaxesParser } from "saxes";
 import { readText } from "../files/text.ts";
-import { count, invalid, type LineNote, refusal, refusalOf } from "../line-note.ts";
+import { invalid, type LineNote, refusal, refusalOf } from "../line-note.ts";
 import type { Work } from "../work.ts";
 import { type FixText, fixFrom } from "./fix-values.ts";
 
@@ -73,7 +74,8 @@ export function* readGpx(bytes: Uint8Array): Work<Gpx> {
   gpx.fixes.sort((a, b) => a.ts - b.ts);
   const [line] = untimedLines;
   if (line !== undefined) {
-    const points = untimedLines.length === 1 ? "1 point has" : `${count(untimedLines.length)} points have`;
+    const points =
+      untimedLines.length === 1 ? "1 point has" : `${withCommas(untimedLines.length)} points have`;
     gpx.untimed = {
       line,
       message: `${points} no time. Drives are found only in a track recorded with times.`,

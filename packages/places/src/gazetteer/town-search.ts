@@ -1,7 +1,7 @@
-import { metresBetween, type Point } from "@team-mileage/domain";
+import { countBefore, metresBetween, type Point } from "@team-mileage/domain";
 import { beginWordsOf, plainWords } from "../words.ts";
 import { type Region, SEPARATOR } from "./data.ts";
-import { firstAtLeast, type Town, type Towns } from "./towns.ts";
+import type { Town, Towns } from "./towns.ts";
 
 // Scores are in the unit of a town's size: 10 is worth ten times the people.
 const WHOLE_NAME = 25;
@@ -69,7 +69,8 @@ export class TownSearch {
       if (finished && next !== SEPARATOR && next !== " ") continue;
       const atStart = at === 0 || keys[at - 1] === SEPARATOR;
       const fit = next === SEPARATOR ? WHOLE_NAME : START_OF_NAME;
-      visit(firstAtLeast(this.ends, at), atStart ? fit : 0);
+      const row = countBefore(this.ends, (end) => end < at);
+      visit(row, atStart ? fit : 0);
     }
   }
 

@@ -1,4 +1,4 @@
-import { METRES_PER_DEGREE, metresBetween, type Point } from "@team-mileage/domain";
+import { countBefore, METRES_PER_DEGREE, metresBetween, type Point } from "@team-mileage/domain";
 import { type GazetteerData, type Region, SEPARATOR } from "./data.ts";
 
 export interface Town {
@@ -22,17 +22,6 @@ export interface Bounds {
 export const REACH_M = 40_000;
 /** A town with 100 times the people is named from 2.5 times as far, so a city keeps its outskirts. */
 const pull = (size: number) => 10 ** (size / 50);
-
-/** The first index of an ascending list whose value is at least `value`. */
-export function firstAtLeast(ascending: ArrayLike<number>, value: number): number {
-  let [low, high] = [0, ascending.length];
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if ((ascending[middle] as number) < value) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
 
 /** The gazetteer's rows, and the questions that go by position. */
 export class Towns {
@@ -88,8 +77,8 @@ export class Towns {
   private rowsWithin({ south, west, north, east }: Bounds): number[] {
     const { latE3, lngE3 } = this.data;
     const rows: number[] = [];
-    const end = firstAtLeast(latE3, Math.floor(north * 1000) + 1);
-    for (let row = firstAtLeast(latE3, south * 1000); row < end; row += 1) {
+    const end = countBefore(latE3, (lat) => lat <= north * 1000);
+    for (let row = countBefore(latE3, (lat) => lat < south * 1000); row < end; row += 1) {
       const lng = (lngE3[row] as number) / 1000;
       if (west <= east ? lng >= west && lng <= east : lng >= west || lng <= east) rows.push(row);
     }

@@ -4,7 +4,7 @@ import {
   editDistance,
   metresBetween,
   type Place,
-  toHundredths,
+  readTheSame,
   type Unit,
 } from "@team-mileage/domain";
 import { type DistanceEntry, enteredDistance } from "../places/distance-entry";
@@ -42,7 +42,7 @@ export function distanceAfterMove(drive: DriveFields, entry: DistanceEntry, unit
   const manual = drive.origin.source === "manual";
   if (manual && entered.distance.basis !== "typed") return entered;
   const { metres } = entered.distance;
-  const same = toHundredths(metres, unit) === toHundredths(drive.distance.metres, unit);
+  const same = readTheSame(metres, drive.distance.metres, unit);
   if (!manual) return { distance: same ? drive.distance : editDistance(drive.distance, metres) };
   if (!same) return { distance: editDistance(drive.distance, metres), route: null };
   // A figure that was found for the old place is only the driver's word for the new one.

@@ -1,4 +1,4 @@
-import { BIN_DAYS, DAY_MS } from "@team-mileage/domain";
+import { BIN_DAYS, DAY_MS, isNotDriving } from "@team-mileage/domain";
 import Bus from "lucide-react-native/icons/bus";
 import Merge from "lucide-react-native/icons/merge";
 import Repeat from "lucide-react-native/icons/repeat";
@@ -26,7 +26,7 @@ export function DriveActions({ drive, onDeleted }: DriveProps & { onDeleted(): v
     other && Math.abs(other.times.startAt - times.startAt) < DAY_MS ? other : undefined,
   );
   const stops = route?.stops.length ?? 0;
-  const notDriving = classification.status === "personal" && classification.kind === "notDriving";
+  const notDriving = isNotDriving(classification);
 
   async function remove() {
     const deleted = await logbook.deleteDrive(drive.id);

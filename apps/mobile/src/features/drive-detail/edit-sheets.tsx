@@ -5,9 +5,10 @@ import {
   editDistance,
   formatDistance,
   formatMoney,
+  measuredMetres,
   notesInput,
   parseDistance,
-  toHundredths,
+  readTheSame,
   type Unit,
 } from "@team-mileage/domain";
 import type { ReactNode } from "react";
@@ -49,9 +50,7 @@ export function DistanceSheet({ unit, ...sheet }: DriveSheetProps & { unit: Unit
 
   function toEdit(values: { distance: string }) {
     const metres = parseDistance(values.distance, unit) ?? 0;
-    // The field shows hundredths, so saving it untouched must not count as an edit.
-    const same = toHundredths(metres, unit) === toHundredths(distance.metres, unit);
-    return same ? {} : { distance: editDistance(distance, metres) };
+    return readTheSame(metres, distance.metres, unit) ? {} : { distance: editDistance(distance, metres) };
   }
 
   return (
@@ -68,7 +67,7 @@ export function DistanceSheet({ unit, ...sheet }: DriveSheetProps & { unit: Unit
           name="distance"
           label="Distance"
           suffix={unit}
-          hint={`The first distance, ${distanceText(distance.firstM ?? distance.metres, unit)}, is kept beside a new one.`}
+          hint={`The first distance, ${distanceText(measuredMetres(distance), unit)}, is kept beside a new one.`}
           autoFocus
           selectTextOnFocus
         />

@@ -1,5 +1,5 @@
 import type { Drive, Snapshot } from "@team-mileage/client";
-import { foldText, type LocalDate, ownLabel } from "@team-mileage/domain";
+import { foldText, groupBy, type LocalDate, ownLabel } from "@team-mileage/domain";
 import type { Suggestions } from "./use-suggestions";
 
 export const isAutomatic = ({ classification }: Drive) =>
@@ -66,13 +66,9 @@ export interface Day {
 /** The newest drives, about `count` of them in whole days, each day followed by its drives. */
 export function logLines(drives: readonly Drive[], count: number): (Day | Drive)[] {
   const earliest = drives[count]?.date ?? "";
-  const days = new Map<LocalDate, Day>();
-  for (const drive of drives) {
-    if (drive.date < earliest) continue;
-    const day = days.get(drive.date) ?? { date: drive.date, drives: [] };
-    days.set(drive.date, day);
-    day.drives.push(drive);
-  }
+  const shown = drives.filter(({ date }) => date >= earliest);
   // Drives in different zones can be out of order by date.
-  return [...days.values()].sort((a, b) => (a.date < b.date ? 1 : -1)).flatMap((day) => [day, ...day.drives]);
+  return [...groupBy(shown, ({ date }) => date)]
+    .sort(([a], [b]) => (a < b ? 1 : -1))
+    .flatMap(([date, ofDay]) => [{ date, drives: ofDay }, ...ofDay]);
 }

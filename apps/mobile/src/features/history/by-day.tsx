@@ -1,4 +1,4 @@
-import { localDate } from "@team-mileage/domain";
+import { groupBy, localDate } from "@team-mileage/domain";
 import type { ReactNode } from "react";
 import { useAccount } from "../../data";
 import { dateText, Section } from "../../ui";
@@ -15,12 +15,9 @@ interface ByDayProps<Item> {
 export function ByDay<Item>({ items, instantOf, aside, children }: ByDayProps<Item>) {
   const { timeZone } = useAccount().team;
   const dayOf = (item: Item) => localDate(Date.parse(instantOf(item)), timeZone);
-  return [...new Set(items.map(dayOf))].map((day) => {
-    const ofDay = items.filter((item) => dayOf(item) === day);
-    return (
-      <Section key={day} title={dateText(day, "full")} aside={aside?.(day, ofDay)}>
-        {ofDay.map(children)}
-      </Section>
-    );
-  });
+  return [...groupBy(items, dayOf)].map(([day, ofDay]) => (
+    <Section key={day} title={dateText(day, "full")} aside={aside?.(day, ofDay)}>
+      {ofDay.map(children)}
+    </Section>
+  ));
 }

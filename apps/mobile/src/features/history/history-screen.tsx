@@ -1,4 +1,5 @@
 import {
+  capitalized,
   changeText,
   HISTORY_TOPICS,
   type HistoryTopic,
@@ -29,7 +30,6 @@ import { ByDay } from "./by-day";
 
 type Filter = Partial<Record<"topic" | "by" | "from" | "to", string>>;
 
-const capitalized = (words: string) => words.charAt(0).toUpperCase() + words.slice(1);
 const TOPICS = HISTORY_TOPICS.map((value) => ({ value, label: capitalized(value) }));
 const PERIODS = REPORT_PERIOD_NAMES.filter((value) => value !== "all").map((value) => ({
   value,

@@ -1,3 +1,4 @@
+import { STATUS_NAMES, STATUSES } from "@team-mileage/domain";
 import type { Answers, LineNote, Question } from "@team-mileage/importers";
 import { Card, Field, type Option, RadioList, Section, SegmentedField, SelectField } from "../../ui";
 import type { OpenedFile } from "./importers";
@@ -26,11 +27,7 @@ const ASKED: Record<Question["about"], { label: string; options: Option[] }> = {
     ],
   },
 };
-const STATUSES = [
-  { value: "unclassified", label: "Unclassified" },
-  { value: "business", label: "Business" },
-  { value: "personal", label: "Personal" },
-] as const;
+const STATUS_OPTIONS = STATUSES.map((value) => ({ value, label: STATUS_NAMES[value] }));
 
 export const isAnswered = ({ table }: OpenedFile, answers: Answers, questions: Question[]) =>
   questions.every(({ about }) => answers[about]) && ((table?.members.length ?? 0) < 2 || !!answers.member);
@@ -96,7 +93,7 @@ export function FileQuestions({ file, questions, answers, tried, onChange }: Fil
         {file.format === "spreadsheet" && (
           <SegmentedField
             label="Drives not marked business or personal are"
-            options={STATUSES}
+            options={STATUS_OPTIONS}
             value={answers.status ?? "unclassified"}
             onChange={(status) => answer({ status })}
           />

@@ -1,4 +1,4 @@
-import { formatDecimal } from "@team-mileage/domain";
+import { formatDecimal, STATUS_NAMES } from "@team-mileage/domain";
 import type { Choices, Draft } from "@team-mileage/importers";
 import { useMemo } from "react";
 import { useAccount } from "../../data";
@@ -19,7 +19,6 @@ import { DraftRow } from "./draft-row";
 import { type ChoosingProps, Matches } from "./matches";
 import { RowAccount } from "./row-account";
 
-const STATUS_NAMES = { business: "Business", personal: "Personal", unclassified: "Unclassified" } as const;
 const SHARING: { value: Choices["business"]; label: string; detail: string }[] = [
   {
     value: "reimbursed",

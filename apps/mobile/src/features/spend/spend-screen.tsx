@@ -1,4 +1,4 @@
-import { cents, formatMoney } from "@team-mileage/domain";
+import { cents, formatMoney, STATUS_NAMES } from "@team-mileage/domain";
 import { useDeferredValue, useMemo } from "react";
 import { View } from "react-native";
 import { useAccount, useDrives, useSnapshot, useVehicles } from "../../data";
@@ -25,8 +25,10 @@ import {
 } from "../../ui";
 import { StillArriving } from "../tax-year/still-arriving";
 import { yearOptions } from "../tax-year/years";
-import { SpendTable, STATUS_LOOKS } from "./spend-table";
+import { SpendTable } from "./spend-table";
 import { spending } from "./spending";
+
+const STATUS_COLORS = { business: "business", personal: "personal", unclassified: "outline" } as const;
 
 export default function SpendScreen({ params }: ScreenProps<"Spend">) {
   const { currency } = useAccount().team;
@@ -109,10 +111,10 @@ function Spending({ spent, currency }: { spent: ReturnType<typeof spending>; cur
                 style={{
                   width: space.md,
                   height: space.md,
-                  backgroundColor: colors[STATUS_LOOKS[status].color],
+                  backgroundColor: colors[STATUS_COLORS[status]],
                 }}
               />
-              <Text>{`${STATUS_LOOKS[status].name} ${moneyText(all[status], currency)}`}</Text>
+              <Text>{`${STATUS_NAMES[status]} ${moneyText(all[status], currency)}`}</Text>
             </Stack>
           ))}
         </Stack>
@@ -124,7 +126,7 @@ function Spending({ spent, currency }: { spent: ReturnType<typeof spending>; cur
             value: month.total,
             parts: [...statuses]
               .reverse()
-              .map((status) => ({ value: month[status], color: STATUS_LOOKS[status].color })),
+              .map((status) => ({ value: month[status], color: STATUS_COLORS[status] })),
           }))}
           format={(amount) =>
             moneyText(formatMoney(cents(Math.round(amount)), currency).replace(/\.0+$/, ""), currency)

@@ -1,12 +1,6 @@
-import type { Status } from "@team-mileage/domain";
-import { type Color, moneyText, Row, Stack, Table, Text, useWide } from "../../ui";
+import { STATUS_NAMES, type Status } from "@team-mileage/domain";
+import { moneyText, Row, Stack, Table, Text, useWide } from "../../ui";
 import type { Spent } from "./spending";
-
-export const STATUS_LOOKS: Record<Status, { name: string; color: Color }> = {
-  business: { name: "Business", color: "business" },
-  personal: { name: "Personal", color: "personal" },
-  unclassified: { name: "Unclassified", color: "outline" },
-};
 
 type Line = Spent & { id: string; name: string };
 
@@ -25,7 +19,7 @@ export function SpendTable({ by, lines, all, statuses, currency }: SpendTablePro
     { title: "Parking", part: "parking" },
     { title: "Tolls", part: "tolls" },
   ] as const;
-  const classes = statuses.map((part) => ({ title: STATUS_LOOKS[part].name, part }));
+  const classes = statuses.map((part) => ({ title: STATUS_NAMES[part], part }));
 
   if (wide) {
     const parts = [...kinds, ...classes, { title: "Total", part: "total" } as const];

@@ -2,6 +2,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 import {
   type BulkOutcome,
+  inBatches,
   reasonInput,
   STATEMENTS_PER_ACTION,
   type StatementSummary,
@@ -30,8 +31,7 @@ function useDecide({ action, statements }: Decision) {
   return async (extra?: { reason: string }) => {
     const outcomes: BulkOutcome[] = [];
     try {
-      for (let start = 0; start < statements.length; start += STATEMENTS_PER_ACTION) {
-        const batch = statements.slice(start, start + STATEMENTS_PER_ACTION);
+      for (const batch of inBatches(statements, STATEMENTS_PER_ACTION)) {
         const body = { statements: batch.map(({ id, version }) => ({ id, version })), ...extra };
         outcomes.push(await api.request<BulkOutcome>("POST", `/statements/${action}`, { body }));
       }

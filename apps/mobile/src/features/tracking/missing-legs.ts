@@ -4,6 +4,7 @@ import { type DriveEnd, type MissedDrive, THRESHOLDS } from "@team-mileage/detec
 import {
   estimateRoadMetres,
   HOUR_MS,
+  isNotDriving,
   metresBetween,
   type Place,
   type Point,
@@ -33,9 +34,7 @@ const isAt = (place: Place, point: Point) =>
 const placeOf = ({ lat, lng, overnight }: DriveEnd) => ({ ...placeAt("", { lat, lng }), private: overnight });
 
 const wasDriven = ({ origin, classification }: Drive) =>
-  origin.source === "auto" &&
-  !origin.doubt &&
-  !(classification.status === "personal" && classification.kind === "notDriving");
+  origin.source === "auto" && !origin.doubt && !isNotDriving(classification);
 
 /** Where one recorded drive ended and the same vehicle's next began somewhere else. */
 function gapsBetween(drives: readonly Drive[]): MissedDrive[] {

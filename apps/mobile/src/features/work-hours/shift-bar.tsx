@@ -1,11 +1,9 @@
-import type { WorkDay } from "@team-mileage/domain";
+import { isOvernight, type WorkDay } from "@team-mileage/domain";
 import { View } from "react-native";
 import { radius, themedStyles } from "../../ui";
 
 const DAY_MINUTES = 24 * 60;
 const shareOfDay = (time: string) => (Number(time.slice(0, 2)) * 60 + Number(time.slice(3))) / DAY_MINUTES;
-
-export const isOvernight = ({ start, end }: Pick<WorkDay, "start" | "end">) => end <= start;
 
 /** A day from midnight to midnight, with its shift and what is left of the night before's. */
 export function ShiftBar({ day, dayBefore }: { day: WorkDay; dayBefore?: WorkDay }) {

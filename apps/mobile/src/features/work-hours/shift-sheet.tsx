@@ -1,8 +1,7 @@
-import { clockTimeInput, type WorkDay } from "@team-mileage/domain";
+import { clockTimeInput, isOvernight, type WorkDay } from "@team-mileage/domain";
 import { useWatch } from "react-hook-form";
 import { object } from "yup";
 import { FieldPair, FormMoment, FormSubmit, FormSwitch, Sheet, useForm } from "../../ui";
-import { isOvernight } from "./shift-bar";
 
 const schema = object({
   start: clockTimeInput("Start").required("Choose the start."),

@@ -1,4 +1,4 @@
-import { addDays, NO_WORK_HOURS, type WorkDay, weekdayOf, weekOf } from "@team-mileage/domain";
+import { addDays, isOvernight, type WorkDay, weekdayOf, weekOf, wholeWeek } from "@team-mileage/domain";
 import { useState } from "react";
 import { useLogbook, usePreferences } from "../../data";
 import {
@@ -17,7 +17,7 @@ import {
   today,
 } from "../../ui";
 import { SyncKey } from "../settings/sync-key";
-import { isOvernight, ShiftBar } from "./shift-bar";
+import { ShiftBar } from "./shift-bar";
 import { ShiftSheet } from "./shift-sheet";
 
 const hoursText = (day: WorkDay) =>
@@ -27,10 +27,7 @@ export default function WorkHoursScreen() {
   const logbook = useLogbook();
   const preferences = usePreferences();
   const [editing, setEditing] = useState<{ day: WorkDay; name: string }>();
-  // Hours set over the API may leave days out.
-  const week = NO_WORK_HOURS.map(
-    (off) => preferences.workHours.find((it) => it.weekday === off.weekday) ?? off,
-  );
+  const week = wholeWeek(preferences.workHours);
   const workDays = week.filter(({ enabled }) => enabled);
   const monday = weekOf(today()).from;
 
@@ -66,7 +63,7 @@ export default function WorkHoursScreen() {
     );
   }
 
-  const wholeWeek =
+  const switchAll =
     workDays.length === 0 ? (
       <Button
         kind="primary"
@@ -83,7 +80,7 @@ export default function WorkHoursScreen() {
     );
 
   return (
-    <Screen title="Work hours" footer={wholeWeek}>
+    <Screen title="Work hours" footer={switchAll}>
       {preferences.problem && <Banner tone="danger" title="Not sent" message={preferences.problem.message} />}
       <Text color="textMuted">
         {workDays.length > 0
