@@ -6,17 +6,39 @@ import { THRESHOLDS } from "./thresholds.ts";
 /** So few rows in a row with a far-off time are wrong; more are a real gap or a changed clock. */
 const MOST_STRAYS = 10;
 
+/** A file that seems to hold more clock changes than this is sorted by something other than time. */
+const MOST_CLOCK_CHANGES = 3;
+
 const isCloseInTime = (a: Fix, b: Fix) => Math.abs(a.ts - b.ts) <= THRESHOLDS.longestHoleMs;
+
+const stepsBack = (before: Fix, fix: Fix) => before.ts - fix.ts > THRESHOLDS.clockSlackMs;
+
+const byTime = (fixes: readonly Fix[]) => [...fixes].sort((a, b) => a.ts - b.ts);
+
+const pathMetres = (fixes: Fix[]) =>
+  fixes.reduce((sum, fix, i) => sum + metresBetween(fixes[i - 1] ?? fix, fix), 0);
 
 /**
  * A file's fixes in the order in which they were taken, since a file has no clock to judge them by.
- * Repeats and stray timestamps are dropped. Where time steps back but the place carries on,
- * the clock was set back, and the rows after stay after.
+ * Repeats are dropped. Where the clock was set back, the rows after stay after.
  */
 export function inOrderTaken(rows: readonly Fix[]): Fix[] {
   const fixes = [
     ...new Map(rows.filter(isWellFormed).map((fix) => [`${fix.ts} ${fix.lat} ${fix.lng}`, fix])).values(),
   ];
+  // In no order, every other row steps back, and good ones would pass for strays.
+  if (fixes.filter((fix, i) => stepsBack(fixes[i - 1] ?? fix, fix)).length > fixes.length / 3)
+    return byTime(fixes);
+  const runs = runsOfOneClock(fixes);
+  const asFiled = runs.flatMap(byTime);
+  if (runs.length === 1) return asFiled;
+  // Rows that are newest first step back too. Only a changed clock makes time's order leap.
+  const leaps = pathMetres(byTime(asFiled)) > pathMetres(asFiled) + THRESHOLDS.leapM;
+  return leaps && runs.length - 1 <= MOST_CLOCK_CHANGES ? asFiled : byTime(fixes);
+}
+
+/** Cuts the rows wherever time steps back but the place carries on, and drops stray timestamps. */
+function runsOfOneClock(fixes: Fix[]): Fix[][] {
   const runs: Fix[][] = [[]];
   let before: Fix | undefined;
   for (const [i, fix] of fixes.entries()) {
@@ -29,11 +51,10 @@ export function inOrderTaken(rows: readonly Fix[]): Fix[] {
       )
         continue;
     }
-    const setBack =
-      known && known.ts - fix.ts > THRESHOLDS.clockSlackMs && metresBetween(known, fix) < THRESHOLDS.leapM;
+    const setBack = known && stepsBack(known, fix) && metresBetween(known, fix) < THRESHOLDS.leapM;
     if (setBack) runs.push([]);
     runs.at(-1)?.push(fix);
     before = fix;
   }
-  return runs.flatMap((run) => run.sort((a, b) => a.ts - b.ts));
+  return runs;
 }

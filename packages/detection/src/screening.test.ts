@@ -22,6 +22,20 @@ test("a file whose rows run backwards gives the same drive", () => {
   expect(detectDrives(fixes.toReversed())).toEqual(inOrder);
 });
 
+test("a day's file gives the same drives newest first, in no order, or sorted by place", () => {
+  const day = trace().park(2).drive(6_000).park(1).silence(60).park(1).drive(4_000).park(6).fixes;
+  const drives = detectDrives(day);
+  const shuffled = day.toSorted((a, b) => Math.sin(a.ts) - Math.sin(b.ts));
+  expect(drives).toHaveLength(2);
+  for (const rows of [day.toReversed(), shuffled, day.toSorted((a, b) => a.lat - b.lat)])
+    expect(detectDrives(rows)).toEqual(drives);
+});
+
+test.each([3, 60])("a file whose clock is set back %i minutes mid-drive holds one drive", (minutes) => {
+  const rows = fixes.map((fix, i) => (i < 60 ? fix : { ...fix, ts: fix.ts - minutes * MINUTE }));
+  expect(detectDrives(rows).map(({ metres }) => metres)).toEqual([expect.closeTo(7_000, -2.3)]);
+});
+
 test("batches that are late, overlapping and repeated give the same drive", async () => {
   const delays = fc.array(fc.integer({ min: 0, max: 2 * MINUTE }), { minLength: 7, maxLength: 20 });
   const property = fc.property(delays, fc.integer({ min: 1, max: 12 }), (delay, size) => {
