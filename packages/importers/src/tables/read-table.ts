@@ -28,6 +28,13 @@ function whyNoDrive({ cells }: Row, table: Table, columns: Columns): string | nu
     : `No date or distance: ${quoted(filled.join(" "))}`;
 }
 
+/** Whether a row that is no drive heads another table, as where two files were joined. Null if it is no header. */
+function headsOtherColumns({ cells }: Row, { headings }: Table, columns: Columns): boolean | null {
+  const heading = (column = 0) => keyword(headings[column]?.name ?? "");
+  if (headerScore(cells) < 2 || !cells.map(keyword).includes(heading(columns.date))) return null;
+  return Object.values(columns).some((column) => keyword(cellIn(cells, column)) !== heading(column));
+}
+
 function* readRows(table: Table, answers: Answers): Work<Reading> {
   const columns = answers.columns ?? table.columns;
   const lacking = lackingColumn(columns);
@@ -38,10 +45,17 @@ function* readRows(table: Table, answers: Answers): Work<Reading> {
 
   const reading: Reading = { ...emptyReading(), skipped: [...table.outside] };
   const driveRows: Row[] = [];
+  let otherHeader: Row | null = null;
   const sort = each(table.rows, (row) => {
     const reason = whyNoDrive(row, table, columns);
-    if (reason) reading.skipped.push(noteAt(row, reason));
-    else driveRows.push(row);
+    if (reason) {
+      reading.skipped.push(noteAt(row, reason));
+      const other = headsOtherColumns(row, table, columns);
+      if (other !== null) otherHeader = other ? row : null;
+    } else if (otherHeader && otherHeader.sheet === row.sheet) {
+      const message = `It stands under other columns, from line ${otherHeader.line}. Save that table as a file of its own.`;
+      reading.problems.push(noteAt(row, message));
+    } else driveRows.push(row);
   });
   yield* stretch(sort, 0, 0.05);
   checkDriveCount(driveRows.length);

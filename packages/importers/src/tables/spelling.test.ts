@@ -31,6 +31,15 @@ test.each<[string, string | Uint8Array]>([
   expect([rows, faults]).toEqual([ROWS, []]);
 });
 
+test.each([
+  ["another unit", MILEIQ.replace("MILES", "KILOMETERS")],
+  ["its ends the other way round", MILEIQ.replace("START*,STOP*", "STOP*,START*")],
+])("a joined table with %s is not read under the first one's header", async (_, header) => {
+  const other = `${header}\n3/5/2026 09:00,,Personal,Mill,Depot,8,\n`;
+  const { rows, faults } = await preview(TABLE.replace("Meeting\n", `Meeting\n${other}${MILEIQ}\n`));
+  expect([rows, faults]).toEqual([ROWS, [expect.stringMatching(/^4: .*other columns, from line 3/)]]);
+});
+
 test("an accent far down a long file is still read right", async () => {
   const long = `${TABLE.replace(/[éüñ]/g, "e")}${"3/24/2026 17:45,,Personal,Depot,Mill,3,\n".repeat(3_000)}3/25/2026 9:00,,Personal,Zoë,Mill,3,`;
   expect((await preview(long)).drafts.at(-1)!.start.address).toBe("Zoë");

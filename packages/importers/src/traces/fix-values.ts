@@ -21,6 +21,9 @@ function degrees(name: string, text: string | undefined, max: number): number {
 
 function instant(text: string): number {
   if (text === "") invalid("The time is missing.");
+  // A spreadsheet saves 1773158405000 as 1.77316E+12, which gives hours of fixes one time.
+  if (/^\d[.,]?\d{0,8}e\+?12$/i.test(text))
+    invalid(`The time ${quoted(text)} was rounded by a spreadsheet. Use the file as it was recorded.`);
   // GPX times are UTC even where they do not say so.
   const ms = Number(text) || (parseInstant(text) ?? parseInstant(`${text}Z`));
   if (ms === null || ms < EARLIEST_FIX || ms > LATEST_FIX) {

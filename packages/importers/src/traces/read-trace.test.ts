@@ -34,6 +34,7 @@ test.each([
   [`${HEADER}\n1773158400000,north,-105,,,`, 'Line 3: The latitude "north" is not a number'],
   [`${HEADER}1773158400000,95,-105,,,`, "Line 2: The latitude 95 is not between"],
   [`${HEADER}1773158400,39,-105,,,`, 'Line 2: The time "1773158400" is not'],
+  [`${HEADER}1.77316E+12,39,-105,,,`, 'Line 2: The time "1.77316E+12" was rounded by a spreadsheet'],
   [`${HEADER}1773158400000,39,-1`, "Line 2: It has 3 cells under 6"],
   [gpx('<trkpt lat="1" lon="3"/>'), "Line 3: 1 point has no time"],
   [gpx('<trkpt lat="1"><time>2026-03-10T16:00:00Z</time></trkpt>'), "Line 3: The longitude is missing"],
