@@ -1,6 +1,6 @@
 // Each name is listed, since with `export *` the web app would run every one of these modules at launch.
 export { BIN_DAYS, daysLeftInBin } from "./drives/bin.ts";
-export { checkDrive, DISTANCE_RULE } from "./drives/check-drive.ts";
+export { checkDrive } from "./drives/check-drive.ts";
 export {
   applyWorkHours,
   BASES,
@@ -17,7 +17,6 @@ export {
   isShared,
   measuredMetres,
   type Origin,
-  PERSONAL_KINDS,
   type PersonalKind,
   type Route,
   SOURCES,
@@ -32,18 +31,10 @@ export { mergeDrives, SHARED_OUT } from "./drives/merge-drives.ts";
 export { findOverlaps } from "./drives/overlaps.ts";
 export { splitDrive } from "./drives/split-drive.ts";
 export { habitsOf } from "./drives/suggestions.ts";
-export {
-  driveValue,
-  type FrozenRate,
-  freezeRate,
-  NOT_VALUED,
-  type Valuation,
-  valueDrive,
-} from "./drives/valuation.ts";
+export { driveValue, type FrozenRate, freezeRate, NOT_VALUED, valueDrive } from "./drives/valuation.ts";
 export {
   addressInput,
   clockTimeInput,
-  currencyInput,
   dateInput,
   distanceInput,
   emailInput,
@@ -67,7 +58,6 @@ export { LIMITS } from "./limits.ts";
 export { countBefore, groupBy, inBatches } from "./lists.ts";
 export {
   MAIL_NOT_SET_UP,
-  RELAY_SECURITIES,
   type RelaySettings,
   type RelayTest,
   type TeamRelayInput,
@@ -91,7 +81,7 @@ export {
   reportDueAt,
   type UpcomingReport,
 } from "./mail/schedule.ts";
-export { divideRounding, formatDecimal, parseDecimal } from "./money/decimal.ts";
+export { formatDecimal, parseDecimal } from "./money/decimal.ts";
 export {
   formatDistance,
   parseDistance,
@@ -107,7 +97,6 @@ export {
   cents,
   formatMoney,
   formatRate,
-  isSupportedCurrency,
   mileageCents,
   parseMoney,
   parseRate,
@@ -122,8 +111,6 @@ export {
   type Program,
   type Purpose,
   type PurposePeriod,
-  publishedRateOn,
-  type RateInForce,
   type RatePeriod,
   rateOn,
   scheduleRate,
@@ -163,9 +150,9 @@ export {
   type OwnedRecord,
   type RecordOf,
   type Stamp,
-  type Stamps,
   withoutUndefined,
 } from "./records/record.ts";
+export { workHoursSchema } from "./records/schemas.ts";
 export {
   defaultVehicle,
   type OdometerReading,
@@ -198,7 +185,6 @@ export {
   type ReportTotals,
   reportFilterSchema,
   type SharedDrive,
-  type Unsettled,
 } from "./reports/report.ts";
 export { chartPeriods, type ReportSeries } from "./reports/series.ts";
 export {
@@ -212,7 +198,6 @@ export {
 } from "./statements/balance.ts";
 export {
   FLAG_LABELS,
-  FLAG_THRESHOLDS,
   overlapping,
   type ReviewedDrive,
   type ReviewFlag,
@@ -251,7 +236,6 @@ export {
 } from "./statements/statement.ts";
 export {
   changeText,
-  HISTORY_FIELD_LABELS,
   HISTORY_TOPICS,
   type HistoryTopic,
   historyFilterSchema,
@@ -270,9 +254,7 @@ export {
   type Account,
   type Change,
   type ChangeAnswer,
-  type CreateOp,
   type EditOp,
-  INTENTS,
   type Intent,
   type Op,
   type ResendOp,
@@ -285,33 +267,22 @@ export {
   wholeRecords,
 } from "./sync/protocol.ts";
 export { withRecordingsInThePast } from "./sync/recording-time.ts";
-export { changeSchema, parseChange, syncRequestSchema, workHoursSchema } from "./sync/schemas.ts";
-export type { Claim, DeductionSums, TaxYear, UseDeduction, VehicleYear } from "./tax-year/figures.ts";
+export { parseChange, syncRequestSchema } from "./sync/schemas.ts";
+export type { DeductionSums, TaxYear, VehicleYear } from "./tax-year/figures.ts";
+export { type OdometerCover, readingInput, taxYearSpan, withReading } from "./tax-year/odometer.ts";
 export {
-  type OdometerCover,
-  readingInput,
-  taxYearSpan,
-  unloggedDistance,
-  withReading,
-} from "./tax-year/odometer.ts";
-export {
-  businessTable,
   DEDUCTIBLE_USES,
-  type DeductibleUse,
   type Deduction,
   deduct,
-  isDeductible,
   isItemised,
   LACKS,
   type Lack,
-  lacksOf,
   TAX_CURRENCY,
   type TaxDrive,
-  type TaxUse,
-  taxUse,
+  type TaxLine,
   wasDriven,
 } from "./tax-year/tax-line.ts";
-export { employerOf, type TaxLine, type TaxYearInput, workOutTaxYear } from "./tax-year/tax-year.ts";
+export { employerOf, workOutTaxYear } from "./tax-year/tax-year.ts";
 export {
   LACK_NAMES,
   NOT_TAX_ADVICE,
@@ -384,11 +355,5 @@ export {
   yearRange,
 } from "./time/calendar.ts";
 export { knownZone } from "./time/known-zone.ts";
-export {
-  isOutsideWorkHours,
-  isOvernight,
-  NO_WORK_HOURS,
-  type WorkDay,
-  wholeWeek,
-} from "./time/work-hours.ts";
+export { isOvernight, NO_WORK_HOURS, type WorkDay, wholeWeek } from "./time/work-hours.ts";
 export { instantAt, isTimeZone, localDate, localTime, timeZoneNames } from "./time/zones.ts";

@@ -2,5 +2,5 @@ export { GAZETTEER_CREDIT, nearby, townAround } from "./gazetteer/gazetteer.ts";
 export type { Town } from "./gazetteer/towns.ts";
 export { createPlaceService, type PlaceService } from "./place-service.ts";
 export type { FoundRoute } from "./route.ts";
-export type { PlaceMatch, SearchOptions } from "./search.ts";
+export type { PlaceMatch } from "./search.ts";
 export type { Geocoder, PlaceSources, RoadRoute } from "./sources.ts";

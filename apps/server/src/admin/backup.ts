@@ -4,7 +4,7 @@ import { dirname, join } from "node:path";
 import { isoInstant } from "@team-mileage/domain";
 import { sql } from "kysely";
 import { type Config, SetupError } from "../config.ts";
-import { isPostgres } from "../database/insert-rows.ts";
+import { isPostgres } from "../database/is-postgres.ts";
 import { migrate } from "../database/migrate.ts";
 import { openSqliteFile } from "../database/sqlite.ts";
 import type { Database } from "../database/tables.ts";

@@ -1,7 +1,8 @@
 import { setImmediate } from "node:timers/promises";
 import { sql } from "kysely";
 import { SetupError } from "../config.ts";
-import { insertRows, isPostgres } from "../database/insert-rows.ts";
+import { insertRows } from "../database/insert-rows.ts";
+import { isPostgres } from "../database/is-postgres.ts";
 import type { Database, Tables } from "../database/tables.ts";
 
 type Table = keyof Tables;

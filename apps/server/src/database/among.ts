@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { isPostgres } from "./insert-rows.ts";
+import { isPostgres } from "./is-postgres.ts";
 import type { Database } from "./tables.ts";
 
 /** A list as one parameter, so that it has no size limit and its statement stays prepared. */

@@ -1,9 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { inBatches } from "@team-mileage/domain";
-import { CompiledQuery, PostgresAdapter, sql } from "kysely";
+import { CompiledQuery, sql } from "kysely";
+import { isPostgres } from "./is-postgres.ts";
 import type { Database, Tables } from "./tables.ts";
-
-export const isPostgres = (db: Database) => db.getExecutor().adapter instanceof PostgresAdapter;
 
 /** SQLite binds at most 32,766 values in a statement; the widest table has about 35 columns. */
 export const ROWS_PER_STATEMENT = 500;

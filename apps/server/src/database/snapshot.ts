@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 import pLimit from "p-limit";
-import { isPostgres } from "./insert-rows.ts";
+import { isPostgres } from "./is-postgres.ts";
 import { openSqliteFile } from "./sqlite.ts";
 import type { Database } from "./tables.ts";
 

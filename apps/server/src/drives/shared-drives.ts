@@ -108,3 +108,6 @@ export async function listSharedDrives(
   const rows = page.size === 0 ? [] : await selectShared(pageOf(db, drives, page)).execute();
   return toDrivePage(rows, page.size, (row) => toSharedDrive(row, units));
 }
+
+/** A drive's id is unique only among its driver's. */
+export const driveKey = ({ userId, id }: { userId: string; id: string }) => `${userId} ${id}`;

@@ -3,7 +3,7 @@ import type { Database } from "../database/tables.ts";
 import { notAllowed } from "../http/problems.ts";
 
 /** Who is looking. Mail that goes to a team's recipients looks as an admin with no user. */
-export interface Viewer {
+interface Viewer {
   id: string | null;
   teamId: string;
   role: Role;
@@ -42,3 +42,10 @@ export function visibleDrives(
   if (purpose) query = query.where("drives.purposeId", "=", purpose);
   return query;
 }
+
+/** The business drives that a team's admins may see, for work that no one of them asked for. */
+export const teamDrives = (
+  db: Database,
+  teamId: string,
+  filter: Omit<ReportFilter, "status" | "team"> = {},
+) => visibleDrives(db, { id: null, teamId, role: "admin" }, filter);

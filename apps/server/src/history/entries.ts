@@ -1,12 +1,8 @@
-// A team's history has two sources: its own entries, and those of the drives that its admins may see now.
-import { setImmediate } from "node:timers/promises";
 import {
   type HistoryTopic,
-  HOUR_MS,
   type historyFilterSchema,
   instantAt,
   isoInstant,
-  type Page,
   type TeamHistoryEntry,
 } from "@team-mileage/domain";
 import { type SqlBool, sql } from "kysely";
@@ -18,7 +14,6 @@ import { joinHistory, readHistories } from "../drives/history.ts";
 import { pickedDrives } from "../drives/picked-drives.ts";
 import { selectShared } from "../drives/shared-drives.ts";
 import { visibleDrives } from "../drives/visibility.ts";
-import { readCursor, toPage } from "../http/paging.ts";
 import type { TeamHistoryRow } from "../teams/team-history.ts";
 
 const TOPICS: Record<TeamHistoryRow["subject"], HistoryTopic> = {
@@ -61,7 +56,7 @@ export function historyScope(
 }
 
 /** Where an entry is stored. `source` is empty for one of the team's own. */
-interface Place {
+export interface EntryKey {
   source: string;
   driveId: string;
   sequence: number;
@@ -69,7 +64,7 @@ interface Place {
 }
 
 /** Where the entries are that match: the team's own, or those of `drives`. */
-export function selectPlaces({ db, team, by, since, until, drives, teamRows }: HistoryScope) {
+export function selectKeys({ db, team, by, since, until, drives, teamRows }: HistoryScope) {
   function matches(at = sql`entry.at`) {
     const inTime = sql<SqlBool>`${at} >= ${since} and ${at} < ${until}`;
     return by ? sql<SqlBool>`${inTime} and entry."actorId" = ${by}` : inTime;
@@ -99,30 +94,30 @@ export function selectPlaces({ db, team, by, since, until, drives, teamRows }: H
   };
 }
 
-/** The entries at some places, in the same order. A drive that has just turned private is left out. */
-export async function readEntries({ db, team, drives, teamRows }: HistoryScope, places: Place[]) {
+/** The entries with some keys, in the same order. A drive that has just turned private is left out. */
+export async function readEntries({ db, team, drives, teamRows }: HistoryScope, keys: EntryKey[]) {
   const entries = new Map<string, TeamHistoryEntry>();
   const own = await teamRows
     .innerJoin("users", "users.id", "actorId")
     .select(["position", "at", "displayName as by", "subject", "action", "details"])
-    .where("position", "in", [0, ...places.flatMap(({ source, sequence }) => (source ? [] : sequence))])
+    .where("position", "in", [0, ...keys.flatMap(({ source, sequence }) => (source ? [] : sequence))])
     .execute();
   for (const { position, at, subject, ...entry } of own) {
     const rest = { at: isoInstant(at), topic: TOPICS[subject], driveId: null, changes: [] };
     entries.set(` ${position}`, { ...entry, ...rest });
   }
 
-  const keys = db
+  const driveKeys = db
     .selectFrom("drives")
     .select(["id as pickedId", "userId as pickedUserId"])
     .where(
       isAmong(
         db,
         "id",
-        places.map(({ driveId }) => driveId),
+        keys.map(({ driveId }) => driveId),
       ),
     );
-  const named = pickedDrives(db, drives, keys);
+  const named = pickedDrives(db, drives, driveKeys);
   const current = new Map(
     (await selectShared(named).execute()).map((drive) => [drive.userId + drive.id, drive]),
   );
@@ -133,56 +128,5 @@ export async function readEntries({ db, team, drives, teamRows }: HistoryScope, 
     const details = `${drive.member}, ${drive.date}: ${drive.startLabel} to ${drive.endLabel}`;
     entries.set(`${source} ${row.version}`, { ...entry, topic: "drives", details, driveId: drive.id });
   }
-  return places.flatMap(({ source, sequence }) => entries.get(`${source} ${sequence}`) ?? []);
-}
-
-/** No index holds a team's entries in order, so a page is filled from ever longer stretches of time, latest first. */
-function* stretchesBack(earliest: number, latest: number, now: number) {
-  for (let [until, spanMs] = [latest, HOUR_MS]; until > earliest; spanMs *= 2) {
-    const since = Math.max(earliest, Math.min(until, now) - spanMs);
-    yield { since, until };
-    until = since;
-  }
-}
-
-/**
- * Newest first. A drive's sequence counts its driver's private writes too, so it stays out of the cursor,
- * which counts instead how many entries of the last moment and source were already given.
- */
-export async function listHistory(
-  scope: HistoryScope,
-  now: number,
-  size: number,
-  cursor?: string,
-): Promise<Page<TeamHistoryEntry>> {
-  const [at, source = "", given = 0] = cursor ? readCursor(cursor, /^(\d{1,15}) ([\w-]*) (\d{1,9})$/) : [];
-  const latest = at === undefined ? scope.until : Math.min(scope.until, Number(at) + 1);
-  const places: Place[] = [];
-  for (const stretch of stretchesBack(scope.since, latest, now)) {
-    const { ofTeam, ofDrives } = selectPlaces({ ...scope, ...stretch });
-    const found = await scope.db
-      .selectFrom(ofTeam.unionAll(ofDrives).as("places"))
-      .selectAll()
-      .$if(at !== undefined && stretch.until === latest, (query) =>
-        query.where(sql<SqlBool>`(at, source) <= (${Number(at)}, ${source})`).offset(Number(given)),
-      )
-      .orderBy("at", "desc")
-      .orderBy("source", "desc")
-      .orderBy("sequence", "desc")
-      .limit(size + 1 - places.length)
-      .execute();
-    places.push(...found);
-    if (places.length > size) break;
-    await setImmediate();
-  }
-
-  function keyOf(last: Place) {
-    const alike = places
-      .slice(0, size)
-      .filter((place) => place.at === last.at && place.source === last.source);
-    const earlier = last.at === Number(at) && last.source === source ? Number(given) : 0;
-    return [last.at, last.source, alike.length + earlier];
-  }
-  const page = toPage(places, size, keyOf, (place) => place);
-  return { items: await readEntries(scope, page.items), next: page.next };
+  return keys.flatMap(({ source, sequence }) => entries.get(`${source} ${sequence}`) ?? []);
 }

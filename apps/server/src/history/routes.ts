@@ -5,8 +5,9 @@ import { CSV_TYPE } from "../csv/csv.ts";
 import { ADMIN, type Api } from "../http/api.ts";
 import { pageSize, pagingQuery } from "../http/paging.ts";
 import { asAttachment, fileName } from "../reports/attachment.ts";
-import { historyScope, listHistory } from "./entries.ts";
+import { historyScope } from "./entries.ts";
 import { historyCsv } from "./history-csv.ts";
+import { listHistory } from "./list-history.ts";
 
 export function historyRoutes(app: Api, { db, now }: Context) {
   app.get(

@@ -1,6 +1,7 @@
 import { PAYROLL_PRESETS, type PayrollLayout, type PayrollPerson } from "@team-mileage/domain";
 import type { Database } from "../database/tables.ts";
 import { notFound } from "../http/problems.ts";
+import { alphabetically } from "../reports/totals.ts";
 
 type PayrollNames = Pick<PayrollPerson, "payrollId" | "firstName" | "lastName">;
 
@@ -28,8 +29,6 @@ export async function saveLayout(db: Database, teamId: string, given: PayrollLay
     .onConflict((conflict) => conflict.column("teamId").doUpdateSet({ layout }))
     .execute();
 }
-
-const byName = new Intl.Collator("en").compare;
 
 /**
  * Members, and former ones with a statement, by last name.
@@ -64,7 +63,10 @@ export async function listPeople(db: Database, teamId: string): Promise<PayrollP
     };
   });
   return people.sort(
-    (a, b) => byName(a.lastName, b.lastName) || byName(a.firstName, b.firstName) || byName(a.id, b.id),
+    (a, b) =>
+      alphabetically(a.lastName, b.lastName) ||
+      alphabetically(a.firstName, b.firstName) ||
+      alphabetically(a.id, b.id),
   );
 }
 

@@ -8,12 +8,13 @@ import {
 } from "@team-mileage/domain";
 import type { Actor } from "../accounts/actor.ts";
 import type { Context } from "../context.ts";
+import { teamDrives } from "../drives/visibility.ts";
 import { idParams } from "../http/api.ts";
 import { changeTeam, type TeamChange } from "../teams/change-team.ts";
 import { lockMembers } from "../teams/lock-team.ts";
 import { applyRepricing } from "./apply-repricing.ts";
 import { loadRateBook } from "./rate-books.ts";
-import { findRepriced, teamDrives } from "./repricing.ts";
+import { findRepriced } from "./repricing.ts";
 
 const MOST_PERIODS = 200;
 
@@ -54,7 +55,7 @@ export async function changeRates(
     await lockMembers(trx, team.id);
     return loadRateBook(trx, actorId);
   });
-  const waiting = teamDrives(context.db, book.teamId, {}).where("valueCents", "is", null);
+  const waiting = teamDrives(context.db, book.teamId).where("valueCents", "is", null);
   await applyRepricing(context, actor, await findRepriced(context.db, waiting, book));
   return book;
 }

@@ -18,7 +18,7 @@ export function toProgram({
   return { id, name, rateSource, rates: JSON.parse(rates) };
 }
 
-export function toPurpose({
+function toPurpose({
   id,
   programId,
   name,

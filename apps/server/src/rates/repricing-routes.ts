@@ -5,12 +5,12 @@ import type { Context } from "../context.ts";
 import { ADMIN, type Api } from "../http/api.ts";
 import { applyRepricing } from "./apply-repricing.ts";
 import { loadRateBook } from "./rate-books.ts";
-import { findRepriced, previewOf, teamDrives } from "./repricing.ts";
+import { findRepriced, previewOf, repriceable } from "./repricing.ts";
 
 export function repricingRoutes(app: Api, context: Context) {
   async function plan({ user, team }: Actor, filter: RepricingFilter) {
     const book = await loadRateBook(context.db, user.id);
-    return { book, drives: await findRepriced(context.db, teamDrives(context.db, team.id, filter), book) };
+    return { book, drives: await findRepriced(context.db, repriceable(context.db, team.id, filter), book) };
   }
 
   app.get(

@@ -15,16 +15,16 @@ import {
   sumCents,
 } from "@team-mileage/domain";
 import type { Database } from "../database/tables.ts";
-import { type VisibleDrives, visibleDrives } from "../drives/visibility.ts";
+import { teamDrives, type VisibleDrives } from "../drives/visibility.ts";
 import { drivePages } from "../reports/pages.ts";
 
 /** The drives that repricing may touch are those that an admin may see. */
-export function teamDrives(
+export function repriceable(
   db: Database,
   teamId: string,
   { only, ...filter }: RepricingFilter,
 ): VisibleDrives {
-  const drives = visibleDrives(db, { id: null, teamId, role: "admin" }, filter);
+  const drives = teamDrives(db, teamId, filter);
   return only === "provisional" ? drives.where("provisional", "=", 1) : drives;
 }
 

@@ -1,12 +1,13 @@
 import { cents, formatDecimal, formatDistance, formatMoney, toHundredths } from "@team-mileage/domain";
 import { isAmong } from "../database/among.ts";
 import type { Database } from "../database/tables.ts";
-import { type SharedRow, selectShared, type Units } from "../drives/shared-drives.ts";
+import { driveKey, type SharedRow, selectShared, type Units } from "../drives/shared-drives.ts";
+import { teamDrives } from "../drives/visibility.ts";
 import { abridged, type LetterTable } from "../mail/letter.ts";
 import { driveCount, grouped, longDate, periodName } from "../pdf/wording.ts";
 import { sumOf } from "../reports/sums.ts";
 import { alphabetically } from "../reports/totals.ts";
-import { type Change, driveKey, teamDrives } from "./mailed-drives.ts";
+import type { Change } from "./mailed-drives.ts";
 import type { Figures } from "./tables.ts";
 
 interface Line {

@@ -1,12 +1,13 @@
 import { REPORT_NAMES } from "@team-mileage/domain";
 import type { Context } from "../context.ts";
+import { teamDrives } from "../drives/visibility.ts";
 import { appLink } from "../mail/app-link.ts";
 import { abridged, writeLetter } from "../mail/letter.ts";
 import { PDF_TYPE } from "../pdf/render.ts";
 import { driveCount, grouped, periodName } from "../pdf/wording.ts";
 import { teamReportPdf } from "../reports/report-pdf.ts";
 import { changeTables } from "./change-tables.ts";
-import { type Change, figuresOf, findChanges, mailedPeriods, teamDrives } from "./mailed-drives.ts";
+import { type Change, figuresOf, findChanges, mailedPeriods } from "./mailed-drives.ts";
 import { FIGURES, type ReportJobRow } from "./tables.ts";
 
 export type ReportMail = Awaited<ReturnType<typeof composeReport>>;

@@ -1,18 +1,15 @@
 // What earlier mail said of each drive, and how that differs from what the team sees today.
+
 import { setImmediate } from "node:timers/promises";
 import type { DateRange } from "@team-mileage/domain";
 import { insertRows } from "../database/insert-rows.ts";
 import type { Database } from "../database/tables.ts";
-import { visibleDrives } from "../drives/visibility.ts";
+import { driveKey } from "../drives/shared-drives.ts";
+import { teamDrives } from "../drives/visibility.ts";
 import { FIGURES, type Figures, type ReportJobRow } from "./tables.ts";
 
 /** A drive of a mailed period. One that is gone has no `is`, whether deleted, made private or moved to another period. */
 export type Change = DateRange & ({ was: Figures | null; is: Figures } | { was: Figures; is: null });
-
-export const driveKey = ({ userId, id }: Pick<Figures, "userId" | "id">) => `${userId} ${id}`;
-
-export const teamDrives = (db: Database, teamId: string, range: Partial<DateRange> = {}) =>
-  visibleDrives(db, { id: null, teamId, role: "admin" }, range);
 
 export function figuresOf({ userId, id, date, metres, purposeId, valueCents }: Figures): Figures {
   return { userId, id, date, metres, purposeId, valueCents };

@@ -1,4 +1,5 @@
 // The itemised part of a report's PDF.
+
 import {
   cents,
   formatDistance,
@@ -12,13 +13,12 @@ import {
   type Unit,
 } from "@team-mileage/domain";
 import type { SharedRow, Units } from "../drives/shared-drives.ts";
-import type { PdfColumn, PdfRow, PdfTable } from "../pdf/document.ts";
-import { driveCount, grouped, monthName } from "../pdf/wording.ts";
+import type { PdfTable } from "../pdf/document.ts";
+import { type LogColumn, logParts, PROVISIONAL_MARK } from "../pdf/log-table.ts";
+import { grouped, monthName } from "../pdf/wording.ts";
 import { rateCell } from "./report-csv.ts";
 import { addUp } from "./sums.ts";
 import { byName, type VehicleSums } from "./totals.ts";
-
-export const PROVISIONAL_MARK = "*";
 
 /** One drive as the sums that it adds to a report. */
 export function sumsOf(row: SharedRow, unit: Unit): VehicleSums {
@@ -33,15 +33,10 @@ export function sumsOf(row: SharedRow, unit: Unit): VehicleSums {
   };
 }
 
-interface LogColumn extends PdfColumn {
-  cell(row: SharedRow): string;
-  total?(rows: SharedRow[]): string;
-}
-
 function logColumns({
   unit,
   currency,
-}: Units): Record<Exclude<PdfColumnName, "notes">, Omit<LogColumn, "label">> {
+}: Units): Record<Exclude<PdfColumnName, "notes">, Omit<LogColumn<SharedRow>, "label">> {
   const totals = (rows: SharedRow[]) =>
     addUp(
       rows.map((row) => sumsOf(row, unit)),
@@ -104,17 +99,11 @@ function inGroups(rows: SharedRow[], grouping: keyof typeof GROUPS) {
 /** The date is always printed: a log without it proves nothing. */
 export function logTable(rows: SharedRow[], chosen: string[], grouping: PdfGrouping, units: Units): PdfTable {
   const all = logColumns(units);
-  const columns = PDF_COLUMN_NAMES.flatMap((name): LogColumn[] => {
+  const columns = PDF_COLUMN_NAMES.flatMap((name): LogColumn<SharedRow>[] => {
     if (name === "notes" || (name !== "date" && !chosen.includes(name))) return [];
     return [{ ...all[name], label: name === "distance" ? `Distance (${units.unit})` : PDF_COLUMNS[name] }];
   });
-  const line = (row: SharedRow): PdfRow => {
-    const cells = columns.map(({ cell }) => cell(row));
-    return row.notes.trim() && chosen.includes("notes") ? { cells, note: row.notes } : cells;
-  };
-  const total = (label: string, rows: SharedRow[]): PdfRow => ({
-    total: columns.map(({ total }) => total?.(rows) ?? "").with(0, `${label}, ${driveCount(rows.length)}`),
-  });
+  const { line, total, ...table } = logParts(columns, ({ notes }) => (chosen.includes("notes") ? notes : ""));
   const body =
     grouping === "none"
       ? rows.map(line)
@@ -123,9 +112,5 @@ export function logTable(rows: SharedRow[], chosen: string[], grouping: PdfGroup
           ...rows.map(line),
           total("Subtotal", rows),
         ]);
-  return {
-    heading: "Drives",
-    columns: columns.map(({ label, width, align }) => ({ label, width, align })),
-    rows: [...body, total("Total", rows)],
-  };
+  return { ...table, heading: "Drives", rows: [...body, total("Total", rows)] };
 }

@@ -14,13 +14,15 @@ import type { Context } from "../context.ts";
 import { inSnapshot } from "../database/snapshot.ts";
 import type { Database } from "../database/tables.ts";
 import { type SharedRow, selectShared } from "../drives/shared-drives.ts";
+import { teamDrives } from "../drives/visibility.ts";
 import type { PdfDocument, PdfTable } from "../pdf/document.ts";
+import { PROVISIONAL_MARK } from "../pdf/log-table.ts";
 import { renderPdf } from "../pdf/render.ts";
 import { driveCount, grouped, longDate, periodName } from "../pdf/wording.ts";
 import { fileName } from "./attachment.ts";
 import { drivePages } from "./pages.ts";
-import { logTable, PROVISIONAL_MARK, sumsOf } from "./pdf-log.ts";
-import { chooseDrives, type Scope } from "./scope.ts";
+import { logTable, sumsOf } from "./pdf-log.ts";
+import type { Scope } from "./scope.ts";
 import { type Summary, summarize, toSummary } from "./totals.ts";
 
 const BASES =
@@ -151,7 +153,7 @@ export async function teamReportPdf(
   title: string,
 ): Promise<{ pdf: Buffer; fileName: string; summary: Summary; rows: SharedRow[] | null }> {
   const team = await db.selectFrom("teams").selectAll().where("id", "=", teamId).executeTakeFirstOrThrow();
-  const scope = { team, ...chooseDrives(db, { id: null, teamId, role: "admin" }, { from, to }) };
+  const scope = { team, filter: { from, to }, drives: teamDrives(db, teamId, { from, to }) };
   const options: PdfOptions = {
     title,
     group: "member",

@@ -1,7 +1,7 @@
 import type { ReportFilter, Team } from "@team-mileage/domain";
 import type { Actor } from "../accounts/actor.ts";
 import type { Database } from "../database/tables.ts";
-import { type Viewer, type VisibleDrives, visibleDrives, WHOLE_TEAM } from "../drives/visibility.ts";
+import { type VisibleDrives, visibleDrives, WHOLE_TEAM } from "../drives/visibility.ts";
 
 /** What one report is about: the drives, the filter that chose them, and whose name and money they are in. */
 export interface Scope {
@@ -10,15 +10,10 @@ export interface Scope {
   team: Pick<Team, "name" | "unit" | "currency">;
 }
 
-export const chooseDrives = (db: Database, viewer: Viewer, filter: ReportFilter) => ({
-  filter,
-  drives: visibleDrives(db, viewer, filter),
-});
-
 /** A former team's drives are in that team's currency, and in the unit that the viewer uses now. */
 export async function scopeOf(db: Database, { user, team }: Actor, asked: ReportFilter): Promise<Scope> {
   const filter = asked.member === WHOLE_TEAM ? { ...asked, member: undefined } : asked;
-  const chosen = chooseDrives(db, user, filter);
+  const chosen = { filter, drives: visibleDrives(db, user, filter) };
   if (!filter.team || filter.team === team.id) return { ...chosen, team };
   const former = await db
     .selectFrom("memberships")

@@ -15,8 +15,8 @@ import { expressionBuilder, sql } from "kysely";
 import { isAmong } from "../database/among.ts";
 import type { Database, Tables } from "../database/tables.ts";
 import { type DriveKeys, keysInPeriod, pickedDrives } from "../drives/picked-drives.ts";
-import { type SharedRow, selectShared } from "../drives/shared-drives.ts";
-import { visibleDrives } from "../drives/visibility.ts";
+import { driveKey, type SharedRow, selectShared } from "../drives/shared-drives.ts";
+import { teamDrives } from "../drives/visibility.ts";
 import { unsettledKeys } from "./settled.ts";
 import type { Terms } from "./terms.ts";
 
@@ -29,15 +29,9 @@ export interface Difference {
   review: (Omit<ReviewedDrive, "submittedOn"> & { sharedAt: number }) | null;
 }
 
-/** A statement holds nothing that the team's admins could not see in a report, whoever is looking at it. */
-const sharedWith = (db: Database, teamId: string) =>
-  visibleDrives(db, { id: null, teamId, role: "admin" }, {});
-
-/** An imported drive may have been reimbursed elsewhere. */
+/** What the team's admins could see in a report, whoever is looking, less what was reimbursed elsewhere. */
 export const claimedFrom = (db: Database, teamId: string) =>
-  sharedWith(db, teamId).where("reimbursed", "=", 0);
-
-const keyOf = ({ userId, id }: { userId: string; id: string }) => `${userId} ${id}`;
+  teamDrives(db, teamId).where("reimbursed", "=", 0);
 
 async function findOverlaps(db: Database, teamId: string, drives: SharedRow[]): Promise<Set<string>> {
   const ownDates = [...new Set(drives.map(({ date }) => date))];
@@ -46,11 +40,11 @@ async function findOverlaps(db: Database, teamId: string, drives: SharedRow[]): 
   if (!from || !to) return new Set();
   const userIds = [...new Set(drives.map(({ userId }) => userId))];
   const keys = keysInPeriod(db, userIds, { from, to }).where(isAmong(db, "drive.date", dates));
-  const nearby = await pickedDrives(db, sharedWith(db, teamId), keys)
+  const nearby = await pickedDrives(db, teamDrives(db, teamId), keys)
     .select(["id", "userId", "startAt", "endAt", "metres"])
     .execute();
   const byDriver = [...Map.groupBy(nearby, ({ userId }) => userId).values()];
-  return new Set(byDriver.flatMap((own) => [...overlapping(own)]).map(keyOf));
+  return new Set(byDriver.flatMap((own) => [...overlapping(own)]).map(driveKey));
 }
 
 const eb = expressionBuilder<Tables, "drives">();
@@ -110,7 +104,7 @@ async function findClaims(db: Database, terms: Terms, keys: DriveKeys, draft?: D
         estimatedM,
         mocked: mocked === 1,
         recorded: recorded === 1,
-        overlaps: overlaps.has(keyOf(drive)),
+        overlaps: overlaps.has(driveKey(drive)),
         sharedAt: sharedAt ?? 0,
       },
     };
@@ -133,7 +127,7 @@ async function findReversals(db: Database, teamId: string, keys: DriveKeys): Pro
     .where((eb) => eb.not(eb.exists(stillClaimed)))
     .orderBy("approval", "desc")
     .execute();
-  return [...Map.groupBy(rows, keyOf).values()].flatMap((lines) => {
+  return [...Map.groupBy(rows, driveKey).values()].flatMap((lines) => {
     const approved = sumAmounts(lines);
     if (!lines[0] || approved.cents === 0) return [];
     return { drive: JSON.parse(lines[0].shown).drive, approved, worth: NOTHING, review: null };

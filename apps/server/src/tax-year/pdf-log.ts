@@ -1,4 +1,5 @@
 // The itemised part of a tax year's PDF. Commutes and other personal drives are never listed.
+
 import {
   DEDUCTIBLE_USES,
   driveValue,
@@ -11,18 +12,13 @@ import {
   type TaxLine,
   USE_NAMES,
 } from "@team-mileage/domain";
-import type { PdfColumn, PdfRow, PdfTable } from "../pdf/document.ts";
-import { driveCount, grouped } from "../pdf/wording.ts";
-import { PROVISIONAL_MARK } from "../reports/pdf-log.ts";
+import type { PdfTable } from "../pdf/document.ts";
+import { type LogColumn, logParts, PROVISIONAL_MARK } from "../pdf/log-table.ts";
+import { grouped } from "../pdf/wording.ts";
 import type { LoadedTaxYear } from "./load.ts";
 
-interface LogColumn extends PdfColumn {
-  cell(line: TaxLine): string;
-  total?(lines: TaxLine[]): string;
-}
-
 /** A column of hundredths, of a mile or of a dollar, with their sum beneath. */
-function summed(label: string, amountOf: (line: TaxLine) => number): LogColumn {
+function summed(label: string, amountOf: (line: TaxLine) => number): LogColumn<TaxLine> {
   const total = (lines: TaxLine[]) =>
     grouped(
       formatDecimal(
@@ -33,7 +29,7 @@ function summed(label: string, amountOf: (line: TaxLine) => number): LogColumn {
   return { label, align: "right", cell: (line) => total([line]), total };
 }
 
-const DEDUCTION_COLUMNS: LogColumn[] = [
+const DEDUCTION_COLUMNS: LogColumn<TaxLine>[] = [
   {
     label: "Rate",
     align: "right",
@@ -44,39 +40,27 @@ const DEDUCTION_COLUMNS: LogColumn[] = [
   summed("Deduction", ({ deduction }) => (deduction ? deduction.mileageCents + deduction.feeCents : 0)),
 ];
 
-function logTable(heading: string, columns: LogColumn[], lines: TaxLine[]): PdfTable[] {
+function logTable(heading: string, columns: LogColumn<TaxLine>[], lines: TaxLine[]): PdfTable[] {
   if (lines.length === 0) return [];
-  const rows = lines.map((line): PdfRow => {
-    const cells = columns.map(({ cell }) => cell(line));
-    return line.drive.notes.trim() ? { cells, note: line.drive.notes } : cells;
-  });
-  const total = columns
-    .map(({ total }) => total?.(lines) ?? "")
-    .with(0, `Total, ${driveCount(lines.length)}`);
-  return [
-    {
-      heading,
-      columns: columns.map(({ label, width, align }) => ({ label, width, align })),
-      rows: [...rows, { total }],
-    },
-  ];
+  const { line, total, ...table } = logParts(columns, ({ drive }) => drive.notes);
+  return [{ ...table, heading, rows: [...lines.map(line), total("Total", lines)] }];
 }
 
 export function logTables({ taxYear, lines, input }: LoadedTaxYear): PdfTable[] {
   const { favorites, rateBooks } = input;
   const vehicles = new Map(input.vehicles.map(({ id, name }) => [id, name]));
-  const journey: LogColumn[] = [
+  const journey: LogColumn<TaxLine>[] = [
     { label: "Date", cell: ({ drive }) => drive.date },
     { label: "Vehicle", width: 3, cell: ({ drive }) => vehicles.get(drive.vehicleId) ?? "" },
     { label: "From", width: 5, cell: ({ drive }) => ownLabel(drive.start, favorites) },
     { label: "To", width: 5, cell: ({ drive }) => ownLabel(drive.end, favorites) },
   ];
-  const purpose: LogColumn = { label: "Purpose", width: 3, cell: (line) => line.purpose };
-  const distance: LogColumn[] = [
+  const purpose: LogColumn<TaxLine> = { label: "Purpose", width: 3, cell: (line) => line.purpose };
+  const distance: LogColumn<TaxLine>[] = [
     { label: "Basis", cell: ({ drive }) => drive.distance.basis },
     summed(`Distance (${taxYear.unit})`, ({ hundredths }) => hundredths),
   ];
-  const claim: LogColumn[] = [
+  const claim: LogColumn<TaxLine>[] = [
     {
       label: "Claimed from",
       width: 4,

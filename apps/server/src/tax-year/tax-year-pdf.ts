@@ -19,8 +19,8 @@ import {
 } from "@team-mileage/domain";
 import type { Actor } from "../accounts/actor.ts";
 import type { PdfDocument, PdfTable } from "../pdf/document.ts";
+import { PROVISIONAL_MARK } from "../pdf/log-table.ts";
 import { driveCount, grouped, longDate, periodName } from "../pdf/wording.ts";
-import { PROVISIONAL_MARK } from "../reports/pdf-log.ts";
 import type { LoadedTaxYear } from "./load.ts";
 import { logTables } from "./pdf-log.ts";
 

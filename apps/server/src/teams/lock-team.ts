@@ -1,4 +1,4 @@
-import { isPostgres } from "../database/insert-rows.ts";
+import { isPostgres } from "../database/is-postgres.ts";
 import type { Database } from "../database/tables.ts";
 
 /**

@@ -16,7 +16,7 @@ export async function countMembers(db: Database, teamId: string): Promise<number
   return members;
 }
 
-/** Every sync asks this, so it looks no further than a second member. */
+/** It looks no further than a second member, where a count would read them all. */
 export async function isSolo(db: Database, teamId: string): Promise<boolean> {
   const members = await db
     .selectFrom("memberships")

@@ -6,7 +6,7 @@ import { withCommas } from "../text.ts";
 import { isTimeZone } from "../time/zones.ts";
 import type { DriveFields } from "./drive.ts";
 
-export const DISTANCE_RULE = (unit: Unit) =>
+const distanceRule = (unit: Unit) =>
   `Distance must be more than 0 and at most ${withCommas(LIMITS.typedDistance)} ${unit}.`;
 
 /**
@@ -31,7 +31,7 @@ export function checkDrive(changed: Partial<DriveFields>, drive: DriveFields, un
   }
   if (distance && distance.basis !== "recorded") {
     if (toHundredths(distance.metres, unit) > LIMITS.typedDistance * 100) {
-      throw new Problem("invalid", DISTANCE_RULE(unit), "distance");
+      throw new Problem("invalid", distanceRule(unit), "distance");
     }
   }
   if (route && countPolylinePoints(route.polyline) > LIMITS.routePoints) {

@@ -2,7 +2,7 @@ import { number, string } from "yup";
 import { emailInput, exactObject, textInput } from "../inputs.ts";
 import { LIMITS } from "../limits.ts";
 
-export const RELAY_SECURITIES = ["starttls", "tls", "none"] as const;
+const RELAY_SECURITIES = ["starttls", "tls", "none"] as const;
 
 const PORT_RULE = "Port must be a whole number from 1 to 65535.";
 

@@ -1,7 +1,7 @@
 import type { Basis } from "../drives/drive.ts";
 import { daysBetween, HOUR_MS, type LocalDate } from "../time/calendar.ts";
 
-export const FLAG_THRESHOLDS = {
+const FLAG_THRESHOLDS = {
   /** A distance is high when it is this many times the recorded or estimated one, and `excessM` more. */
   overRecorded: 1.2,
   overEstimated: 1.5,

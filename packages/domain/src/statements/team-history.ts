@@ -21,7 +21,7 @@ export interface TeamHistoryEntry extends Omit<HistoryEntry, "action"> {
   driveId: string | null;
 }
 
-export const HISTORY_FIELD_LABELS: Record<HistoryField, string> = {
+const HISTORY_FIELD_LABELS: Record<HistoryField, string> = {
   status: "Classification",
   purpose: "Purpose",
   date: "Date",

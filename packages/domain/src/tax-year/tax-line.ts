@@ -34,6 +34,17 @@ export interface Deduction {
   feeCents: Cents;
 }
 
+export interface TaxLine<Drive extends TaxDrive = TaxDrive> {
+  drive: Drive;
+  use: TaxUse;
+  /** Of the year's unit. */
+  hundredths: number;
+  /** The name of a business drive's purpose. */
+  purpose: string;
+  deduction: Deduction | null;
+  lacks: Lack[];
+}
+
 export const isDeductible = (use: TaxUse): use is DeductibleUse => DEDUCTIBLE_USES.some((one) => one === use);
 
 /** Whether a use must be in the log drive by drive. Of the others, only the miles are asked for. */

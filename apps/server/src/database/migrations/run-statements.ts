@@ -1,5 +1,5 @@
 import { type Kysely, sql } from "kysely";
-import { isPostgres } from "../insert-rows.ts";
+import { isPostgres } from "../is-postgres.ts";
 import type { Database } from "../tables.ts";
 
 /** Runs SQL that both databases understand, one statement at a time as SQLite's driver requires. */
