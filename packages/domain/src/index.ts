@@ -334,7 +334,7 @@ export {
   teamDefaults,
   type User,
 } from "./teams/team.ts";
-export { capitalized, fitsLength, foldText, withCommas } from "./text.ts";
+export { byName, capitalized, fitsLength, foldText, withCommas } from "./text.ts";
 export {
   addDays,
   DAY_MS,

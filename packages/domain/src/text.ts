@@ -21,3 +21,7 @@ export function fitsLength(text: string, max: number): boolean {
 export const withCommas = (amount: number) => amount.toLocaleString("en-US");
 
 export const capitalized = (words: string) => words.charAt(0).toUpperCase() + words.slice(1);
+
+/** The order of a user's own things, with ids to settle that of namesakes. */
+export const byName = (a: { id: string; name: string }, b: typeof a) =>
+  a.name.localeCompare(b.name) || (a.id < b.id ? -1 : Number(a.id > b.id));

@@ -13,7 +13,6 @@ import {
 } from "@team-mileage/domain";
 import { dequal } from "dequal";
 import type { Ledger } from "../logbook/ledger.ts";
-import { byName } from "../logbook/snapshot.ts";
 import { type Drive, viewOf } from "../logbook/views.ts";
 import { existing, type Transact, type Undoable, undoable, undoing, type Write, writeEach } from "./write.ts";
 
@@ -45,7 +44,7 @@ export interface DriveActions {
 export async function driveCompleter(ledger: Ledger): Promise<(drive: NewDrive) => Write> {
   const preferences = (await ledger.find("preferences", PREFERENCES_ID))?.fields;
   const vehicles = (await ledger.loadKind("vehicle")).map(({ id, fields }) => ({ id, ...fields }));
-  const usual = defaultVehicle(vehicles.sort(byName), preferences?.defaultVehicleId ?? null);
+  const usual = defaultVehicle(vehicles, preferences?.defaultVehicleId ?? null);
   return ({ id = ledger.platform.newId(), vehicleId = usual?.id, ...rest }) => {
     if (!vehicleId) {
       throw new Problem("unavailable", "Your vehicles have not arrived yet. Connect once, then try again.");

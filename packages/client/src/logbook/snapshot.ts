@@ -1,5 +1,6 @@
 import {
   type Account,
+  byName,
   defaultVehicle,
   indexPurposes,
   type Kind,
@@ -71,8 +72,7 @@ export const EMPTY_SNAPSHOT: Snapshot = {
 type View = ReturnType<typeof viewOf>;
 const compare = (a: string, b: string) => (a < b ? -1 : Number(a > b));
 const newestFirst = (a: Drive, b: Drive) => b.times.startAt - a.times.startAt || compare(a.id, b.id);
-export const byName = (a: { id: string; name: string }, b: typeof a) =>
-  a.name.localeCompare(b.name) || compare(a.id, b.id);
+
 const isKept = (item: { deletedAt: number | null }) => item.deletedAt === null;
 
 /** Takes rows as they are read, and turns them into the next snapshot at a cost that follows their number. */

@@ -1,3 +1,4 @@
+import { byName } from "../text.ts";
 import type { LocalDate } from "../time/calendar.ts";
 
 export interface OdometerReading {
@@ -18,11 +19,12 @@ export function vehicleFields(given: Pick<VehicleFields, "name"> & Partial<Vehic
   return { plate: null, archived: false, inServiceOn: null, odometer: [], deletedAt: null, ...given };
 }
 
-/** The chosen default while it is in use, else the first vehicle that is, else any: a drive must have one. */
+/** The chosen default while it is in use, else the first by name that is, else any: a drive must have one. */
 export function defaultVehicle<Vehicle extends VehicleFields & { id: string }>(
   vehicles: readonly Vehicle[],
   defaultVehicleId: string | null,
 ): Vehicle | undefined {
-  const inUse = vehicles.filter((vehicle) => !vehicle.archived && vehicle.deletedAt === null);
-  return inUse.find(({ id }) => id === defaultVehicleId) ?? inUse[0] ?? vehicles[0];
+  const sorted = [...vehicles].sort(byName);
+  const inUse = sorted.filter((vehicle) => !vehicle.archived && vehicle.deletedAt === null);
+  return inUse.find(({ id }) => id === defaultVehicleId) ?? inUse[0] ?? sorted[0];
 }
