@@ -8,7 +8,7 @@ import type { TestUser } from "../testing/index.ts";
 import { useServer } from "../testing/use-server.ts";
 import { applyRepricing } from "./apply-repricing.ts";
 import { loadRateBook } from "./rate-books.ts";
-import { findRepriced, teamDrives } from "./repricing.ts";
+import { findRepriced, repriceable } from "./repricing.ts";
 
 const server = await useServer();
 server.clock.set("2026-12-01T12:00:00Z");
@@ -22,7 +22,11 @@ async function plannedRepricing() {
   await copyDrive(db, id, 599);
   await admin.patch(`/purposes/${purposeId}`, { ratePerUnit: "0.80" });
   const actor = { user: admin.session.user, team: await admin.get("/team") };
-  const planned = await findRepriced(db, teamDrives(db, actor.team.id, {}), await loadRateBook(db, admin.id));
+  const planned = await findRepriced(
+    db,
+    repriceable(db, actor.team.id, {}),
+    await loadRateBook(db, admin.id),
+  );
   return {
     admin,
     purposeId,
