@@ -1,13 +1,6 @@
 import { describe, expect, test } from "vitest";
-import {
-  advance,
-  collectDrives,
-  type Fix,
-  initialState,
-  MemoryDetector,
-  statusOf,
-  trackNeededFrom,
-} from "./index.ts";
+import { MemoryDetector } from "./detect-drives.ts";
+import { advance, collectDrives, type Fix, initialState, statusOf, trackNeededFrom } from "./index.ts";
 import { expectAt, expectWithin, feed, MINUTE } from "./testing/expectations.ts";
 import { offset, trace } from "./testing/trace-builder.ts";
 

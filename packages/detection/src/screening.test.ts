@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 import { expect, test } from "vitest";
-import { type DetectorEvent, detectDrives, type Fix, MemoryDetector, statusOf } from "./index.ts";
+import { MemoryDetector } from "./detect-drives.ts";
+import { type DetectorEvent, detectDrives, type Fix, statusOf } from "./index.ts";
 import { expectWithin, feed, MINUTE, onlyDrive } from "./testing/expectations.ts";
 import { offset, trace } from "./testing/trace-builder.ts";
 

@@ -2,7 +2,8 @@ import { type FavoriteFields, favoriteFields, placeAt, sharedLabel } from "@team
 import { aDrive, timesAt } from "@team-mileage/domain/testing";
 import * as fc from "fast-check";
 import { afterEach, describe, expect, test, vi } from "vitest";
-import type { PlaceService, SearchOptions } from "./index.ts";
+import type { PlaceService } from "./index.ts";
+import type { SearchOptions } from "./search.ts";
 import { BOULDER, DENVER, geocoderOf, never, north, serviceWith } from "./testing/fixtures.ts";
 
 const labels = async (service: PlaceService, text: string, options?: SearchOptions) =>
