@@ -1,4 +1,4 @@
-import { type IDBPDatabase, type IDBPObjectStore, openDB } from "idb";
+import { type IDBPDatabase, type IDBPObjectStore, openDB, unwrap, wrap } from "idb";
 import { type Entry, endOf, newerStore, STORE_VERSION, type Store, saving, type Writer } from "./store.ts";
 
 const ENTRIES = "entries";
@@ -7,19 +7,26 @@ type Entries = IDBPObjectStore<unknown, [typeof ENTRIES], typeof ENTRIES, "readw
 // Enough to keep the database busy, and few enough for the page to draw in between.
 const REQUESTS_AT_ONCE = 500;
 
-async function requestEach<Item, Result>(items: readonly Item[], request: (item: Item) => Promise<Result>) {
+/** Requests end in order, and one that fails takes the rest with it. So only the last needs a listener. */
+async function requestEach<Item, Result>(
+  items: readonly Item[],
+  request: (item: Item) => IDBRequest<Result>,
+) {
   const results: Result[] = [];
   for (let i = 0; i < items.length; i += REQUESTS_AT_ONCE) {
-    results.push(...(await Promise.all(items.slice(i, i + REQUESTS_AT_ONCE).map(request))));
+    const requests = items.slice(i, i + REQUESTS_AT_ONCE).map(request);
+    await wrap(requests.at(-1) as IDBRequest);
+    results.push(...requests.map(({ result }) => result));
   }
   return results;
 }
 
 // Values are kept as JSON text, so that they read back exactly as they do from SQLite.
 function writerOn(entries: Entries): Writer {
+  const bare = unwrap(entries);
   return {
     async get(keys) {
-      const found: (Entry<string> | undefined)[] = await requestEach(keys, (key) => entries.get(key));
+      const found: (Entry<string> | undefined)[] = await requestEach(keys, (key) => bare.get(key));
       return found.map((entry) => entry && JSON.parse(entry.value));
     },
     async scan({ by = "key", prefix, after, limit }) {
@@ -28,10 +35,10 @@ function writerOn(entries: Entries): Writer {
       return found.map((entry) => ({ ...entry, value: JSON.parse(entry.value) }));
     },
     async put(given) {
-      await saving(() => requestEach(given, (it) => entries.put({ ...it, value: JSON.stringify(it.value) })));
+      await saving(() => requestEach(given, (it) => bare.put({ ...it, value: JSON.stringify(it.value) })));
     },
     async delete(keys) {
-      await saving(() => requestEach(keys, (key) => entries.delete(key)));
+      await saving(() => requestEach(keys, (key) => bare.delete(key)));
     },
     clear: (prefix) => saving(() => entries.delete(IDBKeyRange.bound(prefix, endOf(prefix)))),
   };

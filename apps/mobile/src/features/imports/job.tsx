@@ -27,7 +27,13 @@ export function useJob() {
       await work((label, options) => {
         if (controller.signal.aborted) throw new Error("Cancelled");
         const cancel = options?.saving ? undefined : () => controller.abort();
-        const onProgress = (fraction: number) => setProgress({ label, fraction, cancel });
+        let shown = -1;
+        function onProgress(fraction: number) {
+          // Each step redraws the screen, which takes time from the job.
+          const percent = Math.floor(fraction * 100);
+          if (percent !== shown) setProgress({ label, fraction, cancel });
+          shown = percent;
+        }
         onProgress(0);
         return { onProgress, signal: controller.signal };
       });
