@@ -217,6 +217,9 @@ test("beside the log, a merge follows the drive that is kept, and a history that
 
   await page.goto(`${server.url}/app/drives/unknown`);
   await see(page, "This drive is not here");
+  await screenshot(page, "drive-detail-missing");
+  await press(page, "Go to Drives");
+  await see(page, "1 to classify");
 });
 
 test("a drive of a former team offers that team's purposes", async () => {

@@ -162,6 +162,46 @@ test("a refused drive waits under Needs attention until it is edited or discarde
   await screenshot(page, "needs-attention-empty");
 });
 
+test("a refused vehicle and favorite are corrected from Needs attention", async () => {
+  const user = await server.signUp();
+  const page = await open("settings", { as: user });
+  // The device would accept nothing that the server refuses, so these names are emptied on the way.
+  await page.route("**/sync", (route) =>
+    route.continue({ postData: route.request().postData()!.replaceAll("Spoilt", "") }),
+  );
+  await press(page, /^Vehicles/);
+  await press(page, "Add a vehicle");
+  await field(page, "Name").fill("Spoilt");
+  await field(page, "Plate").fill("KX 1234");
+  await press(page, "Save vehicle");
+  await press(page, "Back");
+  await press(page, /^Favorite locations/);
+  await press(page, "Add a favorite");
+  await field(page, "Name").fill("Spoilt");
+  await pickPlace(page, "Address", "Yard gate");
+  await press(page, "Save favorite");
+  await press(page, "Back");
+  await press(page, /^Sync/);
+
+  await see(page, "A favorite: Spoilt");
+  for (const [kind, name] of [
+    ["vehicle", "Van"],
+    ["favorite", "Yard"],
+  ] as const) {
+    const card = page.getByText(`A ${kind}: Spoilt`).locator("..");
+    await press(card, "Edit");
+    await see(sheet(page, `Edit ${kind}`), "Not sent");
+    await field(page, "Name").fill(name);
+    await press(page, `Save ${kind}`);
+    await card.waitFor({ state: "detached" });
+  }
+  await see(page, "Nothing needs attention");
+  expect((await user.get("/vehicles")).items).toContainEqual(
+    expect.objectContaining({ name: "Van", plate: "KX 1234" }),
+  );
+  expect((await user.get("/favorites")).items).toMatchObject([{ name: "Yard", address: "Yard gate" }]);
+});
+
 test("settings rename, export, and say what is unsent before signing out", async () => {
   const user = await server.signUp();
   await user.addDrive({ notes: "A private errand" });

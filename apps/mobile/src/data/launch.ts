@@ -16,7 +16,7 @@ function follow(logbook: Logbook | null) {
 }
 
 /** The older drives are read once the first screen has had the processor to itself. */
-const OLDER_AFTER_MS = 1_000;
+const OLDER_AFTER_MS = 300;
 
 const nothing = () => () => {};
 
@@ -47,10 +47,10 @@ export function useLaunch(): Launch {
   useEffect(() => {
     if (failure) return;
     const fail = (error: unknown) => setFailure({ error });
-    (logbook ? logbook.loadRecent() : client.open()).catch(fail);
-    const timer = setTimeout(() => logbook?.load(calm).catch(fail), OLDER_AFTER_MS);
+    if (!logbook || !loaded) return void (logbook ? logbook.loadRecent() : client.open()).catch(fail);
+    const timer = setTimeout(() => logbook.load(calm).catch(fail), OLDER_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [logbook, failure]);
+  }, [logbook, loaded, failure]);
 
   if (!opened && ready && (known || !logbook)) setOpened(true);
   if (failure) return { stage: "failed", error: failure.error, retry: () => setFailure(null) };

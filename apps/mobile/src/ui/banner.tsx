@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "./button";
 import { type Glyph, Icon } from "./icon";
 import { Text } from "./text";
-import { radius, space, TONES, type Tone, useColors } from "./theme";
+import { radius, space, TONES, type Tone, useColors, useLargeText } from "./theme";
 
 const GLYPHS = {
   neutral: Info,
@@ -34,7 +34,11 @@ export function Banner({ message, title, tone = "warning", icon = GLYPHS[tone], 
   const { ink, tint } = TONES[tone];
   return (
     <View style={[styles.banner, { backgroundColor: useColors()[tint] }]}>
-      <View role={tone === "danger" ? "alert" : "status"} aria-live="polite" style={styles.notice}>
+      <View
+        role={tone === "danger" ? "alert" : "status"}
+        aria-live="polite"
+        style={[styles.notice, useLargeText() && styles.whole]}
+      >
         <Icon glyph={icon} color={ink} />
         <View style={styles.words}>
           {title && (
@@ -66,5 +70,6 @@ const styles = StyleSheet.create({
     gap: space.md,
     padding: space.md,
   },
+  whole: { flexBasis: "100%" },
   words: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import { View } from "react-native";
 import { Icon } from "./icon";
 import { Text } from "./text";
-import { FLAT, space, themedStyles } from "./theme";
+import { FLAT, space, themedStyles, useLargeText } from "./theme";
 import { Touchable } from "./touchable";
 
 interface EndsProps {
@@ -25,9 +25,11 @@ interface EndsProps {
 export function Ends(props: EndsProps) {
   const { from, to, fromAside, toAside, strong, onName, action = "Name this place" } = props;
   const styles = useStyles();
+  const stacked = useLargeText();
 
   function end(name: string, aside: string | undefined, first: boolean) {
     const detail = first ? props.fromDetail : props.toDetail;
+    const time = aside && <Text color="textMuted">{aside}</Text>;
     const line = (
       <>
         <View style={styles.marks}>
@@ -40,6 +42,7 @@ export function Ends(props: EndsProps) {
             <Text strong={strong} numberOfLines={2}>
               {name}
             </Text>
+            {stacked && time}
             {!!detail && (
               <Text variant="caption" color="textMuted">
                 {detail}
@@ -48,7 +51,7 @@ export function Ends(props: EndsProps) {
           </View>
           {onName && <Icon glyph={Pencil} color="textMuted" size={14} />}
         </View>
-        {aside && <Text color="textMuted">{aside}</Text>}
+        {!stacked && time}
       </>
     );
     if (!onName) return <View style={styles.end}>{line}</View>;

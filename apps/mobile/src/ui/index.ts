@@ -83,6 +83,7 @@ export {
   type Tone,
   themedStyles,
   useColors,
+  useLargeText,
   useWide,
 } from "./theme";
 export { ToastHost, toast, toastError, useToastsAbove } from "./toast";

@@ -18,6 +18,6 @@ export function Key({ label, tone = "neutral" }: { label: string; tone?: Tone })
 
 const styles = StyleSheet.create({
   // As wide as its word in a column, and still centred in a row.
-  hug: { flexDirection: "row" },
+  hug: { flexDirection: "row", maxWidth: "100%" },
   key: { flexShrink: 1, paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: radius.key },
 });

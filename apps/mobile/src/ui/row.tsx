@@ -1,9 +1,9 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { type Glyph, Icon } from "./icon";
 import { Text } from "./text";
-import { size, space, themedStyles } from "./theme";
+import { size, space, themedStyles, useLargeText } from "./theme";
 import { Touchable } from "./touchable";
 
 interface RowProps {
@@ -21,13 +21,10 @@ interface RowProps {
   trailing?: ReactNode;
 }
 
-/** From this text size on, a name and its figure no longer fit side by side. */
-const STACKED_FROM = 1.5;
-
 /** A ruled line of the index: the name on the left, the figure on the right. */
 export function Row({ title, detail, value, icon, onPress, current, leading, trailing }: RowProps) {
   const styles = useStyles();
-  const stacked = useWindowDimensions().fontScale >= STACKED_FROM;
+  const stacked = useLargeText();
   const figure = (
     <View style={stacked ? styles.valueBeneath : styles.value}>
       {typeof value === "string" ? <Text align={stacked ? "left" : "right"}>{value}</Text> : value}

@@ -9,11 +9,11 @@ const ROAD = "M36 90H66Q78 90 82 78L88 62Q92 52 104 52H128Q138 52 144 44L160 30"
 export type Sketch = "start" | "done" | "search" | "lost";
 
 /** A small drawn map: a road not yet driven, one driven to its end, a search, or a road that breaks off. */
-export function SketchMap({ sketch }: { sketch: Sketch }) {
+export function SketchMap({ sketch, width = 200 }: { sketch: Sketch; width?: number }) {
   const colors = useColors();
   const line = { fill: "none", strokeLinecap: "round", strokeLinejoin: "round", strokeWidth: 3.5 } as const;
   return (
-    <Svg aria-hidden width={200} height={120} viewBox="0 0 200 120">
+    <Svg aria-hidden width={width} height={width * 0.6} viewBox="0 0 200 120">
       <Rect width={200} height={120} rx={6} fill={colors.land} />
       <Path d={WATER} fill={colors.personalTint} />
       <Path d={WOOD} fill={colors.businessTint} />

@@ -11,25 +11,29 @@ interface EmptyStateProps {
   /** What to do next. */
   message: string;
   sketch?: Sketch;
+  /** One low band, for a part of a screen that has more beneath it. */
+  compact?: boolean;
   /** Buttons. */
   children?: ReactNode;
 }
 
-export function EmptyState({ title, message, sketch = "start", children }: EmptyStateProps) {
+export function EmptyState({ title, message, sketch = "start", compact, children }: EmptyStateProps) {
+  const align = compact ? "left" : "center";
   return (
-    <View style={styles.state}>
-      <SketchMap sketch={sketch} />
-      <View style={styles.words}>
+    <View style={compact ? styles.band : styles.state}>
+      <SketchMap sketch={sketch} width={compact ? 110 : undefined} />
+      <View style={[styles.words, compact && styles.beside]}>
         {title && (
-          <Text variant="heading" level={2} align="center">
+          <Text variant="heading" level={2} align={align}>
             {title}
           </Text>
         )}
-        <Text color="textMuted" align="center">
+        <Text color="textMuted" align={align}>
           {message}
         </Text>
+        {compact && children}
       </View>
-      {children}
+      {!compact && children}
     </View>
   );
 }
@@ -42,9 +46,15 @@ export function Loading({ label }: { label: string }) {
   );
 }
 
-export function Failed({ title, error, onRetry }: { title: string; error: unknown; onRetry(): void }) {
+interface FailedProps extends Pick<EmptyStateProps, "compact"> {
+  title: string;
+  error: unknown;
+  onRetry(): void;
+}
+
+export function Failed({ title, error, compact, onRetry }: FailedProps) {
   return (
-    <EmptyState sketch="lost" title={title} message={errorMessage(error)}>
+    <EmptyState sketch="lost" compact={compact} title={title} message={errorMessage(error)}>
       <Button label="Try again" onPress={onRetry} />
     </EmptyState>
   );
@@ -52,5 +62,13 @@ export function Failed({ title, error, onRetry }: { title: string; error: unknow
 
 const styles = StyleSheet.create({
   state: { alignItems: "center", gap: space.lg, paddingVertical: space.xxl, paddingHorizontal: space.lg },
+  band: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: space.lg,
+    paddingVertical: space.md,
+  },
+  beside: { flexGrow: 1, flexShrink: 1, flexBasis: 160, gap: space.sm, alignItems: "flex-start" },
   words: { gap: space.xs, maxWidth: 360 },
 });

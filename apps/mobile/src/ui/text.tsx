@@ -10,6 +10,9 @@ export const textStyles = StyleSheet.create({
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
 });
 
+/** What is large already grows less, so that a sum stays on one line and a header leaves room beneath it. */
+const MOST_GROWTH = { figure: 1.35, title: 1.45, heading: 2, body: 2, caption: 2 };
+
 const styles = StyleSheet.create({
   base: { fontVariant: ["tabular-nums"] },
   strong: { fontFamily: fonts.semibold },
@@ -28,7 +31,7 @@ export function Text({ variant = "body", color = "text", strong, align, level, s
   const ink = { color: useColors()[color], textAlign: align };
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MOST_GROWTH[variant]}
       {...(level && { role: "heading", "aria-level": level })}
       style={[styles.base, textStyles[variant], strong && styles.strong, ink, style]}
       {...rest}

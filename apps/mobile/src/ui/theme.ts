@@ -72,6 +72,9 @@ export const useColors = (): Colors => (useColorScheme() === "dark" ? dark : lig
 /** Whether there is room for the side rail, tables, dialogs, and a list beside its detail. */
 export const useWide = () => useWindowDimensions().width >= size.wide;
 
+/** Whether the text is so large that a name and its figure no longer fit side by side. */
+export const useLargeText = () => useWindowDimensions().fontScale >= 1.5;
+
 /** Gives a hook for the current theme's style sheet, which is built when it is first wanted. */
 export function themedStyles<Styles extends Parameters<typeof StyleSheet.create>[0]>(
   build: (colors: Colors) => Styles & Parameters<typeof StyleSheet.create>[0],

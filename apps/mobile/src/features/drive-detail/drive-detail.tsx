@@ -1,6 +1,7 @@
 import X from "lucide-react-native/icons/x";
 import { useDrive, useSnapshot, useSyncStatus } from "../../data";
-import { EmptyState, IconButton, Loading, Stack, Text } from "../../ui";
+import { navigate } from "../../navigation/navigate";
+import { Button, EmptyState, IconButton, Loading, Stack, Text } from "../../ui";
 import { dayName } from "../drives/day-name";
 import { ClassificationSection } from "./classification-section";
 import { DeletedDrive } from "./deleted-drive";
@@ -49,7 +50,9 @@ export function DriveSections({ id, onClose }: DriveDetailProps) {
         sketch="lost"
         title="This drive is not here"
         message="It may belong to another account, or not have synced from your other device yet."
-      />
+      >
+        <Button label="Go to Drives" onPress={() => navigate("Drives")} />
+      </EmptyState>
     );
   }
   if (drive.deletedAt !== null) return <DeletedDrive drive={drive} />;

@@ -38,7 +38,7 @@ export function DriveHistory({ drive }: DriveProps) {
         <Row title={unsent ? "Not on the server yet" : "The history needs a connection"} />
       ) : (
         <View style={styles.labelLast}>
-          <ServerRead read={read} what="the history">
+          <ServerRead read={read} what="the history" compact>
             {({ items }) => <View>{items.map(entryRow).reverse()}</View>}
           </ServerRead>
         </View>

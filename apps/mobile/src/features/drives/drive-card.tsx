@@ -29,7 +29,7 @@ export const DriveCard = memo(function DriveCard(props: DriveCardProps) {
   const facts = [
     endAt > startAt && durationText(endAt - startAt),
     vehicles.length > 1 && vehicles.find(({ id }) => id === drive.vehicleId)?.name,
-    drive.waiting && "waiting to sync",
+    drive.waiting && "Waiting to sync",
   ].filter(Boolean);
   const distance = distanceText(drive.distance.metres, unit);
 
@@ -45,10 +45,14 @@ export const DriveCard = memo(function DriveCard(props: DriveCardProps) {
           height={mapHeight}
         />
         <View style={styles.caption}>
-          <Text style={styles.when}>
+          <View style={styles.when}>
             <Text strong>{dayName(drive.date)}</Text>
-            <Text color="textMuted">{facts.map((fact) => ` · ${fact}`).join("")}</Text>
-          </Text>
+            {facts.length > 0 && (
+              <Text variant="caption" color="textMuted">
+                {facts.join(" · ")}
+              </Text>
+            )}
+          </View>
           <Text variant="title">
             {drive.distance.basis === "estimated" && <Text color="textMuted">about </Text>}
             {distance}
@@ -79,15 +83,15 @@ const useStyles = themedStyles((colors) => ({
   caption: {
     flexDirection: "row",
     flexWrap: "wrap",
-    alignItems: "baseline",
+    alignItems: "center",
     justifyContent: "space-between",
     columnGap: space.md,
-    paddingTop: space.md,
+    paddingTop: space.sm,
     paddingHorizontal: space.lg,
     borderTopColor: colors.text,
     borderTopWidth: 1,
   },
-  when: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  when: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
   suggestion: { position: "absolute", top: space.xs, left: space.xs, right: 40, pointerEvents: "none" },
   ends: { paddingHorizontal: space.lg },
   marks: { gap: space.xs, paddingHorizontal: space.xs, paddingBottom: space.xs },

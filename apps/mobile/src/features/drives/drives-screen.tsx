@@ -91,7 +91,9 @@ export default function DrivesScreen({ params }: ScreenProps<"Drives">) {
     );
   }
 
-  const toClassify = <ToClassify suggestions={suggestions} onOpen={open} onReview={review} />;
+  const toClassify = (
+    <ToClassify suggestions={suggestions} alone={twoPanes} onOpen={open} onReview={review} />
+  );
   // On a phone, what is found would otherwise lie beneath the pile and the keyboard.
   const folded = !!selection || (searching && !twoPanes);
   const header = (

@@ -17,6 +17,7 @@ import {
   Touchable,
   themedStyles,
   timeText,
+  useLargeText,
 } from "../../ui";
 import { dayName } from "./day-name";
 import { DriveEnds } from "./drive-ends";
@@ -69,6 +70,7 @@ export const DriveRow = memo(function DriveRow(props: DriveRowProps) {
   const { drive, suggestion, current, selected, onOpen, onSelect } = props;
   const styles = useStyles();
   const { unit } = useAccount().team;
+  const stacked = useLargeText();
   const selecting = selected !== undefined;
   const toggle = () => onSelect([drive], !selected);
   return (
@@ -82,11 +84,11 @@ export const DriveRow = memo(function DriveRow(props: DriveRowProps) {
       style={[styles.row, (current || selected) && styles.current]}
     >
       <Stack fill gap="xs">
-        <Stack row gap="md" align="flex-start">
-          <Stack fill>
+        <Stack row={!stacked} gap={stacked ? "xs" : "md"} align={stacked ? "stretch" : "flex-start"}>
+          <Stack fill={!stacked}>
             <DriveEnds drive={drive} />
           </Stack>
-          <Stack gap="xs" align="flex-end" style={styles.figures}>
+          <Stack row={stacked} gap="xs" align="flex-end" justify="space-between" style={styles.figures}>
             <Text strong>{distanceText(drive.distance.metres, unit)}</Text>
             {drive.rate && drive.valueCents !== null && (
               <Text strong color="business">
@@ -95,8 +97,8 @@ export const DriveRow = memo(function DriveRow(props: DriveRowProps) {
             )}
           </Stack>
         </Stack>
-        <Stack row gap="md">
-          <Stack fill>
+        <Stack row={!stacked} gap={stacked ? "xs" : "md"}>
+          <Stack fill={!stacked}>
             <DriveKeys drive={drive} suggestion={suggestion} />
           </Stack>
           <Text variant="caption" color="textMuted">

@@ -24,6 +24,8 @@ import type { Suggestions } from "./use-suggestions";
 
 interface ToClassifyProps {
   suggestions: Suggestions;
+  /** It has a pane to itself, with no log beneath it. */
+  alone: boolean;
   onOpen(drive: Drive): void;
   /** Lists drives, to be picked and classified together. */
   onReview(view: LogView): void;
@@ -33,7 +35,7 @@ interface ToClassifyProps {
 const AROUND_MAP = 660;
 
 /** All that waits for the driver's say, or the word that nothing does. */
-export function ToClassify({ suggestions, onOpen, onReview }: ToClassifyProps) {
+export function ToClassify({ suggestions, alone, onOpen, onReview }: ToClassifyProps) {
   const left = useSnapshot(({ unclassified }) => unclassified.length);
   const focused = useIsFocused();
   const wide = useWide();
@@ -41,7 +43,7 @@ export function ToClassify({ suggestions, onOpen, onReview }: ToClassifyProps) {
   return (
     <Stack gap="md">
       {left === 0 ? (
-        <AllDone />
+        <AllDone compact={!alone} />
       ) : (
         <>
           <SectionHeading
@@ -74,13 +76,14 @@ export function ToClassify({ suggestions, onOpen, onReview }: ToClassifyProps) {
   );
 }
 
-function AllDone() {
+function AllDone({ compact }: { compact: boolean }) {
   const { team } = useAccount();
   const business = businessIn(useDrives(), today(), team);
   const total = `${dateText(today(), "month")} stands at ${moneyText(totalCents(business), team.currency)}.`;
   return (
     <EmptyState
       sketch="done"
+      compact={compact}
       title="All classified"
       message={business.length > 0 ? total : "New drives will appear here."}
     />

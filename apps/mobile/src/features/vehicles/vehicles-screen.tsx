@@ -10,6 +10,7 @@ import { VehicleSheet } from "./vehicle-sheet";
 export default function VehiclesScreen() {
   const vehicles = useVehicles();
   const drives = useDrives();
+  const counted = useSnapshot(({ loaded }) => loaded === "all");
   const defaultId = useSnapshot(({ defaultVehicle }) => defaultVehicle?.id);
   const [open, setOpen] = useState<Vehicle | "new">();
   const archived = vehicles.filter((vehicle) => vehicle.archived);
@@ -25,7 +26,7 @@ export default function VehiclesScreen() {
       key={vehicle.id}
       icon={Car}
       title={vehicle.name}
-      detail={[vehicle.plate, countText(driveCounts.get(vehicle.id) ?? 0, "drive")]
+      detail={[vehicle.plate, counted && countText(driveCounts.get(vehicle.id) ?? 0, "drive")]
         .filter(Boolean)
         .join(" · ")}
       value={
