@@ -57,7 +57,8 @@ test("a forgotten password is reset by mail, also in a browser that is signed in
   const { page, path } = await askForMail(user.email, "Forgot password?");
   await page.getByText("has an account, a link").waitFor();
   await screenshot(page, "sign-in-reset");
-  const laptop = await open(path, { as: user });
+  const laptop = await open("drives", { as: user });
+  await laptop.goto(`${server.url}/app/${path}`);
   await laptop.getByLabel("New password").fill("a new password");
   await expectAccessible(laptop);
   await press(laptop, "Change password");

@@ -59,21 +59,26 @@ export async function useApp(env: Record<string, string> = {}) {
     });
     onTestFailed(() => console.error(`${page.url()} showed:\n${lastSeen}`));
 
+    await page.goto(`${server.url}/app/${path}`);
     if (user) {
-      await page.goto(`${server.url}/app/sign-in`);
-      await signIn(page, user.email);
+      // The link is followed after signing in.
+      await submitSignIn(page, user.email);
+      await page.getByRole("heading", { name: "Sign in", exact: true }).waitFor({ state: "detached" });
     }
-    if (!user || !["", "drives"].includes(path)) await page.goto(`${server.url}/app/${path}`);
     return page;
   }
 
   return { server, open };
 }
 
-/** Fills in the sign-in form that is on show, and waits for the tabs. */
-export async function signIn(page: Page, email: string, password = TestUser.PASSWORD) {
+async function submitSignIn(page: Page, email: string, password = TestUser.PASSWORD) {
   await page.getByLabel("E-mail").fill(email);
   await page.getByLabel("Password").fill(password);
   await page.getByRole("button", { name: "Sign in", exact: true }).click();
+}
+
+/** Fills in the sign-in form that is on show, and waits for the tabs. */
+export async function signIn(page: Page, email: string, password?: string) {
+  await submitSignIn(page, email, password);
   await page.getByRole("tab", { name: "Drives" }).waitFor();
 }
