@@ -1,5 +1,14 @@
 // The rules for each kind of input, declared once for forms, REST bodies and sync.
-import { type AnySchema, mixed, number, type ObjectShape, object, string, ValidationError } from "yup";
+import {
+  type AnySchema,
+  mixed,
+  number,
+  type ObjectShape,
+  object,
+  setLocale,
+  string,
+  ValidationError,
+} from "yup";
 import { LIMITS } from "./limits.ts";
 import { parseDecimal } from "./money/decimal.ts";
 import { isSupportedCurrency, parseMoney, parseRate } from "./money/money.ts";
@@ -8,6 +17,18 @@ import { quickCheck } from "./quick-check.ts";
 import { fitsLength, withCommas } from "./text.ts";
 import { isLocalDate, parseInstant } from "./time/calendar.ts";
 import { timeZoneNames } from "./time/zones.ts";
+
+const TYPE_NAMES: Record<string, string> = {
+  string: "text, in quotes",
+  number: "a number, without quotes",
+  boolean: "true or false, without quotes",
+  array: "a list, in square brackets",
+};
+
+// For fields with no message of their own. yup's speaks of types and "the final value".
+setLocale({
+  mixed: { notType: ({ path, type }) => `${path} must be ${TYPE_NAMES[type] ?? `a JSON ${type}`}.` },
+});
 
 /** A string that must pass `check` whenever it is given. */
 function checkedString(label: string, rule: string, check: (value: string) => boolean) {
@@ -103,8 +124,11 @@ function decimalInput(
 ) {
   return mixed((value): value is string | number => typeof value === "string" || typeof value === "number")
     .typeError(message)
-    .test("range", message, (value) => {
+    .test("range", message, (value, { createError }) => {
       if (value === undefined || value === null) return true;
+      // "12,5" is within the range to whoever wrote it.
+      if (/\d,\d/.test(`${value}`))
+        return createError({ message: `${message} Use a decimal point, and no commas.` });
       const parsed = parse(value);
       return parsed !== null && parsed >= min && parsed <= max;
     })

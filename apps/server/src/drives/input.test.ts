@@ -55,6 +55,33 @@ test.each([
   expect(await reply.json()).toMatchObject({ status, detail: expect.stringMatching(detail) });
 });
 
+test.each(["text/plain", "application/x-www-form-urlencoded"])(
+  "JSON sent as %s is told its type, and an empty body passes",
+  async (type) => {
+    const headers = { authorization: `Bearer ${careless.session.accessToken}`, "content-type": type };
+    const reply = await fetch(`${server.url}/drives`, {
+      method: "POST",
+      headers,
+      body: JSON.stringify(GOOD),
+    });
+    expect(await reply.json()).toMatchObject({
+      status: 415,
+      detail: expect.stringContaining("application/json"),
+    });
+    const empty = await fetch(`${server.url}/team/invite-code`, { method: "POST", headers, body: "" });
+    expect(empty.ok).toBe(true);
+  },
+);
+
+test.each([
+  [{ distance: "12,5" }, "Use a decimal point, and no commas."],
+  [{ tollFee: "1,200.00" }, "Use a decimal point, and no commas."],
+  [{ reimbursed: "yes" }, "reimbursed must be true or false, without quotes."],
+  [{ startLat: "40.1", startLng: -105 }, "startLat must be a number, without quotes."],
+])("%j is told how to write it", async (given, advice) => {
+  expect((await careless.request("POST", "/drives", { ...GOOD, ...given })).body.detail).toContain(advice);
+});
+
 test("500 emoji fit in the notes, a caller's value is ignored, and no end means no duration", async () => {
   const driver = await server.signUp();
   const notes = "🚗".repeat(500);

@@ -9,6 +9,12 @@ export function validateWithYup(app: Api): void {
   app.addContentTypeParser("application/json", { parseAs: "string" }, (request, body: string, done) =>
     body === "" ? done(null, undefined) : parseJson(request, body, done),
   );
+  // Unless told otherwise, `fetch` calls a body plain text and curl calls it a form, even an empty one.
+  app.removeContentTypeParser("text/plain");
+  app.addContentTypeParser("*", { parseAs: "string" }, (_request, body, done) => {
+    const message = "Send the body as JSON, with Content-Type: application/json.";
+    done(body === "" ? null : Object.assign(new Error(message), { statusCode: 415 }), undefined);
+  });
 
   app.setValidatorCompiler<AnySchema>(({ schema, httpPart }) => (input) => {
     // A form sends its empty filters as `?member=&from=`.
