@@ -7,7 +7,7 @@ import {
   instantAt,
   type LocalDate,
   MINUTE_MS,
-  metresBetween,
+  metresAlong,
   type Point,
   placeAt,
 } from "@team-mileage/domain";
@@ -64,7 +64,7 @@ export function aRound(date: LocalDate, vehicleId: string): DriveFields[] {
   return places.map((start, leg) => {
     const end = places[(leg + 1) % places.length]!;
     const track = streets(start.point!, end.point!, random);
-    const metres = Math.round(track.reduce((sum, at, i) => sum + metresBetween(track[i - 1] ?? at, at), 0));
+    const metres = Math.round(metresAlong(track));
     const startAt = instantAt(date, "07:30", ZONE) + leg * 45 * MINUTE_MS;
     return driveFields({
       start,

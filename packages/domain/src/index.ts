@@ -123,6 +123,7 @@ export {
   encodePolyline,
   estimateRoadMetres,
   METRES_PER_DEGREE,
+  metresAlong,
   metresBetween,
   type Point,
   ROAD_FACTOR,

@@ -21,6 +21,10 @@ export function metresBetween(a: Point, b: Point): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
+/** The length of a line through some points, not rounded. */
+export const metresAlong = (points: readonly Point[]) =>
+  points.reduce((sum, point, index) => sum + metresBetween(points[index - 1] ?? point, point), 0);
+
 /** A straight line × the road factor, in whole metres. */
 export function estimateRoadMetres(a: Point, b: Point): number {
   return Math.round(metresBetween(a, b) * ROAD_FACTOR);
