@@ -134,6 +134,7 @@ export {
   favoriteAt,
   ownLabel,
   type Place,
+  PRIVATE_PLACE,
   placeAt,
   privateLabel,
   sharedLabel,

@@ -50,3 +50,13 @@ export function useAbout(): About | undefined {
     retryOnMount: false,
   }).data;
 }
+
+/** Two reads as one, for a `<ServerRead>` that needs both. It is as old as the older. */
+export function bothReads<First, Second>(first: UseQueryResult<First>, second: UseQueryResult<Second>) {
+  return {
+    data: first.data && second.data ? ([first.data, second.data] as const) : undefined,
+    error: first.error ?? second.error,
+    dataUpdatedAt: Math.min(first.dataUpdatedAt, second.dataUpdatedAt),
+    refetch: () => Promise.all([first.refetch(), second.refetch()]),
+  };
+}

@@ -13,7 +13,7 @@ export interface Place {
 }
 
 export const UNNAMED_PLACE = "Unnamed place";
-const PRIVATE_PLACE = "Private place";
+export const PRIVATE_PLACE = "Private place";
 /** Two numbers to three decimals or more with little between them, or degrees and minutes. */
 const COORDINATES = /\d[.,]\d{3,}\D{1,16}\d{1,3}[.,]\d{3}|\d\s*°\s*\d[\d.]*\s*['′’]/;
 

@@ -1,5 +1,5 @@
 import type { Undoable } from "@team-mileage/client";
-import { favoriteAt, sharedLabel } from "@team-mileage/domain";
+import { favoriteAt, PRIVATE_PLACE, sharedLabel } from "@team-mileage/domain";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import { useAccount, useFavorites, useLogbook, useSnapshot } from "../../data";
 import { Card, Ends, Row, Section, Stack, SwitchField, toast, toastError } from "../../ui";
@@ -52,7 +52,7 @@ function TownOnly({ drive, which }: DriveProps & { which: Which }) {
 
   async function hide(): Promise<Undoable[]> {
     if (favorite) return [await logbook.editFavorite(favorite.id, { private: true })];
-    const name = suggestedName(place) || "Private place";
+    const name = suggestedName(place) || PRIVATE_PLACE;
     return [
       await logbook.addFavorite({ name, private: true, ...(await favoritePlace(place)) }),
       await logbook.editDrive(drive.id, { [which]: { ...place, private: true } }),

@@ -1,6 +1,6 @@
 import type { AdminTeam, RelaySettings } from "@team-mileage/domain";
 import { useState } from "react";
-import { ServerRead, useServerRead } from "../../data";
+import { bothReads, ServerRead, useServerRead } from "../../data";
 import { Banner, Screen } from "../../ui";
 import { Columns } from "../team/columns";
 import { Jobs } from "./jobs";
@@ -12,17 +12,11 @@ export default function ReportMailScreen() {
   // Only an admin gets this, so a driver is told "Not allowed." before the team is read as an admin's.
   const relayRead = useServerRead<RelaySettings>("/team/relay");
   const teamRead = useServerRead<AdminTeam>("/team");
-  const data = relayRead.data && teamRead.data && { relay: relayRead.data, team: teamRead.data };
-  const read = {
-    data,
-    error: relayRead.error ?? teamRead.error,
-    dataUpdatedAt: teamRead.dataUpdatedAt,
-    refetch: () => Promise.all([relayRead.refetch(), teamRead.refetch()]),
-  };
+
   return (
     <Screen title="Reports by e-mail" width="page">
-      <ServerRead read={read} what="the mail settings">
-        {(settings) => <ReportMail {...settings} />}
+      <ServerRead read={bothReads(relayRead, teamRead)} what="the mail settings">
+        {([relay, team]) => <ReportMail relay={relay} team={team} />}
       </ServerRead>
     </Screen>
   );

@@ -22,7 +22,7 @@ const SOURCES = {
 };
 
 /** While typing, the list is short enough for "as typed" to stay above the keyboard. */
-const LIMITS = { browsing: 12, typing: 4 };
+const MOST_SHOWN = { browsing: 12, typing: 4 };
 const addressRule = addressInput();
 
 interface PlaceSearchProps {
@@ -39,7 +39,7 @@ interface PlaceSearchProps {
 export function PlaceSearch({ title, initialText = "", near, onChoose, onClose }: PlaceSearchProps) {
   const [typed, setTyped] = useState(initialText);
   const text = typed.trim();
-  const matches = usePlaceSearch(text, text ? LIMITS.typing : LIMITS.browsing, near);
+  const matches = usePlaceSearch(text, text ? MOST_SHOWN.typing : MOST_SHOWN.browsing, near);
   const usable = addressRule.isValidSync(text);
   const exact = matches.find(({ label }) => foldText(label) === foldText(text));
 

@@ -33,7 +33,7 @@ import { useLive } from "./use-live";
 const PAGE_SIZE = 25;
 
 /** Redraws its content a moment later, so that a live total does not wait for the chart and the table. */
-const Later = ({ children }: { children: ReactNode }) => useDeferredValue(children);
+const Deferred = ({ children }: { children: ReactNode }) => useDeferredValue(children);
 
 function NoDrives({ filter }: { filter: Filter }) {
   const { from, to, member, vehicle, purpose, status = "business" } = filter;
@@ -132,7 +132,7 @@ export default function ReportsScreen({ params }: ScreenProps<"Reports">) {
             {report.totals.drives === 0 ? (
               <NoDrives filter={filter} />
             ) : (
-              <Later>
+              <Deferred>
                 <ReportChart series={series} filter={filter} report={report} />
                 <Breakdowns report={report} filter={filter} teamWide={teamWide} />
                 {!teamWide && <OwnPages />}
@@ -143,7 +143,7 @@ export default function ReportsScreen({ params }: ScreenProps<"Reports">) {
                   <DriveLines report={report} teamWide={teamWide} />
                   <Pager pages={pages} page={report} total={report.totals.drives} />
                 </Section>
-              </Later>
+              </Deferred>
             )}
           </Stack>
         )}

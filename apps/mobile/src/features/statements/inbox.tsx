@@ -1,6 +1,6 @@
 import { foldText, type StatementSummary } from "@team-mileage/domain";
 import { type ReactNode, useState } from "react";
-import { ServerRead, useAccount } from "../../data";
+import { bothReads, ServerRead, useAccount } from "../../data";
 import { Button, Checkbox, EmptyState, LongList, numberText, Row, Section, Stack, space } from "../../ui";
 import { type Decision, DecisionSheet } from "./decisions";
 import { PayrollButton } from "./download-button";
@@ -129,17 +129,11 @@ export function Inbox() {
   const submitted = useStatements({ status: "submitted" });
   const approved = useStatements({ status: "approved" });
   const [decision, setDecision] = useState<Decision | null>(null);
-  const data = submitted.data && approved.data && { toReview: submitted.data, toPay: approved.data };
-  const read = {
-    data,
-    error: submitted.error ?? approved.error,
-    dataUpdatedAt: Math.min(submitted.dataUpdatedAt, approved.dataUpdatedAt),
-    refetch: () => Promise.all([submitted.refetch(), approved.refetch()]),
-  };
+
   return (
     <>
-      <ServerRead read={read} what="the inbox">
-        {({ toReview, toPay }) => (
+      <ServerRead read={bothReads(submitted, approved)} what="the inbox">
+        {([toReview, toPay]) => (
           <>
             {toReview.length > 0 && <ToReview statements={toReview} onDecide={setDecision} />}
             {toPay.length > 0 && (

@@ -1,6 +1,5 @@
 import { isItemised, LIMITS, NOT_TAX_ADVICE, workOutTaxYear } from "@team-mileage/domain";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import Download from "lucide-react-native/icons/download";
 import { useDeferredValue, useMemo, useState } from "react";
 import {
   useAccount,
@@ -13,19 +12,15 @@ import {
 } from "../../data";
 import { navigate, setParams } from "../../navigation/navigate";
 import type { ScreenProps } from "../../navigation/screen-entry";
-import { saveFile } from "../../platform/files";
 import {
   Banner,
-  Button,
   Chip,
-  countText,
   Loading,
   OptionSheet,
   Screen,
   Stack,
   SwitchField,
   Text,
-  toast,
   toastError,
   today,
   useWide,
@@ -33,6 +28,7 @@ import {
 import { Claims } from "./claims";
 import { Deductions, YearFigures } from "./figures";
 import { Lacking } from "./lacking";
+import { PdfButton } from "./pdf-button";
 import { StillArriving } from "./still-arriving";
 import { VehicleYearSection } from "./vehicle-year";
 import { usualTaxYear, yearOptions } from "./years";
@@ -148,32 +144,4 @@ function YearChip({ year, options }: { year: number; options: ReturnType<typeof 
       )}
     </>
   );
-}
-
-function PdfButton({ year, ownFirm, tooLong }: { year: number; ownFirm: boolean; tooLong: boolean }) {
-  const logbook = useLogbook();
-  const [busy, setBusy] = useState(false);
-
-  async function save() {
-    // The server draws the PDF, so it must first have what this page was worked out from.
-    await logbook.sync.syncNow();
-    const query = { format: "pdf", ownFirm: `${ownFirm}`, detail: tooLong ? "summary" : "itemised" };
-    const { bytes, type } = await logbook.api.download("GET", `/tax-year/${year}`, { query });
-    const { drives, vehicles } = logbook.snapshot();
-    const unsent = [...drives, ...vehicles].some(({ waiting, problem }) => waiting || problem);
-    await saveFile(`tax-year-${year}.pdf`, type, bytes);
-    if (unsent)
-      toast("The PDF lacks changes that have not reached the server. See Needs attention in Settings.");
-    else if (tooLong)
-      toast(`With over ${countText(LIMITS.pdfRows, "drive")}, the PDF holds the figures alone.`);
-  }
-
-  function start() {
-    setBusy(true);
-    save()
-      .catch(toastError)
-      .finally(() => setBusy(false));
-  }
-
-  return <Button kind="primary" label="Export PDF" icon={Download} busy={busy} onPress={start} />;
 }

@@ -1,4 +1,4 @@
-// The entry file imports this first: an event for a task that is not yet defined would end that task.
+// The entry file imports this before the app: an event for a task that is not yet defined would end that task.
 import type { Logbook } from "@team-mileage/client";
 import { AppState } from "react-native";
 import { client } from "../../../data/client";

@@ -1,0 +1,35 @@
+import { LIMITS } from "@team-mileage/domain";
+import Download from "lucide-react-native/icons/download";
+import { useState } from "react";
+import { useLogbook } from "../../data";
+import { useDownload } from "../../data/use-download";
+import { Button, countText, toast, toastError } from "../../ui";
+
+export function PdfButton({ year, ownFirm, tooLong }: { year: number; ownFirm: boolean; tooLong: boolean }) {
+  const logbook = useLogbook();
+  const download = useDownload();
+  const [busy, setBusy] = useState(false);
+
+  async function save() {
+    // The server draws the PDF, so it must first have what this page was worked out from.
+    await logbook.sync.syncNow();
+    const query = { format: "pdf", ownFirm: `${ownFirm}`, detail: tooLong ? "summary" : "itemised" };
+    await download(`/tax-year/${year}`, { query });
+    const { drives, vehicles } = logbook.snapshot();
+    const unsent = [...drives, ...vehicles].some(({ waiting, problem }) => waiting || problem);
+
+    if (unsent)
+      toast("The PDF lacks changes that have not reached the server. See Needs attention in Settings.");
+    else if (tooLong)
+      toast(`With over ${countText(LIMITS.pdfRows, "drive")}, the PDF holds the figures alone.`);
+  }
+
+  function start() {
+    setBusy(true);
+    save()
+      .catch(toastError)
+      .finally(() => setBusy(false));
+  }
+
+  return <Button kind="primary" label="Export PDF" icon={Download} busy={busy} onPress={start} />;
+}
