@@ -23,7 +23,7 @@ interface SignedIn {
 }
 const SIGNED_IN = "signedIn";
 
-export interface ClientState {
+interface ClientState {
   /** False until `open` has read the store. */
   ready: boolean;
   serverUrl: string;

@@ -13,7 +13,7 @@ export interface RoadRoute {
 }
 
 /** The server's `POST /routes`. With no router, road or connection, it may give null or throw. */
-export type Router = (from: Point, to: Point) => Promise<RoadRoute | null>;
+type Router = (from: Point, to: Point) => Promise<RoadRoute | null>;
 
 type Given<Item> = () => readonly Item[] | Promise<readonly Item[]>;
 

@@ -16,7 +16,7 @@ const GLYPHS = {
   danger: CircleAlert,
 };
 
-export interface Action {
+interface Action {
   label: string;
   onPress(): void;
 }

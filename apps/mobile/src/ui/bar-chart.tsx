@@ -5,7 +5,7 @@ import { Table } from "./table";
 import { Text } from "./text";
 import { type Color, space, themedStyles, useColors } from "./theme";
 
-export interface Bar {
+interface Bar {
   /** Unique, and whole: "March 2026". */
   label: string;
   /** Beneath the bar: "Mar". */

@@ -99,3 +99,6 @@ export function durationText(ms: number): string {
 }
 
 export const today = (): LocalDate => localDate(Date.now(), deviceTimeZone());
+
+/** "America/New York". */
+export const zoneText = (timeZone: string) => timeZone.replaceAll("_", " ");

@@ -1,9 +1,10 @@
 // Each name is listed, since with `export *` the web app would run every one of these modules at launch.
-export { type Action, Banner } from "./banner";
-export { type Bar, BarChart } from "./bar-chart";
+export { Banner } from "./banner";
+export { BarChart } from "./bar-chart";
 export { Button, IconButton } from "./button";
 export { Chip, FilterChip } from "./chip";
-export { Checkbox, type ChoiceProps, Mark, type Option, RadioList, Segmented } from "./choice";
+export { Checkbox, Mark, type Option, RadioList, Segmented } from "./choice";
+export { Columns } from "./columns";
 export { Ends } from "./ends";
 export { errorMessage } from "./error-message";
 export { Figures } from "./figures";
@@ -17,25 +18,11 @@ export {
   FormSwitch,
   FormText,
 } from "./form/bound-fields";
-export {
-  type ChoiceFieldProps,
-  SegmentedField,
-  SelectField,
-  SwitchField,
-  type SwitchFieldProps,
-  Toggle,
-} from "./form/choice-fields";
-export {
-  Field,
-  FieldNote,
-  type FieldProps,
-  PickerField,
-  useFieldStyles,
-  type ValueProps,
-} from "./form/field";
+export { SegmentedField, SelectField, SwitchField, Toggle } from "./form/choice-fields";
+export { Field, type FieldProps, PickerField, type ValueProps } from "./form/field";
 export { FieldPair } from "./form/field-pair";
-export { MomentField, type MomentFieldProps } from "./form/moment-field";
-export { DecimalField, type DecimalFieldProps, TextField, type TextFieldProps } from "./form/text-field";
+export { MomentField } from "./form/moment-field";
+export { DecimalField, TextField } from "./form/text-field";
 export { type Form, useForm } from "./form/use-form";
 export {
   clockText,
@@ -51,6 +38,7 @@ export {
   timesText,
   timeText,
   today,
+  zoneText,
 } from "./format";
 export { GestureRoot } from "./gestures/gesture-root";
 export { GLIDE_MS } from "./gestures/swipe";
@@ -58,7 +46,7 @@ export { Follower, Swipeable, useReducedMotion } from "./gestures/swipeable";
 export { type Glyph, Icon } from "./icon";
 export { Key } from "./key";
 export { Later, painted } from "./later";
-export { deviceTimeZone, LOCALE, USES_24_HOURS } from "./locale";
+export { deviceTimeZone } from "./locale";
 export { LongList, useLongList } from "./long-list";
 export { OptionSheet } from "./option-sheet";
 export { Pager, usePages } from "./pager";
@@ -71,10 +59,8 @@ export { Confirm, ConfirmDiscard, Sheet } from "./sheet";
 export { Stack } from "./stack";
 export { EmptyState, Failed, Loading } from "./states";
 export { type Column, Table } from "./table";
-export { Text, textStyles } from "./text";
+export { Text } from "./text";
 export {
-  type Color,
-  type Colors,
   FLAT,
   radius,
   size,
@@ -86,6 +72,7 @@ export {
   useLargeText,
   useWide,
 } from "./theme";
-export { ToastHost, toast, toastError, useToastsAbove } from "./toast";
+export { ToastHost, toast, toastError } from "./toast";
 export { Touchable } from "./touchable";
+export { useBusy } from "./use-busy";
 export { Wordmark } from "./wordmark";

@@ -17,7 +17,7 @@ export interface UserRow {
   createdAt: number;
 }
 
-export interface SessionRow {
+interface SessionRow {
   id: string;
   userId: string;
   /** Counts refreshes. */
@@ -25,7 +25,7 @@ export interface SessionRow {
   usedAt: number;
 }
 
-export interface TeamRow {
+interface TeamRow {
   id: string;
   name: string;
   inviteCode: string;
@@ -37,7 +37,7 @@ export interface TeamRow {
 }
 
 /** A user has exactly one row with no `leftAt`. */
-export interface MembershipRow {
+interface MembershipRow {
   userId: string;
   teamId: string;
   role: Role;

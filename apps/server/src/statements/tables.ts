@@ -19,7 +19,7 @@ export interface StatementRow extends DateRange {
 }
 
 /** The ledger. A row is written by an approval, and changes only to hide a place that was made private. */
-export interface StatementLineRow {
+interface StatementLineRow {
   teamId: string;
   userId: string;
   driveId: string;

@@ -2,7 +2,7 @@ import { normalizeEmail, type TeamSettings } from "@team-mileage/domain";
 import type { Database } from "../database/tables.ts";
 
 /** A team with no row sends no scheduled mail. */
-export interface ReportSettingsRow {
+interface ReportSettingsRow {
   teamId: string;
   /** When the toggle was last switched on; null while it is off. Nothing is mailed for earlier times. */
   weeklySince: number | null;

@@ -15,12 +15,12 @@ import { driveCompleter, driveEdit, type NewDrive } from "./drives.ts";
 import { checkRoom } from "./settings.ts";
 import { type Transact, type Undoable, type Write, writeChange, writeEach } from "./write.ts";
 
-export type ImportedDrive = Omit<NewDrive, "id"> & {
+type ImportedDrive = Omit<NewDrive, "id"> & {
   /** In place of `vehicleId`: an index into the batch's `vehicles`. */
   newVehicle?: number;
 };
 
-export interface ImportBatch {
+interface ImportBatch {
   drives: readonly ImportedDrive[];
   vehicles?: readonly VehicleFields[];
   favorites?: readonly FavoriteFields[];

@@ -23,7 +23,7 @@ import { foldRefused } from "./fold-refused.ts";
 export type Transact = <Result>(work: (ledger: Ledger) => Promise<Result>) => Promise<Result>;
 
 /** Puts back what an action changed, frozen rate included. */
-export type Undo = () => Promise<void>;
+type Undo = () => Promise<void>;
 export interface Undoable {
   undo: Undo;
 }

@@ -9,13 +9,13 @@ const DOWNLOAD_MS = 10 * MINUTE_MS;
 /** A stream with no event or heartbeat for this long is taken for dead. */
 const STREAM_SILENCE_MS = 1.5 * MINUTE_MS;
 
-export interface Download {
+interface Download {
   bytes: Uint8Array<ArrayBuffer>;
   type: string;
   fileName: string | undefined;
 }
 
-export interface StreamHandlers {
+interface StreamHandlers {
   onEvent(event: EventSourceMessage): void;
   /** On each connection. Events may have been missed before it, so this is the time to refetch. */
   onOpen?(): void;

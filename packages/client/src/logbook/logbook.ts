@@ -18,7 +18,7 @@ import type { Drive } from "./views.ts";
 import { WorkingCopy } from "./working-copy.ts";
 
 /** What a recorder can do in one transaction. Await nothing else inside it. */
-export interface Recording {
+interface Recording {
   local: LocalData;
   addDrive(drive: NewDrive): Promise<Drive>;
 }

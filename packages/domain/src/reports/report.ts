@@ -75,7 +75,7 @@ export interface ReportGroup extends ReportTotals {
 }
 
 /** How many business drives have a value that may yet change. */
-export interface Unsettled {
+interface Unsettled {
   /** Valued at the last known rate, until the year's own is published. */
   provisional: number;
   /** Their purpose has no rate, so they add distance and fees but no value. */

@@ -6,7 +6,7 @@ import type { Team, User } from "../teams/team.ts";
 export const SYNC_PROTOCOL = 1;
 
 /** Makes a record. Where the id exists already it does nothing, so a replay is harmless. */
-export interface CreateOp<K extends Kind = Kind> {
+interface CreateOp<K extends Kind = Kind> {
   type: "create";
   kind: K;
   id: string;

@@ -46,7 +46,7 @@ export const emptyDestination = (now: number): Destination => ({
   mayCreatePurposes: true,
 });
 
-export interface Entry {
+interface Entry {
   draft: Draft;
   standing: Standing;
   /** The earlier row that a repeat repeats. */

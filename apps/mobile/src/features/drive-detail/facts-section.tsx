@@ -12,6 +12,7 @@ import {
   Section,
   timesText,
   toastError,
+  zoneText,
 } from "../../ui";
 import { vehicleOptions } from "../manual-drive/drive-fields";
 import { SyncKey } from "../settings/sync-key";
@@ -45,7 +46,7 @@ export function FactsSection({ drive }: DriveProps) {
   const when = [
     timesText(times),
     times.endAt > times.startAt && durationText(times.endAt - times.startAt),
-    times.timeZone !== deviceTimeZone() && times.timeZone.replaceAll("_", " "),
+    times.timeZone !== deviceTimeZone() && zoneText(times.timeZone),
   ];
 
   return (

@@ -1,8 +1,7 @@
 import type { AdminTeam, RelaySettings } from "@team-mileage/domain";
 import { useState } from "react";
 import { bothReads, ServerRead, useServerRead } from "../../data";
-import { Banner, Screen } from "../../ui";
-import { Columns } from "../team/columns";
+import { Banner, Columns, Screen } from "../../ui";
 import { Jobs } from "./jobs";
 import { Recipients } from "./recipients";
 import { Relay } from "./relay";

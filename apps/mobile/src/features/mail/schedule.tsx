@@ -9,8 +9,7 @@ import {
 } from "@team-mileage/domain";
 import { useState } from "react";
 import { useServerRead, useServerWrite } from "../../data";
-import { Card, clockText, dateText, Section, SwitchField, toastError } from "../../ui";
-import { zoneText } from "../team/team-fields";
+import { Card, clockText, dateText, Section, SwitchField, toastError, zoneText } from "../../ui";
 
 const TOGGLES = {
   week: { field: "weeklyReport", covers: "On Mondays, for the week before." },

@@ -13,7 +13,7 @@ import UserX from "lucide-react-native/icons/user-x";
 import { useState } from "react";
 import { useAccount, useFavorites, useLogbook, usePreferences, useSnapshot } from "../../data";
 import { navigate } from "../../navigation/navigate";
-import { countText, numberText, Row, Screen, Section, toastError } from "../../ui";
+import { countText, numberText, Row, Screen, Section, useBusy } from "../../ui";
 import { useBin } from "../drive-detail/use-bin";
 import { saveMyData } from "../imports/save-my-data";
 import { TrackingSettings } from "../tracking/tracking-settings";
@@ -32,15 +32,8 @@ export default function SettingsScreen() {
   const workDays = usePreferences().workHours.filter(({ enabled }) => enabled).length;
   const binned = useBin();
   const [renaming, setRenaming] = useState(false);
-  const [exporting, setExporting] = useState(false);
-
-  function exportData() {
-    if (exporting) return;
-    setExporting(true);
-    saveMyData(logbook)
-      .catch(toastError)
-      .finally(() => setExporting(false));
-  }
+  const [exporting, whileExporting] = useBusy();
+  const exportData = () => exporting || whileExporting(() => saveMyData(logbook));
 
   return (
     <Screen title="Settings">

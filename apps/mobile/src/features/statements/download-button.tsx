@@ -1,7 +1,7 @@
 import Download from "lucide-react-native/icons/download";
-import { type ComponentProps, useState } from "react";
+import type { ComponentProps } from "react";
 import { type DownloadRequest, useDownload } from "../../data/use-download";
-import { Button, toastError } from "../../ui";
+import { Button, useBusy } from "../../ui";
 
 interface DownloadProps extends Pick<ComponentProps<typeof Button>, "label" | "kind" | "disabled"> {
   path: string;
@@ -11,13 +11,16 @@ interface DownloadProps extends Pick<ComponentProps<typeof Button>, "label" | "k
 
 export function DownloadButton({ path, request, onSaved, ...button }: DownloadProps) {
   const download = useDownload();
-  const [busy, setBusy] = useState(false);
-  async function start() {
-    setBusy(true);
-    await download(path, request).then(onSaved, toastError);
-    setBusy(false);
-  }
-  return <Button {...button} icon={Download} busy={busy} onPress={start} />;
+  const [busy, whileBusy] = useBusy();
+
+  return (
+    <Button
+      {...button}
+      icon={Download}
+      busy={busy}
+      onPress={() => whileBusy(() => download(path, request).then(onSaved))}
+    />
+  );
 }
 
 interface PayrollProps extends Pick<DownloadProps, "kind" | "disabled" | "onSaved"> {

@@ -1,7 +1,6 @@
 import type { Page, PayrollLayout, PayrollPerson } from "@team-mileage/domain";
 import { ServerRead, useServerRead } from "../../data";
-import { Screen } from "../../ui";
-import { Columns } from "../team/columns";
+import { Columns, Screen } from "../../ui";
 import { PayrollColumns } from "./payroll-columns";
 import { PayrollPeople } from "./payroll-people";
 

@@ -1,14 +1,13 @@
 import { LIMITS } from "@team-mileage/domain";
 import Download from "lucide-react-native/icons/download";
-import { useState } from "react";
 import { useLogbook } from "../../data";
 import { useDownload } from "../../data/use-download";
-import { Button, countText, toast, toastError } from "../../ui";
+import { Button, countText, toast, useBusy } from "../../ui";
 
 export function PdfButton({ year, ownFirm, tooLong }: { year: number; ownFirm: boolean; tooLong: boolean }) {
   const logbook = useLogbook();
   const download = useDownload();
-  const [busy, setBusy] = useState(false);
+  const [busy, whileBusy] = useBusy();
 
   async function save() {
     // The server draws the PDF, so it must first have what this page was worked out from.
@@ -24,12 +23,7 @@ export function PdfButton({ year, ownFirm, tooLong }: { year: number; ownFirm: b
       toast(`With over ${countText(LIMITS.pdfRows, "drive")}, the PDF holds the figures alone.`);
   }
 
-  function start() {
-    setBusy(true);
-    save()
-      .catch(toastError)
-      .finally(() => setBusy(false));
-  }
-
-  return <Button kind="primary" label="Export PDF" icon={Download} busy={busy} onPress={start} />;
+  return (
+    <Button kind="primary" label="Export PDF" icon={Download} busy={busy} onPress={() => whileBusy(save)} />
+  );
 }

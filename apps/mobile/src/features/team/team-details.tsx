@@ -16,8 +16,9 @@ import {
   Section,
   Sheet,
   useForm,
+  zoneText,
 } from "../../ui";
-import { CURRENCY_FIELD, UNIT_OPTIONS, zoneText } from "./team-fields";
+import { CURRENCY_FIELD, UNIT_OPTIONS } from "./team-fields";
 
 export function TeamDetails({ team, editable }: { team: Team; editable?: boolean }) {
   const [editing, setEditing] = useState(false);

@@ -11,5 +11,3 @@ export const CURRENCY_FIELD = {
 } as const;
 
 export const ROLE_NAMES = { admin: "Admin", driver: "Driver" };
-
-export const zoneText = (timeZone: string) => timeZone.replaceAll("_", " ");

@@ -1,8 +1,7 @@
 import { localDate, ownLabel, type Place } from "@team-mileage/domain";
-import { useState } from "react";
 import { useFavorites, useLogbook, usePlaces } from "../../data";
 import { navigate } from "../../navigation/navigate";
-import { Button, Card, dateText, deviceTimeZone, Stack, Text, timeText, toast, toastError } from "../../ui";
+import { Button, Card, dateText, deviceTimeZone, Stack, Text, timeText, toast, useBusy } from "../../ui";
 import type { MissingLeg } from "./missing-legs";
 
 function whenText({ after, before }: MissingLeg): string {
@@ -16,7 +15,7 @@ export function MissingLegOffer({ leg, onDecline }: { leg: MissingLeg; onDecline
   const logbook = useLogbook();
   const places = usePlaces();
   const favorites = useFavorites();
-  const [busy, setBusy] = useState(false);
+  const [busy, whileBusy] = useBusy();
   const labelOf = (place: Place) => ownLabel(place, favorites);
 
   async function named(place: Place): Promise<Place> {
@@ -44,12 +43,6 @@ export function MissingLegOffer({ leg, onDecline }: { leg: MissingLeg; onDecline
     toast("Added. Check its time and distance.");
   }
 
-  async function press() {
-    setBusy(true);
-    await add().catch(toastError);
-    setBusy(false);
-  }
-
   const known = leg.from && leg.to;
   return (
     <Card>
@@ -65,7 +58,12 @@ export function MissingLegOffer({ leg, onDecline }: { leg: MissingLeg; onDecline
         </Text>
       </Stack>
       <Stack row wrap gap="sm">
-        <Button label="Add it" spokenLabel="Add the missing drive" busy={busy} onPress={press} />
+        <Button
+          label="Add it"
+          spokenLabel="Add the missing drive"
+          busy={busy}
+          onPress={() => whileBusy(add)}
+        />
         <Button kind="plain" label="I didn't drive" onPress={onDecline} />
       </Stack>
     </Card>

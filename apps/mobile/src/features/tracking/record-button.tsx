@@ -1,8 +1,7 @@
 import Play from "lucide-react-native/icons/play";
 import Square from "lucide-react-native/icons/square";
-import { useState } from "react";
 import { useLogbook } from "../../data";
-import { Button, toast, toastError } from "../../ui";
+import { Button, toast, useBusy } from "../../ui";
 import { useTracking } from "./hooks";
 import { startDrive, stopDrive } from "./recorder/recorder";
 
@@ -10,15 +9,10 @@ import { startDrive, stopDrive } from "./recorder/recorder";
 export function RecordButton() {
   const logbook = useLogbook();
   const recording = useTracking((status) => status.recording !== null);
-  const [busy, setBusy] = useState(false);
+  const [busy, whileBusy] = useBusy();
 
   async function stop() {
     toast((await stopDrive(logbook)) ? "Drive recorded." : "No movement was seen, so no drive was saved.");
-  }
-  async function press() {
-    setBusy(true);
-    await (recording ? stop() : startDrive(logbook)).catch(toastError);
-    setBusy(false);
   }
 
   const label = recording ? "Stop" : "Start";
@@ -29,7 +23,7 @@ export function RecordButton() {
       spokenLabel={`${label} recording`}
       icon={recording ? Square : Play}
       busy={busy}
-      onPress={press}
+      onPress={() => whileBusy(recording ? stop : () => startDrive(logbook))}
     />
   );
 }

@@ -15,6 +15,7 @@ import {
   toast,
   toastError,
   today,
+  zoneText,
 } from "../../ui";
 import { SyncKey } from "../settings/sync-key";
 import { ShiftBar } from "./shift-bar";
@@ -90,7 +91,7 @@ export default function WorkHoursScreen() {
       <Section
         title="Week"
         aside={<SyncKey record={preferences} />}
-        note={`Press a day to set its hours. An end earlier than the start runs into the next day. Hours follow the clock where a drive begins; this device is in ${deviceTimeZone().replaceAll("_", " ")}.`}
+        note={`Press a day to set its hours. An end earlier than the start runs into the next day. Hours follow the clock where a drive begins; this device is in ${zoneText(deviceTimeZone())}.`}
       >
         {week.map((_, index) => dayRow(addDays(monday, index)))}
       </Section>

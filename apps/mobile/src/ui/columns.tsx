@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
-import { Stack, size } from "../../ui";
+import { Stack } from "./stack";
+import { size } from "./theme";
 
 const SIDE_WIDTH = 340;
 
