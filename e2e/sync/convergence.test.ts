@@ -14,7 +14,12 @@ import {
 } from "./device.ts";
 
 const server = await useServer();
-const SETTINGS = { seed: Number(process.env.SEED ?? 2027), numRuns: Number(process.env.RUNS ?? 15) };
+// Shrinking a failure would replay scripts against the server for many minutes.
+const SETTINGS = {
+  endOnFailure: true,
+  seed: Number(process.env.SEED ?? 2027),
+  numRuns: Number(process.env.RUNS ?? 15),
+};
 const SKEWS = [0, 0, 365 * DAY_MS, -30 * DAY_MS, HOUR_MS, -5 * MINUTE_MS];
 const FAULTS = ["none", "none", "lostRequest", "lostReply", "repeated", "delayed", "delayed"] as const;
 const TROUBLES = ["sync", "sync", "sync", "sync", "deliver", "replay", "restart", "jump", "wait"] as const;

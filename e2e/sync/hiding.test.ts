@@ -109,6 +109,24 @@ describe.each(Object.entries(HIDINGS))("a drive %s", (_, hide) => {
   );
 });
 
+test.each(["phone", "tablet"] as const)(
+  "a switch to personal on a changed clock beats what is resent after a restore, %s first",
+  async (first) => {
+    const { sync, claimed, ...devices } = await twoDevices();
+    const { phone, tablet } = devices;
+    const restore = await server.backUpRecords();
+    server.clock.advance(HOUR_MS);
+    await (await tablet.log.classify("a", personal)).undo();
+    await tablet.sync();
+    server.clock.advance(DAY_MS);
+    await phone.log.classify("a", personal);
+    phone.skewMs = 365 * DAY_MS;
+    await restore();
+    await sync(devices[first], phone, tablet);
+    expect(await claimed()).toBe("8.00");
+  },
+);
+
 test("a part that was classified after the hiding keeps that choice", async () => {
   const { phone, tablet, sync, claimed } = await twoDevices();
   await tablet.log.classify("a", personal);

@@ -72,7 +72,7 @@ function applyOp(writer: Writer, op: WriteOp, { intent }: Applied, stamp: Stamp)
 function resend(writer: Writer, { record: copy }: ResendOp): OwnedRecord | null {
   const current = writer.records.get(copy.kind, copy.id);
   const lacking = new Set(
-    current ? newerFields(copy.stamps, current.stamps) : Object.keys({ ...copy.fields, ...copy.stamps }),
+    current ? newerFields(copy, current) : Object.keys({ ...copy.fields, ...copy.stamps }),
   );
   if (lacking.size === 0) return null;
   const lackingOf = <Value>(all: object) =>

@@ -128,7 +128,7 @@ test("for any filter, the totals, breakdowns, table, chart and CSV equal an inde
     }
     if (totals.drives > 0) notEmpty += 1;
   });
-  await fc.assert(agree, { numRuns: 80, seed: SEED });
+  await fc.assert(agree, { numRuns: 80, seed: SEED, endOnFailure: true });
   expect(notEmpty).toBeGreaterThan(40);
 });
 
@@ -151,6 +151,6 @@ test.skipIf(NO_PDF_TOOLS)(
       const subtotals = lines(/Subtotal \d+ drives? +(?<distance>\S+) +(?<fees>\S+) +(?<value>\S+)/g);
       if (group !== "none") expect({ ...addedUp(subtotals), drives }).toEqual(totals);
     });
-    await fc.assert(agree, { numRuns: 12, seed: SEED });
+    await fc.assert(agree, { numRuns: 12, seed: SEED, endOnFailure: true });
   },
 );

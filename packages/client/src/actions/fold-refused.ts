@@ -33,7 +33,7 @@ export async function foldRefused(ledger: Ledger, row: Row): Promise<void> {
 
   const setBy = (pendings: Pending[]) =>
     pendings.flatMap(({ op }) =>
-      op.type === "resend" ? newerFields(op.record.stamps, confirmed?.stamps ?? {}) : Object.keys(op.fields),
+      op.type === "resend" ? newerFields(op.record, confirmed) : Object.keys(op.fields),
     );
   await dropRefused(ledger, row, () => true);
   const [wanted, onTheirWay] = [setBy(refused), setBy(row.pending)];

@@ -57,7 +57,7 @@ export const spansRecords = ({ change }: Pending) => change.records.length > 1;
 
 /** A record with the fields in which a copy of it is ahead. */
 function withNewer(record: OwnedRecord, copy: OwnedRecord): OwnedRecord {
-  const newer = newerFields(copy.stamps, record.stamps);
+  const newer = newerFields(copy, record);
   const pick = (from: object) => Object.entries(from).filter(([field]) => newer.includes(field));
   const repriced = newer.includes("classification") || newer.includes("times");
   return {

@@ -16,7 +16,7 @@ const isFromBefore = (ledger: Ledger, row: Row) => row.restores < ledger.progres
 /** Call before the server's copy replaces the one in the row. */
 export function resendIfAhead(ledger: Ledger, row: Row, servers: OwnedRecord): void {
   const held = row.confirmed;
-  if (held && isFromBefore(ledger, row) && newerFields(held.stamps, servers.stamps).length > 0) {
+  if (held && isFromBefore(ledger, row) && newerFields(held, servers).length > 0) {
     resend(ledger, held);
   }
 }

@@ -93,9 +93,26 @@ export function mergeEdit<Fields extends object>(
   return { fields: { ...record.fields, ...won }, stamps, won };
 }
 
-/** The fields in which a copy of a record is ahead of another. */
-export function newerFields(copy: Stamps, other: Stamps): string[] {
-  return Object.entries(copy)
-    .filter(([field, { at }]) => at > (other[field]?.at ?? Number.NEGATIVE_INFINITY))
-    .map(([field]) => field);
+function lastEdit({ fields, stamps }: Stamped<object>, field: string) {
+  const stamp = stamps[field] as Stamp;
+  const [earliest, latest] = boundsOf(stamp);
+  return { ...stamp, earliest, latest, level: exposure(field, Reflect.get(fields, field)) };
+}
+
+type LastEdit = ReturnType<typeof lastEdit>;
+const follows = (later: LastEdit, earlier: LastEdit) =>
+  later.at > earlier.at && later.earliest >= earlier.latest;
+
+/**
+ * The fields in which a copy of a record is ahead of another. Either may come from the other, or, around a restore,
+ * from an edit that could not be dated. So a value that hides gives way only to one that is no earlier for sure.
+ */
+export function newerFields(copy: Stamped<object>, other: Stamped<object> | null): string[] {
+  return Object.keys(copy.stamps).filter((field) => {
+    if (!other?.stamps[field]) return true;
+    const [own, held] = [lastEdit(copy, field), lastEdit(other, field)];
+    if (own.by === held.by) return own.at > held.at;
+    if (own.level !== held.level) return own.level > held.level ? follows(own, held) : !follows(held, own);
+    return own.level <= 0 && own.latest !== held.latest ? own.latest > held.latest : own.at > held.at;
+  });
 }
