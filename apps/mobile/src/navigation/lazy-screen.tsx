@@ -1,6 +1,5 @@
 import { useIsFocused, useNavigationState } from "@react-navigation/native";
 import { Component, type ComponentType, type ReactNode, useEffect, useMemo, useState } from "react";
-import { Platform, StyleSheet, View } from "react-native";
 import { SessionNotice } from "../features/auth/session-notice";
 import { Failed, Loading, Screen, ScreenFrame, useWide } from "../ui";
 import { isTab, type ScreenEntry } from "./screen-entry";
@@ -32,18 +31,15 @@ function FramedScreen({ entry, route, navigation }: RouteProps & { entry: Screen
     [entry, navigation, wide, focused, first],
   );
   return (
-    // In a browser, a covered screen would otherwise stay in the keyboard's tab order.
-    <View style={Platform.OS === "web" && !focused ? styles.covered : styles.shown}>
-      <ScreenFrame value={frame}>
-        <Boundary title={entry.title}>
-          <Lazy
-            title={entry.title}
-            load={entry.load as LoadScreen}
-            props={{ params: route.params ?? NO_PARAMS }}
-          />
-        </Boundary>
-      </ScreenFrame>
-    </View>
+    <ScreenFrame value={frame}>
+      <Boundary title={entry.title}>
+        <Lazy
+          title={entry.title}
+          load={entry.load as LoadScreen}
+          props={{ params: route.params ?? NO_PARAMS }}
+        />
+      </Boundary>
+    </ScreenFrame>
   );
 }
 
@@ -94,5 +90,3 @@ class Boundary extends Component<{ title: string; children: ReactNode }, { error
     );
   }
 }
-
-const styles = StyleSheet.create({ shown: { flex: 1 }, covered: { display: "none" } });

@@ -1,24 +1,20 @@
-import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import {
   DefaultTheme,
   type LinkingOptions,
   NavigationContainer,
   type ParamListBase,
 } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Later, useColors, useWide } from "../ui";
 import { lazyScreen } from "./lazy-screen";
 import { linkingFor } from "./linking";
 import { navigationRef, TABS_ROUTE } from "./navigate";
+import { Stack, Tabs } from "./navigators";
 import { isTab, type TabName } from "./screen-entry";
 import { SCREENS } from "./screens";
 import { TabBar } from "./tab-bar";
 import { useOfflineCopy } from "./use-offline-copy";
-
-const Stack = createNativeStackNavigator();
-const Tabs = createBottomTabNavigator();
 
 const routes = SCREENS.map((entry) => ({ ...entry, component: lazyScreen(entry) }));
 
