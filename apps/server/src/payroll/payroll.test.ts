@@ -31,7 +31,7 @@ test("the file has a row per person for all that awaits payment, with wages apar
   await submit(7, colleague);
   expect(await file()).toEqual([
     "payroll_id,last_name,first_name,from,to,reimbursement,taxable_wages,total,currency",
-    ",Driver,'=Night,2026-05-01,2026-06-30,14.50,1.50,16.00,USD",
+    `,Driver,"'=Night",2026-05-01,2026-06-30,14.50,1.50,16.00,USD`,
     "00042,Route,North,2026-08-01,2026-08-31,772.00,40.00,812.00,USD",
   ]);
 });
