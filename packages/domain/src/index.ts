@@ -154,6 +154,7 @@ export {
   type Stamp,
   withoutUndefined,
 } from "./records/record.ts";
+export { checkRoomAmong, type LimitedKind } from "./records/room.ts";
 export { workHoursSchema } from "./records/schemas.ts";
 export {
   defaultVehicle,

@@ -1,18 +1,15 @@
 import {
   checkDrive,
+  checkRoomAmong,
   type DriveFields,
   type FavoriteFields,
-  LIMITS,
   metresBetween,
   type OwnedRecord,
   PREFERENCES_ID,
   Problem,
   type RecordOf,
-  withCommas,
 } from "@team-mileage/domain";
 import type { Writer } from "./write.ts";
-
-const MOST = { vehicle: LIMITS.vehicles, favorite: LIMITS.favorites };
 
 /** The rules that depend on the user's other records or on the clock, for the fields that `changed`. */
 export function checkRecord(writer: Writer, record: OwnedRecord, changed: object): void {
@@ -32,13 +29,7 @@ export function checkRecord(writer: Writer, record: OwnedRecord, changed: object
   }
 
   const wasLive = records.get(record.kind, record.id)?.fields.deletedAt === null;
-  if (!wasLive && record.fields.deletedAt === null) {
-    const live = records.all(record.kind).filter(({ fields }) => fields.deletedAt === null);
-    if (live.length >= MOST[record.kind]) {
-      const limit = withCommas(MOST[record.kind]);
-      throw new Problem("conflict", `You can have at most ${limit} ${record.kind}s.`);
-    }
-  }
+  if (!wasLive && record.fields.deletedAt === null) checkRoomAmong(record.kind, records.all(record.kind), 1);
   if (record.kind === "favorite") checkNotMoved(records.get("favorite", record.id), record.fields);
 }
 

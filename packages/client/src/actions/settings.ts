@@ -1,13 +1,13 @@
 import {
+  checkRoomAmong,
   type FavoriteFields,
   favoriteFields,
-  LIMITS,
+  type LimitedKind,
   PREFERENCES_ID,
   type PreferencesFields,
   Problem,
   type VehicleFields,
   vehicleFields,
-  withCommas,
   withoutUndefined,
 } from "@team-mileage/domain";
 import type { Ledger } from "../logbook/ledger.ts";
@@ -28,12 +28,8 @@ export interface SettingsActions {
   setPreferences(edit: Partial<PreferencesFields>): Promise<Undoable>;
 }
 
-const MOST = { vehicle: LIMITS.vehicles, favorite: LIMITS.favorites };
-
-export async function checkRoom(ledger: Ledger, kind: keyof typeof MOST, adding: number): Promise<void> {
-  const kept = (await ledger.loadKind(kind)).filter((record) => record.fields.deletedAt === null);
-  if (kept.length + adding <= MOST[kind]) return;
-  throw new Problem("too-large", `You can have at most ${withCommas(MOST[kind])} ${kind}s.`);
+export async function checkRoom(ledger: Ledger, kind: LimitedKind, adding: number): Promise<void> {
+  checkRoomAmong(kind, await ledger.loadKind(kind), adding);
 }
 
 async function keepOneVehicle(ledger: Ledger, leavingId: string): Promise<void> {
@@ -43,7 +39,7 @@ async function keepOneVehicle(ledger: Ledger, leavingId: string): Promise<void> 
 }
 
 export function settingsActions(transact: Transact, loaded: () => Promise<Snapshot>): SettingsActions {
-  const add = (kind: keyof typeof MOST, fields: VehicleFields | FavoriteFields) =>
+  const add = (kind: LimitedKind, fields: VehicleFields | FavoriteFields) =>
     transact(async (ledger) => {
       await checkRoom(ledger, kind, 1);
       const id = ledger.platform.newId();
