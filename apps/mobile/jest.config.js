@@ -1,7 +1,15 @@
-const { transformIgnorePatterns, transform } = require("jest-expo/jest-preset");
+const { transformIgnorePatterns } = require("jest-expo/jest-preset");
 
 // These ship code that Babel must see.
 const TRANSFORMED = "@gorhom|@shopify|lucide-react-native|country-to-currency";
+
+const SCRIPTS = "\\.[jt]sx?$";
+
+/** The preset's own, but that screens are loaded with `import()`, which Jest cannot run. */
+function babelFor(platform) {
+  const [transformer, options] = require(`jest-expo/${platform}/jest-preset`).transform[SCRIPTS];
+  return [transformer, { ...options, plugins: ["dynamic-import-node"] }];
+}
 
 module.exports = {
   testTimeout: 60_000,
@@ -12,7 +20,7 @@ module.exports = {
     resolver: "react-native-reanimated/jest/resolver",
     // Phones run the sheet from its source. The worklets of its CommonJS build capture all of React Native.
     moduleNameMapper: { "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src" },
-    transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
+    transform: { [SCRIPTS]: babelFor(platform), "\\.mjs$": babelFor(platform) },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace("(?!(", `(?!(${TRANSFORMED}|`),
     ),

@@ -1,11 +1,9 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { instantAt, vehicleFields } from "@team-mileage/domain";
-import { aRateBook } from "@team-mileage/domain/testing";
+import { instantAt } from "@team-mileage/domain";
 import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
-import { fetch } from "expo/fetch";
 import { Platform } from "react-native";
-import { client } from "../../data";
 import { store } from "../../platform/store";
+import { offlinePhone } from "../../testing/offline-phone";
 import { renderInApp } from "../../testing/render";
 import { deviceTimeZone } from "../../ui";
 import { DriveDetail } from "../drive-detail/drive-detail";
@@ -25,19 +23,6 @@ jest.spyOn(console, "warn").mockImplementation(() => {});
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
 afterEach(() => jest.clearAllTimers());
 afterAll(() => store.close());
-
-/** A phone that has synced once, and has had no connection since. */
-async function offlinePhone() {
-  const user = { id: "driver", email: "driver@example.com", displayName: "Route driver", teamId: "team" };
-  const account = { user, team: { id: "team", unit: "mi", currency: "USD" }, rateBooks: [aRateBook()] };
-  const records = [{ kind: "vehicle", id: "car", fields: vehicleFields({ name: "Car" }), stamps: {} }];
-  const reply = { clock: Date.now(), answers: [], records, cursor: "1", more: false, account };
-  fetch.mockRejectedValue(new TypeError("Network request failed"));
-  fetch.mockResolvedValueOnce(new Response(JSON.stringify(reply)));
-  const logbook = await client.adoptSession({ accessToken: "access", refreshToken: "refresh", user });
-  await logbook.load();
-  return logbook;
-}
 
 const press = async (name: string | RegExp, role = "button") =>
   userEvent.press(await screen.findByRole(role, { name }));

@@ -8,6 +8,7 @@ import { changeSetting, useBlocker, useTracking } from "./hooks";
 import { CHECKS, REQUIRED, SETTINGS } from "./settings-check";
 import { AddressLookupSwitch } from "./tracking-settings";
 
+const TITLE = "Let drives record themselves";
 /** Power saving comes and goes, so it is left to Tracking health. */
 const STEPS = SETTINGS.filter((setting) => setting !== "lowPower");
 
@@ -16,7 +17,13 @@ export default function PermissionsScreen() {
   const blocker = useBlocker();
   const [asked, setAsked] = useState<Setting[]>([]);
   const [busy, setBusy] = useState(false);
-  if (!access) return <Loading label="Reading your settings" />;
+  if (!access) {
+    return (
+      <Screen title={TITLE}>
+        <Loading label="Reading your settings" />
+      </Screen>
+    );
+  }
 
   const refused = blocker && (asked.includes(blocker) || access.location === "refused") ? blocker : null;
   const wanting = (setting: Setting) => !CHECKS[setting].isMet(access);
@@ -45,7 +52,7 @@ export default function PermissionsScreen() {
   );
 
   return (
-    <Screen title="Let drives record themselves" footer={footer}>
+    <Screen title={TITLE} footer={footer}>
       {refused && <DetectionOffBanner blocker={refused} />}
       <Stack gap="sm">
         <Text>
