@@ -13,6 +13,7 @@ function babelFor(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: "100%",
   projects: ["ios", "android"].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
