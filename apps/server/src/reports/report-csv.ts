@@ -1,21 +1,31 @@
 import { cents, formatDistance, formatMoney, formatRate, type Unit } from "@team-mileage/domain";
+import type { InferResult } from "kysely";
 import { type Cell, csvLines } from "../csv/csv.ts";
 import type { Database } from "../database/tables.ts";
-import type { SharedRow, Units } from "../drives/shared-drives.ts";
-import { selectShared } from "../drives/shared-drives.ts";
+import { withNames } from "../drives/names.ts";
+import type { Units } from "../drives/shared-drives.ts";
+import type { VisibleDrives } from "../drives/visibility.ts";
 import { drivePages } from "./pages.ts";
 import type { Scope } from "./scope.ts";
 
 const HEADER =
   "date,member,vehicle,purpose,distance,rate,fees,value,from,to,unit,currency,parking,tolls,basis,notes,id\r\n";
 
+/** Fewer than all the shared columns, since reading cells is most of an export's time. */
+const selectCells = (drives: VisibleDrives) =>
+  withNames(drives)
+    .select(["drives.id", "drives.userId", "date", "startAt", "startLabel", "endLabel", "metres", "basis"])
+    .select(["notes", "parkingCents", "tollCents", "rateE4", "rateUnit", "provisional", "valueCents"]);
+
+type CsvRow = InferResult<ReturnType<typeof selectCells>>[number];
+
 /** A plain number, unless the rate is per another unit than the distance beside it: "0.70/mi". */
-export function rateCell({ rateE4, rateUnit }: SharedRow, unit: Unit): string {
+export function rateCell({ rateE4, rateUnit }: CsvRow, unit: Unit): string {
   if (rateE4 === null) return "";
   return rateUnit === unit ? formatRate(rateE4) : `${formatRate(rateE4)}/${rateUnit}`;
 }
 
-function cellsOf(row: SharedRow, { unit, currency }: Units): Cell[] {
+function cellsOf(row: CsvRow, { unit, currency }: Units): Cell[] {
   return [
     row.date,
     row.member,
@@ -40,7 +50,7 @@ function cellsOf(row: SharedRow, { unit, currency }: Units): Cell[] {
 
 export async function* reportCsv(db: Database, scope: Scope): AsyncGenerator<string> {
   yield HEADER;
-  for await (const rows of drivePages(db, scope.drives, selectShared)) {
+  for await (const rows of drivePages(db, scope.drives, selectCells)) {
     yield csvLines(rows.map((row) => cellsOf(row, scope.team)));
   }
 }
