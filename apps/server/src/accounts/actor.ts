@@ -26,21 +26,10 @@ const selectActors = builtOnce((db, sessionIds: List) =>
 export async function findActors(db: Database, sessionIds: readonly string[]): Promise<(Actor | null)[]> {
   const actors = new Map<string, Actor>();
   for (const row of await selectActors(db, listOf(db, sessionIds))) {
-    const {
-      sessionId,
-      id,
-      email,
-      displayName,
-      teamId,
-      role,
-      name,
-      unit,
-      currency,
-      timeZone,
-      activeProgramId,
-    } = row;
-    const team = { id: teamId, name, unit, currency, timeZone, activeProgramId };
-    if (email) actors.set(sessionId, { sessionId, user: { id, email, displayName, teamId, role }, team });
+    const { sessionId, id, email, displayName, teamId, role, ...team } = row;
+    if (!email) continue;
+    const user = { id, email, displayName, teamId, role };
+    actors.set(sessionId, { sessionId, user, team: { id: teamId, ...team } });
   }
   return sessionIds.map((sessionId) => actors.get(sessionId) ?? null);
 }
