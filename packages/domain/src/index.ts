@@ -148,6 +148,7 @@ export {
   type FieldsByKind,
   KINDS,
   type Kind,
+  keyOf,
   type Move,
   type OwnedRecord,
   type RecordOf,

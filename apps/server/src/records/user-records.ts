@@ -1,10 +1,11 @@
-import type {
-  DriveRecord,
-  FavoriteFields,
-  HistoryAction,
-  Kind,
-  OwnedRecord,
-  RecordOf,
+import {
+  type DriveRecord,
+  type FavoriteFields,
+  type HistoryAction,
+  type Kind,
+  keyOf,
+  type OwnedRecord,
+  type RecordOf,
 } from "@team-mileage/domain";
 import { isInList, type List, listOf } from "../database/among.ts";
 import { builtOnce } from "../database/built-once.ts";
@@ -21,8 +22,6 @@ import {
   toRecord,
   toRecordRow,
 } from "./rows.ts";
-
-export const recordKey = ({ kind, id }: { kind: Kind; id: string }) => `${kind} ${id}`;
 
 const lockUser = builtOnce((db, userId: string) =>
   db
@@ -122,13 +121,13 @@ export class UserRecords {
   }
 
   wasPut(record: Exclude<OwnedRecord, DriveRecord>): boolean {
-    return this.recordRows.has(recordKey(record));
+    return this.recordRows.has(keyOf(record));
   }
 
   put(record: OwnedRecord, cause: Cause): void {
     this.counter += 1;
     if (record.kind === "drive") this.putDrive(record, cause);
-    else this.recordRows.set(recordKey(record), toRecordRow(record, this.userId, this.counter));
+    else this.recordRows.set(keyOf(record), toRecordRow(record, this.userId, this.counter));
     if (record.kind === "favorite") {
       const before = this.get("favorite", record.id);
       this.changedFavorites.push(record.fields, ...(before ? [before.fields] : []));

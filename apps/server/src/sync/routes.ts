@@ -1,4 +1,5 @@
 import {
+  keyOf,
   LIMITS,
   type OwnedRecord,
   type SentRecord,
@@ -8,7 +9,6 @@ import {
 import type { Context } from "../context.ts";
 import type { Api } from "../http/api.ts";
 import { loadMemberBooks, visibleBook } from "../rates/rate-books.ts";
-import { recordKey } from "../records/user-records.ts";
 import { parseCursor, pull, upToDate } from "./pull.ts";
 import { push } from "./push.ts";
 import { sealOf } from "./seal.ts";
@@ -39,7 +39,7 @@ export function syncRoutes(app: Api, context: Context) {
 
       // What was pulled was read last, so it replaces an earlier copy.
       const copies = [...(pushed?.touched ?? []), ...(pushed?.written.records ?? []), ...records];
-      const latest = new Map(copies.map((record) => [recordKey(record), record]));
+      const latest = new Map(copies.map((record) => [keyOf(record), record]));
       function toSent(record: OwnedRecord): SentRecord {
         const { kind, id, stamps } = record;
         const fields = pushed?.created.has(record.fields) ? undefined : record.fields;

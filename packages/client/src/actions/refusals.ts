@@ -1,6 +1,6 @@
-import type { Kind } from "@team-mileage/domain";
+import { type Kind, keyOf } from "@team-mileage/domain";
 import type { Ledger } from "../logbook/ledger.ts";
-import { keyOf, type Row } from "../logbook/row.ts";
+import type { Row } from "../logbook/row.ts";
 import { dropRefused, foldRefused } from "./fold-refused.ts";
 import type { Transact } from "./write.ts";
 

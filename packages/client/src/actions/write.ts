@@ -6,6 +6,7 @@ import {
   type FrozenRate,
   type Intent,
   type Kind,
+  keyOf,
   type OwnedRecord,
   Problem,
   parseChange,
@@ -17,7 +18,7 @@ import {
 } from "@team-mileage/domain";
 import { dequal } from "dequal";
 import type { Ledger } from "../logbook/ledger.ts";
-import { applyOp, keyOf, LANES, type Lane } from "../logbook/row.ts";
+import { applyOp, LANES, type Lane } from "../logbook/row.ts";
 import { foldRefused } from "./fold-refused.ts";
 
 export type Transact = <Result>(work: (ledger: Ledger) => Promise<Result>) => Promise<Result>;

@@ -2,6 +2,7 @@ import {
   type Account,
   indexPurposes,
   type Kind,
+  keyOf,
   type OwnedRecord,
   type RecordOf,
 } from "@team-mileage/domain";
@@ -10,7 +11,6 @@ import { type Entry, type Reader, sortable, type Writer } from "../store/store.t
 import { type Layout, type Progress, readProgress } from "./layout.ts";
 import {
   currentRecord,
-  keyOf,
   LANES,
   type Lane,
   type Pending,

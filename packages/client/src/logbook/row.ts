@@ -5,6 +5,7 @@ import {
   type DriveRecord,
   type FrozenRate,
   type Kind,
+  keyOf,
   NOT_VALUED,
   newerFields,
   type Op,
@@ -16,7 +17,6 @@ import {
 } from "@team-mileage/domain";
 
 export type RecordKey = `${Kind}/${string}`;
-export const keyOf = ({ kind, id }: { kind: Kind; id: string }): RecordKey => `${kind}/${id}`;
 export const targetKey = (op: Op) => keyOf(targetOf(op));
 
 /** The outbox is sent lane by lane. What a restored server lacks goes first, and drives after their vehicles. */

@@ -3,6 +3,7 @@ import {
   type ChangeAnswer,
   type EditOp,
   hides,
+  keyOf,
   type Op,
   outOfSight,
   type ProblemDetail,
@@ -10,15 +11,7 @@ import {
   shows,
 } from "@team-mileage/domain";
 import type { Ledger } from "../logbook/ledger.ts";
-import {
-  keyOf,
-  LANES,
-  type Pending,
-  type Queued,
-  type Row,
-  spansRecords,
-  targetKey,
-} from "../logbook/row.ts";
+import { LANES, type Pending, type Queued, type Row, spansRecords, targetKey } from "../logbook/row.ts";
 
 export const recordsOf = (changes: Change[]) => changes.flatMap(({ ops }) => ops.map(targetKey));
 const partIn = (row: Row, changeId: string) => row.pending.find(({ change }) => change.id === changeId);

@@ -2,6 +2,7 @@ import {
   type Change,
   driveValue,
   hides,
+  keyOf,
   knewOf,
   type OwnedRecord,
   type SyncReply,
@@ -9,7 +10,7 @@ import {
 } from "@team-mileage/domain";
 import { foldRefused } from "../actions/fold-refused.ts";
 import type { Ledger } from "../logbook/ledger.ts";
-import { keyOf, spansRecords } from "../logbook/row.ts";
+import { spansRecords } from "../logbook/row.ts";
 import { hideExposed, recordsOf, saveAnswers, supersede } from "./answers.ts";
 import { resendIfAhead, resendMissing } from "./resend.ts";
 

@@ -56,3 +56,6 @@ export type OwnedRecord = RecordOf<Kind>;
 /** Fields without those left undefined. */
 export const withoutUndefined = <Fields extends object>(fields: Fields) =>
   Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) as Fields;
+
+/** Unique among one user's records. Devices store it, so its form is fixed. */
+export const keyOf = ({ kind, id }: { kind: Kind; id: string }) => `${kind}/${id}` as const;

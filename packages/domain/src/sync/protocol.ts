@@ -1,5 +1,5 @@
 import type { ProblemDetail } from "../problem.ts";
-import type { FieldsByKind, Kind, OwnedRecord } from "../records/record.ts";
+import { type FieldsByKind, type Kind, keyOf, type OwnedRecord } from "../records/record.ts";
 import type { RateBook } from "../teams/rate-book.ts";
 import type { Team, User } from "../teams/team.ts";
 
@@ -104,13 +104,8 @@ export interface SyncReply {
 export function wholeRecords(sent: Change[], { answers, records }: SyncReply): OwnedRecord[] {
   const taken = new Set(answers.flatMap(({ id, refused }) => (refused ? [] : id)));
   const ops = sent.flatMap(({ id, ops }) => (taken.has(id) ? ops : [])).reverse();
-  const created = new Map(
-    ops.flatMap((op) => (op.type === "create" ? [[`${op.kind} ${op.id}`, op.fields]] : [])),
-  );
+  const created = new Map(ops.flatMap((op) => (op.type === "create" ? [[keyOf(op), op.fields]] : [])));
   return records.map(
-    (record) =>
-      (record.fields
-        ? record
-        : { ...record, fields: created.get(`${record.kind} ${record.id}`) }) as OwnedRecord,
+    (record) => (record.fields ? record : { ...record, fields: created.get(keyOf(record)) }) as OwnedRecord,
   );
 }
